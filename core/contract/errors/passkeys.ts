@@ -1,0 +1,1 @@
+export const passkeyErrors = {} as const
