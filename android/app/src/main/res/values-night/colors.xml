@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FF6B8E</color>
+</resources>
