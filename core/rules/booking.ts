@@ -104,3 +104,16 @@ export function moveObstacle(
     ? null
     : 'membership_ends_first'
 }
+
+/** An active booking holds its bike. */
+export function isActiveStatus(status: string): boolean {
+  return status === 'booked' || status === 'attended'
+}
+
+export function paymentOf(booking: {
+  paidWith: Payment['paidWith']
+  creditLotId: string | null
+}): Payment {
+  const { paidWith, creditLotId: lotId } = booking
+  return lotId && paidWith !== 'trial' ? { paidWith, lotId } : { paidWith: 'trial', lotId: null }
+}

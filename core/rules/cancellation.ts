@@ -15,3 +15,17 @@ export function cancelPhase(
   if (!isBefore(now, ride.startsAt)) return 'started'
   return isBefore(now, ride.cancelBy) ? 'free' : 'late'
 }
+
+/** A late cancel or a no-show whose cost has not been given back. */
+export function holdsForfeit(booking: { status: string; forfeitReturned: boolean }): boolean {
+  return ['late_cancelled', 'no_show'].includes(booking.status) && !booking.forfeitReturned
+}
+
+/** The terms of a booking made now. */
+export function termsOf(facts: { class: { startsAt: Instant }; cancelWindowHours: number }): {
+  startsAt: Instant
+  cancelBy: Date
+} {
+  const { startsAt } = facts.class
+  return { startsAt, cancelBy: cancelDeadline(startsAt, facts.cancelWindowHours) }
+}

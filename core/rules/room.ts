@@ -48,3 +48,7 @@ export function featureOf(bike: Cell, bikes: Cell[], markers: Marker[]): BikeFea
   if (touches('door')) return 'door'
   return rowOf(bike, bikes, markers) === 1 ? 'front' : 'none'
 }
+
+export function capacityAt(bikes: BikeService[], startsAt: Instant): number {
+  return bikes.filter((bike) => isInServiceAt(bike, startsAt)).length
+}

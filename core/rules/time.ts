@@ -56,3 +56,7 @@ export function studioDaysBetween(from: StudioDate, to: StudioDate): number {
 export function weekdayOf(date: StudioDate): number {
   return new Date(date).getUTCDay()
 }
+
+export function endOf(session: { startsAt: Instant; durationMin: number }): Date {
+  return addMillis(session.startsAt, session.durationMin * MINUTE)
+}

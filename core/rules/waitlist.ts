@@ -1,3 +1,4 @@
+import { type BookingFacts, type BookingObstacle, entryObstacle } from './booking'
 import { cancelPhase } from './cancellation'
 import type { Instant } from './time'
 
@@ -9,4 +10,13 @@ export function isStillWaiting(
 ): boolean {
   const phase = cancelPhase(ride, now)
   return phase === 'free' || (phase === 'late' && !entry.onlyWhileRefundable)
+}
+
+/** A clash or a full diary may clear before a bike does, so neither keeps her from waiting. */
+export function joinObstacle(
+  facts: Omit<BookingFacts, 'bike'>,
+  now: Instant,
+): BookingObstacle | null {
+  const obstacle = entryObstacle(facts, now)
+  return obstacle === 'overlapping_booking' || obstacle === 'booking_limit' ? null : obstacle
 }

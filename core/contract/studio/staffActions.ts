@@ -1,0 +1,37 @@
+import { z } from 'zod'
+
+/** What the staff log records. */
+export const staffAction = z.enum([
+  'class_created',
+  'class_edited',
+  'class_cancelled',
+  'playlist_edited',
+  'classes_published',
+  'instructor_swapped',
+  'dates_closed',
+  'room_saved',
+  'bike_taken_out',
+  'bike_put_back',
+  'instructor_saved',
+  'checked_in',
+  'no_show_marked',
+  'attendance_undone',
+  'walk_in_booked',
+  'booking_cancelled',
+  'rider_reseated',
+  'forfeit_returned',
+  'class_messaged',
+  'credits_adjusted',
+  'rider_edited',
+  'rider_deactivated',
+  'rider_reactivated',
+  'role_set',
+  'sale_recorded',
+  'sale_refunded',
+  'product_saved',
+  'settings_changed',
+  'waiver_published',
+  'data_exported',
+  'riders_imported',
+])
+export type StaffAction = z.infer<typeof staffAction>

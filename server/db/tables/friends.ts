@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely'
+
+export type FriendTables = {
+  friendships: {
+    id: Generated<string>
+    requesterId: string
+    addresseeId: string
+    status: 'pending' | 'accepted' | 'declined'
+    createdAt: Date
+  }
+  invites: {
+    id: Generated<string>
+    fromUserId: string
+    toUserId: string
+    classId: string
+    status: Generated<'sent' | 'booked' | 'expired'>
+    createdAt: Date
+  }
+}

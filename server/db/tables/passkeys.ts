@@ -1,0 +1,1 @@
+export type PasskeyTables = Record<never, never>
