@@ -1,0 +1,40 @@
+import type { User, UserChanges } from '@nabda/core/contract/account'
+import { isProfileComplete } from '@nabda/core/rules/eligibility'
+import type { Call } from '../context'
+import { answerOnce } from '../db/answerOnce'
+import { Refusal } from '../refusal'
+import { readCurrentWaiver, readUser } from './queries'
+
+export function updateProfile(call: Call, changes: UserChanges): Promise<User> {
+  const { id } = call.actor
+  return answerOnce(call, { riderIds: [id] }, async ({ db, now }) => {
+    const before = await readUser(db, id)
+    const { setUpAt } = await db
+      .selectFrom('users')
+      .select('setUpAt')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow()
+    const after = { ...before, ...changes }
+    if (setUpAt && after.dob !== before.dob) throw new Refusal('dob_locked', undefined, 'dob')
+    await db
+      .updateTable('users')
+      .set({ ...changes, setUpAt: setUpAt ?? (isProfileComplete(after) ? now : null) })
+      .where('id', '=', id)
+      .execute()
+    return after
+  })
+}
+
+export function acceptWaiver(call: Call, version: number): Promise<User> {
+  const { id } = call.actor
+  return answerOnce(call, { riderIds: [id] }, async ({ db, now }) => {
+    if (version !== (await readCurrentWaiver(db)).version) throw new Refusal('waiver_outdated')
+    await db
+      .updateTable('users')
+      .set({ waiverVersion: version, waiverAcceptedAt: now })
+      .where('id', '=', id)
+      .where('waiverVersion', 'is distinct from', version)
+      .execute()
+    return readUser(db, id)
+  })
+}

@@ -1,0 +1,82 @@
+import type { ClassSummary } from '@nabda/core/contract/classes'
+import type { BookingFacts } from '@nabda/core/rules/booking'
+import { endOf } from '@nabda/core/rules/time'
+import { sql } from 'kysely'
+import { WAIVER_CURRENT } from '../account/queries'
+import { classSummaryJson } from '../classes/queries'
+import { HAS_EVER_PAID, spendableLots } from '../credits/queries'
+import { isActive, rowsOf } from '../db/fragments'
+import type { Db } from '../db/tables'
+import { found } from '../refusal'
+
+type Bike = BookingFacts['bike'] & { id: string; number: number }
+
+export type EntryFacts = Omit<BookingFacts, 'bike'> & {
+  riderId: string
+  class: ClassSummary
+  cancelWindowHours: number
+  bike: Bike | null
+}
+
+export type SeatFacts = EntryFacts & { bike: Bike }
+
+type Reader = { db: Db; now: Date }
+type Entry = { riderId: string; classId: string }
+
+/** All that the booking rules need to know about one rider and one class, in one round trip. */
+export async function readEntryFacts(
+  { db, now }: Reader,
+  { riderId, classId, bikeId }: Entry & { bikeId?: string },
+): Promise<EntryFacts> {
+  const [row] = await rowsOf(
+    db,
+    sql<Omit<EntryFacts, 'session' | 'riderId'>>`
+      select ${classSummaryJson} as class, s.cancel_window_hours,
+        json_build_object('bookingOpensDays', s.booking_opens_days,
+          'maxUpcomingBookings', s.max_upcoming_bookings) as settings,
+        json_build_object('firstName', u.first_name, 'lastName', u.last_name, 'phone', u.phone,
+          'dob', u.dob, 'emergencyContact', u.emergency_contact,
+          'womanConfirmed', u.woman_confirmed, 'deactivated', u.deactivated_at is not null,
+          'waiverCurrent', ${sql.raw(WAIVER_CURRENT)}, 'trialUsed', u.trial_used,
+          'hasEverPaid', ${sql.raw(HAS_EVER_PAID)}) as rider,
+        ${spendableLots(now)} as lots,
+        (select coalesce(json_agg(json_build_object(
+            'classId', b.class_id, 'startsAt', b.starts_at, 'endsAt', b.ends_at)), '[]')
+          from bookings b where b.user_id = u.id and b.ends_at > ${now} and ${isActive('b')}) as diary,
+        (select json_build_object('id', k.id, 'number', k.number, 'inService', k.in_service,
+            'outUntil', k.out_until, 'taken', exists (
+              select from bookings b where b.class_id = c.id and b.bike_id = k.id and ${isActive('b')}))
+          from bikes k
+          where k.id = ${bikeId ?? null} and k.room_id = c.room_id and k.retired_at is null) as bike
+      from classes c join instructors i on i.id = c.instructor_id, users u, settings s
+      where c.id = ${classId} and u.id = ${riderId} and u.deleted_at is null`,
+  )
+  const facts = found(row)
+  return { ...facts, riderId, session: { ...facts.class, endsAt: endOf(facts.class) } }
+}
+
+export async function readSeatFacts(
+  reader: Reader,
+  seat: Entry & { bikeId: string },
+): Promise<SeatFacts> {
+  const facts = await readEntryFacts(reader, seat)
+  return { ...facts, bike: found(facts.bike) }
+}
+
+/**
+ * Whether the bike is taken, asked without any lock. A rider with any booking in the class gets
+ * false, since her request may be the repeat of one that succeeded.
+ */
+export async function isPlainlyTaken(db: Db, seat: Entry & { bikeId: string }): Promise<boolean> {
+  const holders = await rowsOf(
+    db,
+    sql`
+      select from bookings b
+      where b.class_id = ${seat.classId} and b.bike_id = ${seat.bikeId} and ${isActive('b')}
+        and not exists (
+          select from bookings hers
+          where hers.user_id = ${seat.riderId} and hers.ends_at = b.ends_at
+            and hers.class_id = b.class_id)`,
+  )
+  return holders.length > 0
+}

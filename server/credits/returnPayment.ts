@@ -1,0 +1,58 @@
+import type { Booking } from '@nabda/core/contract/bookings'
+import {
+  COMPLIMENTARY_VALIDITY_DAYS,
+  expiryAfter,
+  expiryAfterReturn,
+  isExpired,
+} from '@nabda/core/rules/credits'
+import type { Unit } from '../db/transact'
+import type { Returned } from '../notices/events'
+import { lapseExpiredLots } from './expiry'
+import { grantLot } from './grantLot'
+import { appendToLedger, readMeans } from './queries'
+
+type Cause = { by: 'rider' | 'studio'; actorId: string | null }
+
+/** Once she has paid for something the trial is gone for good, so she gets a credit in its place. */
+async function returnTrial(unit: Unit, booking: Booking, { actorId }: Cause): Promise<Returned> {
+  const { userId } = booking
+  const { hasEverPaid } = await readMeans(unit.db, userId, unit.now)
+  if (!hasEverPaid) {
+    await unit.db.updateTable('users').set({ trialUsed: false }).where('id', '=', userId).execute()
+    return 'trial'
+  }
+  await grantLot(unit, {
+    userId,
+    credits: 1,
+    expiresAt: expiryAfter(unit.now, COMPLIMENTARY_VALIDITY_DAYS),
+    reason: 'complimentary',
+    actorId,
+    bookingId: booking.id,
+  })
+  return 'complimentary'
+}
+
+/** Gives back whatever paid for the booking. Its rider must be locked. */
+export async function returnPayment(unit: Unit, booking: Booking, cause: Cause): Promise<Returned> {
+  const { db, now } = unit
+  const { userId, creditLotId: lotId } = booking
+  if (!lotId) return returnTrial(unit, booking, cause)
+
+  const lot = await db
+    .selectFrom('creditLots')
+    .select(['id', 'unlimited', 'remaining', 'expiresAt', 'voidedAt'])
+    .where('id', '=', lotId)
+    .executeTakeFirstOrThrow()
+  if (lot.unlimited || lot.voidedAt) return 'nothing'
+
+  // The expiry job may not have been round yet, and lapsed credits must not revive with the lot.
+  if (isExpired(lot, now)) await lapseExpiredLots(unit, [userId])
+  const expiresAt = expiryAfterReturn(lot, cause.by, now)
+  if (expiresAt > lot.expiresAt) {
+    await db.updateTable('creditLots').set({ expiresAt }).where('id', '=', lotId).execute()
+  }
+  await appendToLedger(unit, [
+    { userId, lotId, kind: 'returned', delta: 1, actorId: cause.actorId, bookingId: booking.id },
+  ])
+  return 'credit'
+}

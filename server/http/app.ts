@@ -1,0 +1,62 @@
+import helmet from '@fastify/helmet'
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify'
+import { areas } from '../areas'
+import type { Context } from '../context'
+import { Refusal } from '../refusal'
+import { addContractRoutes } from './contractRoutes'
+import { observeRequests } from './observe'
+import { refusalFor } from './refusalFor'
+
+const BODY_LIMIT_BYTES = 128 * 1024
+const REQUEST_TIMEOUT_MS = 60_000
+
+function refuse(reply: FastifyReply, refusal: Refusal): void {
+  void reply.code(refusal.status).type('application/json').send(refusal.toReply())
+}
+
+/** Clients send a JSON content type with no body where every field is optional. */
+function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => parseJson(request, text || '{}', done),
+  )
+}
+
+export async function buildApp(ctx: Context): Promise<FastifyInstance> {
+  const log: FastifyBaseLogger = ctx.log
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    disableRequestLogging: true,
+    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('not_found')),
+    loggerInstance: log,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A forwarded-for header counts only from a proxy named in the settings.
+    trustProxy: ctx.env.TRUSTED_PROXIES ?? false,
+  })
+
+  allowEmptyJson(app)
+  app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')))
+  app.setErrorHandler((error, request, reply) => {
+    const refusal = refusalFor(error)
+    if (refusal.status >= 500) {
+      log.error({ err: error, route: request.routeOptions.url }, 'request failed')
+    }
+    refuse(reply, refusal)
+  })
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store')
+    reply.header('x-server-time', ctx.clock.now().toISOString())
+    done()
+  })
+  await app.register(helmet)
+  observeRequests(app, ctx)
+
+  await addContractRoutes(app, ctx)
+  for (const { plugin } of areas) {
+    if (plugin) await app.register(async (scope) => plugin(scope, ctx))
+  }
+  return app
+}

@@ -1,0 +1,1 @@
+export type ReceiptChecks = Record<never, never>
