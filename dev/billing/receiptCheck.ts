@@ -1,0 +1,5 @@
+import type { ReceiptChecks } from '../../server/wallet/receiptCheck'
+
+export function createStandInChecks(): ReceiptChecks {
+  return {}
+}
