@@ -86,7 +86,7 @@ module.exports = {
     forbid(
       'queries-sit-lowest',
       { path: queries },
-      { path: '^server/', pathNot: [queries, '^server/db/'], ...atRunTime },
+      { path: '^server/', pathNot: [queries, '^server/(db/|refusal)'], ...atRunTime },
     ),
   ],
   options: {

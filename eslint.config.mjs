@@ -51,6 +51,11 @@ export default defineConfig(
     },
   },
   {
+    name: 'typed with dev',
+    files: ['{bench,scripts}/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: false, project: 'dev/tsconfig.json' } },
+  },
+  {
     name: 'React',
     files: ['{dev,src}/**/*.{ts,tsx}'],
     rules: { 'react-hooks/exhaustive-deps': 'error', 'react-hooks/rules-of-hooks': 'error' },
