@@ -17,6 +17,13 @@ export const shipped = {
 }
 
 export const hermes = {
+  imports: ['date-fns', 'date-fns/locale', 'lucide-react-native', 'react-native-calendars'].map(
+    (name) => ({
+      name,
+      allowTypeImports: true,
+      message: 'Metro would bundle all of it. Import the one function, icon or component by path.',
+    }),
+  ),
   globals: `window document navigator location history localStorage sessionStorage indexedDB alert
     confirm prompt matchMedia getComputedStyle ResizeObserver IntersectionObserver DOMParser
     EventSource BroadcastChannel ReadableStream TextDecoder structuredClone Iterator Temporal Buffer`
@@ -50,11 +57,6 @@ const notInsets = `:not(${prop('hitSlop pressRetentionOffset edges')} Property)`
 
 export const screens = {
   imports: [
-    {
-      name: 'lucide-react-native',
-      allowTypeImports: true,
-      message: 'Metro would bundle every icon. Import lucide-react-native/icons/<name>.',
-    },
     { name: 'react-dom', message: 'Only the preview has it.' },
     { name: 'react-native-web', message: 'Only the preview has it.' },
     {
