@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react'
+import { Divider as PaperDivider } from 'react-native-paper'
+import { useTheme } from '../../global/hooks/useTheme'
+
+export default function Divider(): ReactElement {
+  const { colors } = useTheme()
+  return <PaperDivider bold style={{ backgroundColor: colors.hairline }} />
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+import { Switch } from 'react-native-paper'
+import { useOnline } from '../../global/hooks/useOnline'
+import { usePress } from '../../global/hooks/usePress'
+import { useTheme } from '../../global/hooks/useTheme'
+import { makeStyles } from '../../global/theme/makeStyles'
+import Text from './Text'
+
+type Props = {
+  label: string
+  detail?: string
+  value: boolean
+  /** Return the promise of a save, and a failure shows in the toast. */
+  onChange: (value: boolean) => unknown
+  disabled?: boolean
+  needsNetwork?: boolean
+  /** No side margins, for use where the screen or sheet already has them. */
+  bare?: boolean
+}
+
+export default function RowSwitch(props: Props): ReactElement {
+  const { label, detail, value, onChange, needsNetwork = false, bare } = props
+  const { colors } = useTheme()
+  const styles = useStyles()
+  const { press } = usePress(() => onChange(!value))
+  const disabled = (!useOnline() && needsNetwork) || Boolean(props.disabled)
+  return (
+    <View style={[styles.row, !bare && styles.inset]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={press}
+        style={styles.words}>
+        <Text weight="medium">{label}</Text>
+        {detail ? (
+          <Text variant="caption" color="quiet">
+            {detail}
+          </Text>
+        ) : null}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        color={colors.accent}
+        disabled={disabled}
+        value={value}
+        onValueChange={press}
+      />
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ margin }) => ({
+  row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
+  inset: { paddingHorizontal: margin },
+  words: { flex: 1, gap: 2, justifyContent: 'center', minHeight: 56, paddingVertical: 12 },
+}))

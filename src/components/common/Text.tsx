@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react'
+import { Text as NativeText, type TextProps } from 'react-native'
+import { useTheme } from '../../global/hooks/useTheme'
+import type { ColorName } from '../../global/theme/colors'
+import type { Fonts, TextVariant } from '../../global/theme/typography'
+
+type Props = TextProps & {
+  variant?: TextVariant
+  color?: ColorName
+  weight?: keyof Fonts
+  align?: keyof typeof alignments
+  /** Keeps its size at any text setting. Only for a mark inside a shape, such as initials. */
+  fixed?: boolean
+}
+
+// A phone reads left as the start of the line, in either direction.
+const alignments = { start: 'left', center: 'center', end: 'right' } as const
+
+export default function Text(props: Props): ReactElement {
+  const { variant = 'body', color = 'ink', weight, align = 'start', fixed, style, ...rest } = props
+  const theme = useTheme()
+  return (
+    <NativeText
+      allowFontScaling={!fixed}
+      testID={fixed ? 'fixed-size-text' : undefined}
+      {...rest}
+      style={[
+        theme.type(variant),
+        weight && { fontFamily: theme.fonts[weight] },
+        {
+          color: theme.colors[color],
+          maxWidth: '100%',
+          textAlign: alignments[align],
+          writingDirection: theme.direction,
+        },
+        style,
+      ]}
+    />
+  )
+}

@@ -1,0 +1,19 @@
+import { CommonActions, useNavigation } from '@react-navigation/native'
+import { useCallback } from 'react'
+import type { Navigation, TabParams } from '../routes'
+
+export function useAppNavigation(): Navigation {
+  return useNavigation<Navigation>()
+}
+
+type OpenTab = <Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]) => void
+
+/** Goes to a tab from anywhere, closing the screens above the tabs. */
+export function useOpenTab(): OpenTab {
+  const navigation = useAppNavigation()
+  return useCallback(
+    (screen, params) =>
+      navigation.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true })),
+    [navigation],
+  )
+}

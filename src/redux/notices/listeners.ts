@@ -1,0 +1,3 @@
+import type { Listen } from '../types'
+
+export function listenForNotices(_listen: Listen): void {}

@@ -1,0 +1,3 @@
+import type { Listen } from '../types'
+
+export function listenForWallet(_listen: Listen): void {}

@@ -1,0 +1,4 @@
+/** How many requests and invites wait for her. */
+export function useFriendsBadge(): number {
+  return 0
+}

@@ -1,0 +1,3 @@
+export default function ButtonPasskeySignIn(): null {
+  return null
+}
