@@ -1,3 +1,6 @@
+import room from './classesRoom'
+
 export default {
+  room,
   errors: {},
 }

@@ -1,0 +1,32 @@
+import { api } from '../api/api'
+import { read, readPages, write } from '../api/endpoints'
+
+const changesSeat = { tags: ['Bookings', 'Classes', 'BikeMap', 'Wallet', 'Invites'] } as const
+const changesQueue = { tags: ['Bookings', 'Classes', 'BikeMap'] } as const
+
+export const bookingsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listBookings: read(build, 'listBookings', { tags: ['Bookings'], offline: true }),
+    listPast: readPages(build, 'listPastBookings', {
+      tags: ['Bookings'],
+      next: ({ pastCursor }) => (pastCursor ? { after: pastCursor } : null),
+    }),
+    createBooking: write(build, 'createBooking', changesSeat),
+    cancelBooking: write(build, 'cancelBooking', changesSeat),
+    moveBooking: write(build, 'moveBooking', changesSeat),
+    changeBike: write(build, 'changeBike', changesSeat),
+    joinWaitlist: write(build, 'joinWaitlist', changesQueue),
+    leaveWaitlist: write(build, 'leaveWaitlist', changesQueue),
+  }),
+})
+
+export const {
+  useListBookingsQuery,
+  useListPastInfiniteQuery,
+  useCreateBookingMutation,
+  useCancelBookingMutation,
+  useMoveBookingMutation,
+  useChangeBikeMutation,
+  useJoinWaitlistMutation,
+  useLeaveWaitlistMutation,
+} = bookingsApi
