@@ -32,6 +32,10 @@ export function successStatus(definition: Route): 200 | 201 | 204 {
   return definition.reply || definition.download ? 200 : 204
 }
 
+export function paramNamesOf(definition: Route): string[] {
+  return (definition.path.match(/:\w+/g) ?? []).map((param) => param.slice(1))
+}
+
 /** The route's path with its ids and query filled in. */
 export function urlOf(definition: Route, input: { params?: object; query?: object }): string {
   const params: Record<string, string> = { ...input.params }

@@ -1,7 +1,7 @@
 import type { authRoutes } from '@nabda/core/contract/auth'
 import { type Area, HOURLY } from '../area'
 import { sendCode } from './codes'
-import { forgetExpired } from './jobs'
+import { forgetExpired } from './forgetExpired'
 import { signOut } from './sessions'
 import { signInWithCode } from './signIn'
 

@@ -54,3 +54,12 @@ export async function readSeating(db: Db, classId: string): Promise<Seating> {
   )
   return found(seating)
 }
+
+export function readEndedClasses(db: Db, now: Date): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('classes')
+    .select('id')
+    .where('status', '=', 'scheduled')
+    .where('endsAt', '<=', now)
+    .execute()
+}

@@ -1,7 +1,7 @@
 import type { classRoutes } from '@nabda/core/contract/classes'
 import { type Area, EVERY_MINUTE } from '../area'
 import { readBikeMap } from './bikeMap'
-import { completeClasses } from './jobs'
+import { completeClasses } from './complete'
 import { listClasses, readClassDetail } from './timetable'
 
 export const classArea: Area<typeof classRoutes> = {

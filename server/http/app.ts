@@ -1,5 +1,10 @@
 import helmet from '@fastify/helmet'
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify'
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify'
 import { areas } from '../areas'
 import type { Context } from '../context'
 import { Refusal } from '../refusal'
@@ -29,8 +34,8 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const log: FastifyBaseLogger = ctx.log
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    disableRequestLogging: true,
     frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('not_found')),
+    logController: new LogController({ disableRequestLogging: true }),
     loggerInstance: log,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A forwarded-for header counts only from a proxy named in the settings.

@@ -56,3 +56,21 @@ export async function removeFromQueue(
     .execute()
   return removed.map((entry) => entry.userId)
 }
+
+type WaitingTerms = {
+  classId: string
+  startsAt: Date
+  onlyWhileRefundable: boolean
+  cancelWindowHours: number
+}
+
+/** Each class that has a waitlist, once for each choice that its riders made. */
+export function readWaitingTerms(db: Db): Promise<WaitingTerms[]> {
+  return db
+    .selectFrom('waitlistEntries')
+    .innerJoin('classes', 'classes.id', 'classId')
+    .crossJoin('settings')
+    .select(['classId', 'startsAt', 'onlyWhileRefundable', 'cancelWindowHours'])
+    .distinct()
+    .execute()
+}

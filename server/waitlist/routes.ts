@@ -1,7 +1,7 @@
 import type { waitlistRoutes } from '@nabda/core/contract/waitlist'
 import { type Area, EVERY_MINUTE } from '../area'
 import { joinWaitlist, leaveWaitlist } from './entries'
-import { closeWaitlists } from './jobs'
+import { closeWaitlists } from './close'
 
 export const waitlistArea: Area<typeof waitlistRoutes> = {
   handlers: { joinWaitlist, leaveWaitlist },

@@ -4,7 +4,7 @@ import { readSeating } from '../classes/queries'
 import type { Context } from '../context'
 import { transact, type Unit } from '../db/transact'
 import { queueNotices } from '../notices/queue'
-import { readQueue, removeFromQueue } from './queries'
+import { readQueue, readWaitingTerms, removeFromQueue } from './queries'
 
 async function dropLapsedEntries(unit: Unit, classId: string): Promise<void> {
   const seating = await readSeating(unit.db, classId)
@@ -20,13 +20,7 @@ async function dropLapsedEntries(unit: Unit, classId: string): Promise<void> {
 
 /** Ends entries at the start, or at the free-cancel deadline for riders who chose that. */
 export async function closeWaitlists(ctx: Context): Promise<void> {
-  const waiting = await ctx.db
-    .selectFrom('waitlistEntries')
-    .innerJoin('classes', 'classes.id', 'classId')
-    .crossJoin('settings')
-    .select(['classId', 'startsAt', 'onlyWhileRefundable', 'cancelWindowHours'])
-    .distinct()
-    .execute()
+  const waiting = await readWaitingTerms(ctx.db)
   const now = ctx.clock.now()
   const lapsed = waiting.filter((row) => !isStillWaiting(row, termsOf({ ...row, class: row }), now))
   for (const classId of new Set(lapsed.map((row) => row.classId))) {

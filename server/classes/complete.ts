@@ -1,16 +1,11 @@
 import { capacityAt } from '@nabda/core/rules/room'
 import type { Context } from '../context'
 import { transact } from '../db/transact'
-import { readSeating } from './queries'
+import { readEndedClasses, readSeating } from './queries'
 
 /** Freezes the capacity of each class that has ended. Attendance is left to staff. */
 export async function completeClasses(ctx: Context): Promise<void> {
-  const ended = await ctx.db
-    .selectFrom('classes')
-    .select('id')
-    .where('status', '=', 'scheduled')
-    .where('endsAt', '<=', ctx.clock.now())
-    .execute()
+  const ended = await readEndedClasses(ctx.db, ctx.clock.now())
   for (const { id } of ended) {
     await transact(ctx, { classIds: [id] }, async ({ db, now }) => {
       const seating = await readSeating(db, id)
