@@ -6,7 +6,9 @@ create table rooms (
   name text not null,
   cols integer not null check (cols > 0),
   rows integer not null check (rows > 0),
-  markers jsonb not null default '[]'
+  markers jsonb not null default '[]',
+  revision integer not null default 1,
+  retired_at timestamptz
 );
 
 create table bikes (
@@ -33,7 +35,15 @@ create table instructors (
   name_ar text not null default '',
   bio text not null default '',
   bio_ar text not null default '',
-  photo_url text
+  photo_url text,
+  retired_at timestamptz
+);
+
+-- Each upload gets a new id, so that its address can be cached for good.
+create table instructor_photos (
+  id uuid primary key default gen_random_uuid(),
+  instructor_id uuid not null unique references instructors,
+  jpeg bytea not null
 );
 
 create table classes (

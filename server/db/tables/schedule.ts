@@ -9,6 +9,8 @@ export type ScheduleTables = {
     cols: number
     rows: number
     markers: JSONColumnType<Marker[]>
+    revision: Generated<number>
+    retiredAt: Date | null
   }
   bikes: {
     id: Generated<string>
@@ -29,7 +31,9 @@ export type ScheduleTables = {
     bio: Generated<string>
     bioAr: Generated<string>
     photoUrl: string | null
+    retiredAt: Date | null
   }
+  instructorPhotos: { id: Generated<string>; instructorId: string; jpeg: Buffer }
   classes: {
     id: Generated<string>
     roomId: string

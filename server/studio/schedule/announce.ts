@@ -1,0 +1,48 @@
+import type { ClassSummary } from '@nabda/core/contract/classes'
+import { isActiveStatus } from '@nabda/core/rules/booking'
+import type { Unit } from '../../db/transact'
+import { queueNotices } from '../../notices/queue'
+import type { RiderEffect } from './change'
+import { readClassBookings, readDoubleBooked } from './queries'
+
+export function hasNewTime(before: ClassSummary, after: ClassSummary): boolean {
+  return after.startsAt !== before.startsAt || after.durationMin !== before.durationMin
+}
+
+/** Tells a class's riders of a new time, instructor or room. A new time frees them to cancel. */
+export async function announceChange(
+  unit: Unit,
+  before: ClassSummary,
+  after: ClassSummary,
+): Promise<RiderEffect[]> {
+  const { db } = unit
+  const classId = after.id
+  const isRetimed = hasNewTime(before, after)
+  if (!isRetimed && after.instructorId === before.instructorId && after.roomId === before.roomId) {
+    return []
+  }
+  if (isRetimed) {
+    await db
+      .updateTable('bookings')
+      .set({ cancelWindowHours: 0 })
+      .where('classId', '=', classId)
+      .where('status', 'in', ['booked', 'attended'])
+      .execute()
+  }
+
+  const booked = (await readClassBookings(db, classId)).filter(({ status }) =>
+    isActiveStatus(status),
+  )
+  await queueNotices(
+    unit,
+    booked.map(({ id: bookingId, userId, bikeNumber }) => ({
+      userId,
+      event: { kind: 'class_changed', class: after, before, bookingId, bikeNumber },
+    })),
+  )
+  const doubleBooked = isRetimed ? await readDoubleBooked(db, classId) : []
+  return booked.map(({ userId }) => ({
+    riderId: userId,
+    outcome: doubleBooked.includes(userId) ? 'double_booked' : 'told',
+  }))
+}

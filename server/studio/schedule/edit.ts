@@ -1,0 +1,100 @@
+import type { ParsedInput } from '@nabda/core/contract'
+import type { ClassSummary } from '@nabda/core/contract/classes'
+import type { ScheduledClass, Tally } from '@nabda/core/contract/studio/schedule'
+import { clashOf } from '@nabda/core/rules/schedule'
+import { endOf, isBefore, toIso } from '@nabda/core/rules/time'
+import { readSeating } from '../../classes/queries'
+import type { Unit } from '../../db/transact'
+import { badField, found, Refusal } from '../../refusal'
+import { offerGainedBikes, reseatDisplaced } from '../rooms/resettle'
+import { logStaffAction } from '../staffLog'
+import { announceChange, hasNewTime } from './announce'
+import { type Change, tallyOf, timetableLocks } from './change'
+import { readComingClasses, readScheduledClass } from './queries'
+import { readSurroundings } from './surroundings'
+
+/** Once a class has started, its texts and who taught it can still be put right. */
+async function checkEdit(unit: Unit, before: ClassSummary, after: ClassSummary): Promise<void> {
+  if (before.status === 'cancelled') throw new Refusal('class_cancelled')
+  const isMoved = hasNewTime(before, after) || after.roomId !== before.roomId
+  if (isMoved && !isBefore(unit.now, before.startsAt)) throw new Refusal('class_started')
+  if (isMoved && !isBefore(unit.now, after.startsAt)) throw badField('startsAt', 'in_the_past')
+  if (!isMoved && after.instructorId === before.instructorId) return
+
+  const around = await readSurroundings(unit.db, [after])
+  found(around.instructorFor(after))
+  const clash = clashOf(after, around.classes)
+  if (clash) throw new Refusal(clash.reason)
+}
+
+export function editClass(
+  actorId: string,
+  { params, body }: ParsedInput<'editClass'>,
+): Change<ScheduledClass> {
+  const classId = params.id
+  return {
+    locks: timetableLocks(() => [params]),
+    apply: async (unit, effects) => {
+      const before = await readSeating(unit.db, classId)
+      const startsAt = new Date(body.startsAt ?? before.class.startsAt)
+      const wanted = { ...before.class, ...body, startsAt: toIso(startsAt) }
+      await checkEdit(unit, before.class, wanted)
+      await unit.db
+        .updateTable('classes')
+        .set({ ...body, startsAt, endsAt: endOf(wanted) })
+        .where('id', '=', classId)
+        .execute()
+
+      if (isBefore(unit.now, startsAt)) {
+        // A new time can fall inside a bike's outage, or past its end, as well as a new room.
+        const after = await readSeating(unit.db, classId)
+        const reseated = await reseatDisplaced(unit, { before, after }, actorId)
+        const told = await announceChange(unit, before.class, after.class)
+        const promoted = await offerGainedBikes(unit, before)
+        const untouched = told.filter(
+          (rider) =>
+            rider.outcome !== 'told' || !reseated.some(({ riderId }) => riderId === rider.riderId),
+        )
+        effects.push({ class: after.class, riders: [...reseated, ...untouched, ...promoted] })
+      }
+      await logStaffAction(unit, actorId, 'class_edited', { classId })
+      return readScheduledClass(unit.db, classId)
+    },
+  }
+}
+
+export function swapInstructor(
+  actorId: string,
+  { body }: ParsedInput<'swapInstructor'>,
+): Change<Tally> {
+  const scope = { days: body, instructorId: body.instructorId }
+  const instructorId = body.substituteId
+  return {
+    locks: timetableLocks((db, now) => readComingClasses(db, now, scope)),
+    apply: async (unit, effects) => {
+      const hers = await readComingClasses(unit.db, unit.now, scope)
+      const around = await readSurroundings(unit.db, hers)
+      for (const before of hers) {
+        const instructor = found(around.instructorFor({ ...before, instructorId }))
+        const after = { ...before, instructorId, instructor }
+        const skipped = clashOf(after, around.classes)
+        if (skipped) {
+          effects.push({ class: before, riders: [], skipped })
+          continue
+        }
+        await unit.db
+          .updateTable('classes')
+          .set({ instructorId })
+          .where('id', '=', before.id)
+          .execute()
+        effects.push({ class: after, riders: await announceChange(unit, before, after) })
+      }
+      const tally = tallyOf(effects)
+      const subject = effects.find((effect) => !effect.skipped)?.class.instructor.name
+      if (subject) {
+        await logStaffAction(unit, actorId, 'instructor_swapped', { subject, amount: tally.done })
+      }
+      return tally
+    },
+  }
+}

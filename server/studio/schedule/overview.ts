@@ -1,0 +1,31 @@
+import type { ParsedInput, Reply } from '@nabda/core/contract'
+import type { OpeningProgress, ScheduledClass } from '@nabda/core/contract/studio/schedule'
+import type { Call } from '../../context'
+import {
+  readClassTypes,
+  readOpeningProgress,
+  readScheduledClass,
+  readScheduledClasses,
+} from './queries'
+
+export function showOpeningProgress({ db }: Call): Promise<OpeningProgress> {
+  return readOpeningProgress(db)
+}
+
+export async function showSchedule(
+  { db }: Call,
+  { query }: ParsedInput<'readSchedule'>,
+): Promise<Reply<'readSchedule'>> {
+  return { classes: await readScheduledClasses(db, query) }
+}
+
+export function showClass(
+  { db }: Call,
+  { params }: ParsedInput<'readScheduledClass'>,
+): Promise<ScheduledClass> {
+  return readScheduledClass(db, params.id)
+}
+
+export async function listClassTypes({ db }: Call): Promise<Reply<'listClassTypes'>> {
+  return { types: await readClassTypes(db) }
+}
