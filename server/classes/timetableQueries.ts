@@ -17,7 +17,10 @@ export function sharingFriendsOf(userId: string): RawBuilder<string[]> {
       and friend.share_bookings)`
 }
 
-export type TimetableFacts = {
+export type Selection = { from: Date; to: Date } | { classId: string }
+
+/** What staff published, which is the same for every rider and seldom changes. */
+export type Programme = {
   cancelWindowHours: number
   bookingOpensDays: number
   classes: {
@@ -25,56 +28,81 @@ export type TimetableFacts = {
     playlistTitle: string
     playlistTags: string[]
     finalCapacity: number | null
-    taken: number
   }[]
   bikes: (BikeService & { roomId: string })[]
-  /** Hers, and those of friends who share. */
-  seats: {
-    id: string
-    classId: string
-    userId: string
-    firstName: string
-    lastName: string
-    bikeNumber: number
-  }[]
-  positions: Record<string, number>
 }
 
-type Selection = { from: Date; to: Date } | { classId: string }
+export type KnownSeat = {
+  id: string
+  userId: string
+  firstName: string
+  lastName: string
+  bikeNumber: number
+}
+
+type TimetableFacts = {
+  /** Differs whenever a row behind the programme does. */
+  version: string
+  /** Null if it is still the version that the caller knows. */
+  programme: Programme | null
+  /** Bikes taken, in the order of the programme's classes. */
+  taken: number[]
+  /** By class: her own seat, and those of friends who share. */
+  seats: Record<string, KnownSeat[]>
+  positions: Record<string, number>
+}
 
 export async function readTimetableFacts(
   db: Db,
   userId: string,
   selection: Selection,
+  knownVersion = '',
 ): Promise<TimetableFacts> {
   const chosen =
     'classId' in selection
       ? sql`id = ${selection.classId}`
       : sql`starts_at between ${selection.from} and ${selection.to} and status <> 'cancelled'`
+  // xmin is the transaction that last wrote a row, so no write has to remember to mark a change.
   const [facts] = await rowsOf(
     db,
     sql<TimetableFacts>`
-      with c as (select * from classes where ${chosen})
-      select cancel_window_hours, booking_opens_days,
-        (select coalesce(json_agg(json_build_object(
-            'summary', ${classSummaryJson}, 'playlistTitle', c.playlist_title,
-            'playlistTags', c.playlist_tags, 'finalCapacity', c.final_capacity,
-            'taken', (select count(*) from bookings b where b.class_id = c.id and ${isActive('b')})
-          ) order by c.starts_at, c.id), '[]')
-          from c join instructors i on i.id = c.instructor_id) as classes,
-        (select coalesce(json_agg(json_build_object(
-            'roomId', room_id, 'inService', in_service, 'outUntil', out_until)), '[]')
-          from bikes where retired_at is null) as bikes,
-        (select coalesce(json_agg(json_build_object(
-            'id', b.id, 'classId', b.class_id, 'userId', b.user_id, 'firstName', u.first_name,
-            'lastName', u.last_name, 'bikeNumber', k.number) order by k.number), '[]')
-          from bookings b join users u on u.id = b.user_id join bikes k on k.id = b.bike_id
-          where b.user_id = any(${sharingFriendsOf(userId)} || ${userId}::uuid) and ${isActive('b')}
+      with c as (select xmin, * from classes where ${chosen}),
+      k as (
+        select xmin, room_id, in_service, out_until from bikes
+        where room_id = any(array(select distinct room_id from c)) and retired_at is null
+      ), stamp as materialized (
+        select md5(concat(
+          array(select xmin from c order by starts_at, id), array(select xmin from k),
+          array(select xmin from instructors), (select xmin from settings))) as version
+      )
+      select version,
+        case when version <> ${knownVersion} then (
+          select json_build_object(
+            'cancelWindowHours', cancel_window_hours, 'bookingOpensDays', booking_opens_days,
+            'classes', array(
+              select json_build_object('summary', ${classSummaryJson},
+                'playlistTitle', c.playlist_title, 'playlistTags', c.playlist_tags,
+                'finalCapacity', c.final_capacity)
+              from c join instructors i on i.id = c.instructor_id order by c.starts_at, c.id),
+            'bikes', array(
+              select json_build_object('roomId', room_id, 'inService', in_service,
+                'outUntil', out_until) from k))
+          from settings) end as programme,
+        to_json(array(
+          select (select count(*) from bookings b where b.class_id = c.id and ${isActive('b')})
+          from c order by starts_at, id)) as taken,
+        (select coalesce(json_object_agg(class_id, seats), '{}') from (
+          select b.class_id, json_agg(json_build_object('id', b.id, 'userId', u.id,
+            'firstName', u.first_name, 'lastName', u.last_name,
+            'bikeNumber', (select number from bikes where id = b.bike_id))
+            order by u.first_name, u.id) as seats
+          from users u join bookings b on b.user_id = u.id and ${isActive('b')}
+          where u.id = any(${sharingFriendsOf(userId)} || ${userId}::uuid)
             and b.ends_at between (select min(ends_at) from c) and (select max(ends_at) from c)
-        ) as seats,
+          group by b.class_id) known) as seats,
         (select coalesce(json_object_agg(w.class_id, ${sql.raw(WAITLIST_RANK)}), '{}')
           from waitlist_entries w where w.user_id = ${userId}) as positions
-      from settings`,
+      from stamp`,
   )
   return found(facts)
 }

@@ -97,3 +97,25 @@ test('only a friend who shares is named, and only while she shares', async () =>
   expect((await list(me, '2027-01-15'))[0].friends).toEqual([])
   expect((await me.call('readBikeMap', { params: session })).bikes[0].state).toBe('taken')
 })
+
+test('a change to a class, its instructor or a setting shows in the very next reply', async () => {
+  const session = await studio.addClass({ startsAt: '2027-01-18T15:00:00Z' })
+  const rider = await studio.addRider()
+  const { db } = studio
+  const after = async (change) => {
+    await list(rider, '2027-01-18')
+    await change.execute()
+    return (await list(rider, '2027-01-18'))[0]
+  }
+
+  const renamed = await after(
+    db.updateTable('classes').set({ type: 'Rhythm' }).where('id', '=', session.id),
+  )
+  expect(renamed.type).toBe('Rhythm')
+  expect((await after(db.updateTable('instructors').set({ name: 'Dana' }))).instructor.name).toBe(
+    'Dana',
+  )
+  expect((await after(db.updateTable('settings').set({ cancelWindowHours: 2 }))).cancelBy).toBe(
+    '2027-01-18T13:00:00.000Z',
+  )
+})
