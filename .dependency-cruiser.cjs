@@ -36,6 +36,11 @@ module.exports = {
 
     forbid('only-entries-import-the-app', { path: '^src/' }, { path: '^src/App\\.tsx$' }),
     forbid(
+      'only-the-app-imports-providers',
+      { path: '^src/[^/]+/', pathNot: '^src/providers/' },
+      { path: '^src/providers/' },
+    ),
+    forbid(
       'screens-take-only-types-from-navigation',
       { path: '^src/screens/' },
       { path: '^src/navigation/', ...atRunTime },

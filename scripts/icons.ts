@@ -6,10 +6,10 @@ const ANDROID = 'android/app/src/main/res'
 const WHITE = '#FFFFFF'
 const PINK = '#FF6B8E'
 
-// The mark, in a square of 100.
-const WHEEL = 'M4,50 a46,46 0 1,0 92,0 a46,46 0 1,0 -92,0 Z'
-const PULSE = 'M19,52 H32 L41,29 L55,72 L64,45 L69,52 H81'
-const STROKE = 7
+// The app's Mark component, scaled to a square of 100.
+const WHEEL = 'M3,50 a47,47 0 1,0 94,0 a47,47 0 1,0 -94,0 Z'
+const PULSE = 'M17,52 H34.3 L42.6,27.8 L56.5,74 L64.8,52 H83'
+const STROKE = 6
 
 const GLOW = `<radialGradient id="glow" cy="0.4" r="0.75">
   <stop stop-color="#8A1538"/><stop offset="1" stop-color="#0B0B0C"/>
