@@ -20,3 +20,12 @@ export function joinObstacle(
   const obstacle = entryObstacle(facts, now)
   return obstacle === 'overlapping_booking' || obstacle === 'booking_limit' ? null : obstacle
 }
+
+/** The facts, with the shorter window that her entry may carry. */
+export function underEntryWindow<Facts extends { cancelWindowHours: number }>(
+  facts: Facts,
+  entry: { cancelWindowHours: number | null },
+): Facts {
+  const cancelWindowHours = Math.min(facts.cancelWindowHours, entry.cancelWindowHours ?? Infinity)
+  return { ...facts, cancelWindowHours }
+}

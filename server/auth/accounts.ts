@@ -5,11 +5,13 @@ import type { Unit } from '../db/transact'
 import { keyedHash } from './hashes'
 
 // No 0, O, 1, I or L, which are misread when a code is passed on.
-const FRIEND_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
+const LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ'
+const DIGITS = '23456789'
 
+/** It starts with a letter, so that it can never be taken for a phone number. */
 export function newFriendCode(): string {
-  const pick = (): string => FRIEND_CODE_ALPHABET.charAt(randomInt(FRIEND_CODE_ALPHABET.length))
-  return Array.from({ length: 8 }, pick).join('')
+  const pick = (from: string): string => from.charAt(randomInt(from.length))
+  return pick(LETTERS) + Array.from({ length: 7 }, () => pick(LETTERS + DIGITS)).join('')
 }
 
 /**

@@ -9,7 +9,7 @@ import type { Unit } from '../db/transact'
 import type { Returned } from '../notices/events'
 import { lapseExpiredLots } from './expiry'
 import { grantLot } from './grantLot'
-import { appendToLedger, readMeans } from './queries'
+import { appendToLedger, type LedgerRow, readMeans } from './queries'
 
 type Cause = { by: 'rider' | 'studio'; actorId: string | null }
 
@@ -43,7 +43,15 @@ export async function returnPayment(unit: Unit, booking: Booking, cause: Cause):
     .select(['id', 'unlimited', 'remaining', 'expiresAt', 'voidedAt'])
     .where('id', '=', lotId)
     .executeTakeFirstOrThrow()
-  if (lot.unlimited || lot.voidedAt) return 'nothing'
+  if (lot.unlimited) return 'nothing'
+
+  const row = { userId, lotId, actorId: cause.actorId, bookingId: booking.id }
+  const returned: LedgerRow = { ...row, kind: 'returned', delta: 1 }
+  if (lot.voidedAt) {
+    // She has had the money back for this credit already.
+    await appendToLedger(unit, [returned, { ...row, kind: 'voided', delta: -1 }])
+    return 'nothing'
+  }
 
   // The expiry job may not have been round yet, and lapsed credits must not revive with the lot.
   if (isExpired(lot, now)) await lapseExpiredLots(unit, [userId])
@@ -51,8 +59,6 @@ export async function returnPayment(unit: Unit, booking: Booking, cause: Cause):
   if (expiresAt > lot.expiresAt) {
     await db.updateTable('creditLots').set({ expiresAt }).where('id', '=', lotId).execute()
   }
-  await appendToLedger(unit, [
-    { userId, lotId, kind: 'returned', delta: 1, actorId: cause.actorId, bookingId: booking.id },
-  ])
+  await appendToLedger(unit, [returned])
   return 'credit'
 }

@@ -1,5 +1,5 @@
 import { cancelPhase, termsOf } from '@nabda/core/rules/cancellation'
-import { isStillWaiting } from '@nabda/core/rules/waitlist'
+import { isStillWaiting, underEntryWindow } from '@nabda/core/rules/waitlist'
 import { readSeating } from '../classes/queries'
 import type { Context } from '../context'
 import { transact, type Unit } from '../db/transact'
@@ -8,8 +8,8 @@ import { readQueue, readWaitingTerms, removeFromQueue } from './queries'
 
 async function dropLapsedEntries(unit: Unit, classId: string): Promise<void> {
   const seating = await readSeating(unit.db, classId)
-  const terms = termsOf(seating)
   for (const entry of await readQueue(unit.db, { classId })) {
+    const terms = termsOf(underEntryWindow(seating, entry))
     if (isStillWaiting(entry, terms, unit.now)) continue
     const { userId } = entry
     await removeFromQueue(unit, { classId, userId })

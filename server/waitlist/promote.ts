@@ -1,7 +1,7 @@
 import { skipReason, type SkipReason } from '@nabda/core/contract/waitlist'
 import { decideBooking } from '@nabda/core/rules/booking'
 import { termsOf } from '@nabda/core/rules/cancellation'
-import { isStillWaiting } from '@nabda/core/rules/waitlist'
+import { isStillWaiting, underEntryWindow } from '@nabda/core/rules/waitlist'
 import { readSeatFacts, type SeatFacts } from '../bookings/factQueries'
 import { placeBooking } from '../bookings/place'
 import type { Unit } from '../db/transact'
@@ -41,7 +41,8 @@ export async function promoteWaitlist(
   for (const entry of await readQueue(unit.db, { classId })) {
     const [bikeId] = bikeIds
     if (!bikeId) break
-    const facts = await readSeatFacts(unit, { riderId: entry.userId, classId, bikeId })
+    const seat = { riderId: entry.userId, classId, bikeId }
+    const facts = underEntryWindow(await readSeatFacts(unit, seat), entry)
     if (!isStillWaiting(entry, termsOf(facts), unit.now)) continue
 
     const decision = decideBooking(facts, false, unit.now)

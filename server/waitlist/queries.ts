@@ -15,14 +15,17 @@ export function readQueue(
 ): Promise<QueuedRider[]> {
   return db
     .selectFrom('waitlistEntries as w')
-    .select(['id', 'userId', 'classId', 'onlyWhileRefundable', 'skippedFor', 'createdAt'])
+    .select(['id', 'userId', 'classId', 'onlyWhileRefundable', 'cancelWindowHours'])
+    .select(['skippedFor', 'createdAt'])
     .select(sql.raw<number>(WAITLIST_RANK).as('position'))
     .where((eb) => eb.and(of))
     .orderBy('w.position')
     .execute()
 }
 
-type NewEntry = Pick<QueuedRider, 'userId' | 'classId' | 'onlyWhileRefundable'>
+type NewEntry = Pick<QueuedRider, 'userId' | 'classId' | 'onlyWhileRefundable'> & {
+  cancelWindowHours?: number
+}
 
 /** A rider who is already waiting keeps her place. The class must be locked. */
 export async function addToQueue(
@@ -70,7 +73,7 @@ export function readWaitingTerms(db: Db): Promise<WaitingTerms[]> {
     .selectFrom('waitlistEntries')
     .innerJoin('classes', 'classes.id', 'classId')
     .crossJoin('settings')
-    .select(['classId', 'startsAt', 'onlyWhileRefundable', 'cancelWindowHours'])
+    .select(['classId', 'startsAt', 'onlyWhileRefundable', 'settings.cancelWindowHours'])
     .distinct()
     .execute()
 }

@@ -105,6 +105,8 @@ create table waitlist_entries (
   -- Orders the queue and may have gaps. The position that she sees is her rank.
   position integer not null,
   only_while_refundable boolean not null,
+  -- The window of a booking that she lost to a broken bike, which she keeps.
+  cancel_window_hours integer,
   skipped_for text,
   created_at timestamptz not null,
   unique (class_id, position),

@@ -53,6 +53,7 @@ export type BookingTables = {
     classId: string
     position: number
     onlyWhileRefundable: boolean
+    cancelWindowHours: number | null
     skippedFor: SkipReason | null
     createdAt: Date
   }
