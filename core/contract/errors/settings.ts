@@ -1,1 +1,3 @@
-export const settingsErrors = {} as const
+export const settingsErrors = {
+  waiver_unchanged: [409, 'The waiver already reads like that'],
+} as const

@@ -1,4 +1,21 @@
 import type { riderRoutes } from '@nabda/core/contract/studio/riders'
 import type { Area } from '../../area'
+import { listBookings, listPast } from '../../bookings/lists'
+import { adjustCredits } from './adjustCredits'
+import { correctRider, readRecord } from './record'
+import { searchRiders } from './search'
+import { deactivateRider, reactivateRider, setRole } from './standing'
 
-export const riderArea: Area<typeof riderRoutes> = { handlers: {} }
+export const riderArea: Area<typeof riderRoutes> = {
+  handlers: {
+    searchRiders,
+    readRider: ({ db }, { params }) => readRecord(db, params.id),
+    correctRider,
+    listRiderBookings: (call, { params }) => listBookings(call, params.id),
+    listRiderPast: (call, { params, query }) => listPast(call, params.id, query.after),
+    adjustCredits,
+    deactivateRider,
+    reactivateRider,
+    setRole,
+  },
+}

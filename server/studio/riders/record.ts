@@ -1,0 +1,46 @@
+import type { ParsedInput } from '@nabda/core/contract'
+import { riderRecord, type RiderRecord } from '@nabda/core/contract/studio/riders'
+import { isProfileComplete } from '@nabda/core/rules/eligibility'
+import { studioDateOf, toIso } from '@nabda/core/rules/time'
+import { readUser } from '../../account/queries'
+import type { Call } from '../../context'
+import { answerOnce } from '../../db/answerOnce'
+import type { Db } from '../../db/tables'
+import { badField } from '../../refusal'
+import { logStaffAction } from '../staffLog'
+
+/** Refuses an account that is missing or deleted. */
+export async function readRecord(db: Db, id: string): Promise<RiderRecord> {
+  const user = await readUser(db, id)
+  const { deactivatedAt, deactivationReason } = await db
+    .selectFrom('users')
+    .select(['deactivatedAt', 'deactivationReason'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow()
+  // Parsing drops the fields that are hers alone.
+  return riderRecord.parse({
+    ...user,
+    deactivatedAt: deactivatedAt && toIso(deactivatedAt),
+    deactivationReason,
+  })
+}
+
+export function correctRider(
+  call: Call,
+  { params, body }: ParsedInput<'correctRider'>,
+): Promise<RiderRecord> {
+  const riderId = params.id
+  return answerOnce(call, { riderIds: [riderId] }, async (unit) => {
+    const { db, now } = unit
+    const corrected = { ...(await readRecord(db, riderId)), ...body }
+    if (body.dob && body.dob > studioDateOf(now)) throw badField('dob', 'in_the_future')
+    const setUpAt = isProfileComplete(corrected) ? now : null
+    await db
+      .updateTable('users')
+      .set((eb) => ({ ...body, setUpAt: eb.fn.coalesce('setUpAt', eb.val(setUpAt)) }))
+      .where('id', '=', riderId)
+      .execute()
+    await logStaffAction(unit, call.actor.id, 'rider_edited', { riderId })
+    return corrected
+  })
+}
