@@ -25,6 +25,14 @@ export function embed(text: string, language: Language): string {
   return (language === 'ar' ? LEFT_TO_RIGHT : ARABIC_LETTER).test(text) ? isolate(text) : text
 }
 
+/** The way a text runs if all its letters are of one script, as in a bio with no translation. */
+export function scriptDirection(text: string): 'ltr' | 'rtl' | null {
+  const own = text.replace(/\u2068.*?\u2069/g, '')
+  const arabic = ARABIC_LETTER.test(own)
+  if (arabic === /[a-z]/i.test(own)) return null
+  return arabic ? 'rtl' : 'ltr'
+}
+
 /** "+974 5512 3456", from E.164. */
 export function formatPhone(phone: string, language: Language): string {
   return embed(parsePhoneNumberFromString(phone)?.formatInternational() ?? phone, language)

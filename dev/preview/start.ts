@@ -1,5 +1,5 @@
 import { createServer } from 'vite'
-import { apiProxy, previewConfig } from './viteConfig'
+import { previewConfig, serverProxy } from './viteConfig'
 
 type Options = { port: number; apiUrl: string; devUrl: string }
 
@@ -13,7 +13,7 @@ export async function startPreview({ port, apiUrl, devUrl }: Options): Promise<P
       host: '127.0.0.1',
       port,
       strictPort: true,
-      proxy: { '/api/': apiProxy(apiUrl), '/dev/': devUrl },
+      proxy: { ...serverProxy({ target: apiUrl }), '/dev/': devUrl },
       warmup: { clientFiles: ['./main.tsx'] },
     },
   })

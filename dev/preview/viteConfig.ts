@@ -22,6 +22,8 @@ export const previewConfig = {
   cacheDir: fileURLToPath(new URL('../../node_modules/.vite/preview', import.meta.url)),
 } satisfies InlineConfig
 
-export function apiProxy(target: string): ProxyOptions {
-  return { target, ws: true, rewrite: (path) => path.replace(/^\/api/, '') }
+/** The API, and the server's public pages at the addresses that its e-mails give. */
+export function serverProxy(options: ProxyOptions): Record<string, ProxyOptions> {
+  const rewrite = (path: string): string => path.replace(/^\/api/, '')
+  return { '^/(api/|privacy|delete-account|\\.well-known/)': { ...options, ws: true, rewrite } }
 }

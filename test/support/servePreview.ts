@@ -1,20 +1,17 @@
 import type { AddressInfo } from 'node:net'
 import { createLogger, preview, type ProxyOptions } from 'vite'
-import { apiProxy, previewConfig } from '../../dev/preview/viteConfig'
+import { previewConfig, serverProxy } from '../../dev/preview/viteConfig'
 
 /** Serves the run's build. The server needs this address to start, so it is named afterwards. */
 export async function servePreview() {
   let proxyOptions: ProxyOptions
-  const proxy: ProxyOptions = {
-    ...apiProxy(''),
-    configure: (_, options) => (proxyOptions = options),
-  }
+  const proxy = serverProxy({ configure: (_, options) => (proxyOptions = options) })
   const server = await preview({
     ...previewConfig,
     // Each page that closes drops a socket, which Vite would report.
     customLogger: createLogger('silent'),
     build: { outDir: process.env.NABDA_TEST_PREVIEW },
-    preview: { host: '127.0.0.1', port: 0, proxy: { '/api/': proxy } },
+    preview: { host: '127.0.0.1', port: 0, proxy },
   })
   return {
     url: `http://localhost:${(server.httpServer.address() as AddressInfo).port}`,

@@ -65,6 +65,10 @@ body {
 .large-text [dir='auto']:not([data-testid='fixed-size-text']) {
   zoom: 2;
 }
+/* A phone detaches the tabs that are not in front. */
+.app [aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
 .app * {
   scrollbar-width: none;
 }

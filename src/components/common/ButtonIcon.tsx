@@ -58,5 +58,5 @@ const useStyles = makeStyles(({ colors, radius, target }) => ({
   },
   filled: { backgroundColor: colors.fill, borderRadius: radius.button },
   disabled: { opacity: 0.35 },
-  badge: { end: 2, position: 'absolute', top: 2 },
+  badge: { end: 0, position: 'absolute', top: 0 },
 }))

@@ -53,5 +53,5 @@ const useStyles = makeStyles(({ colors, margin, radius }) => ({
     paddingHorizontal: 4,
   },
   tall: { flex: 1, gap: 2, minHeight: 72, paddingVertical: 12 },
-  low: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
+  low: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 4 },
 }))

@@ -14,6 +14,8 @@ type Props = {
   title?: string
   subtitle?: string
   onBack?: () => void
+  /** In the back arrow's place, where there is none. */
+  leading?: ReactNode
   actions?: ReactNode
   tabs?: ReactNode
 }
@@ -21,7 +23,8 @@ type Props = {
 /** What the title needs before any room is spent on centring it. */
 const TITLE_ROOM = 150
 
-export default function Header({ title, subtitle, onBack, actions, tabs }: Props): ReactElement {
+export default function Header(props: Props): ReactElement {
+  const { title, subtitle, onBack, leading, actions, tabs } = props
   const { t } = useTranslation()
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
@@ -33,13 +36,15 @@ export default function Header({ title, subtitle, onBack, actions, tabs }: Props
       <OnDark>
         <View style={[styles.bar, cramped && styles.wrapping]}>
           <View style={[styles.start, { minWidth: balance }]}>
-            {onBack && (
+            {onBack ? (
               <ButtonIcon
                 directional
                 icon={ChevronLeft}
                 label={t('common.back')}
                 onPress={onBack}
               />
+            ) : (
+              leading
             )}
           </View>
           <View style={[styles.title, cramped && styles.roomyTitle]}>

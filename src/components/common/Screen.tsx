@@ -15,6 +15,7 @@ type Props = ScreenBodyProps & {
   subtitle?: string
   /** By default the arrow goes back, where there is a screen to go back to. Null hides it. */
   onBack?: (() => void) | null
+  leading?: ReactNode
   actions?: ReactNode
   tabs?: ReactNode
   /** Stays at the foot, clear of the keyboard and the home bar. */
@@ -22,15 +23,8 @@ type Props = ScreenBodyProps & {
 }
 
 /** The frame of every screen. For a dark one, put it inside `OnDark`. */
-export default function Screen({
-  title,
-  subtitle,
-  onBack,
-  actions,
-  tabs,
-  footer,
-  ...body
-}: Props): ReactElement {
+export default function Screen(props: Props): ReactElement {
+  const { title, subtitle, onBack, leading, actions, tabs, footer, ...body } = props
   const styles = useStyles()
   const navigation = useNavigation()
   const { key } = useRoute()
@@ -53,6 +47,7 @@ export default function Screen({
           title={title}
           subtitle={subtitle}
           onBack={onBack ?? goBack}
+          leading={leading}
           actions={actions}
           tabs={tabs}
         />

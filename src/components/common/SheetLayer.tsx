@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useContext, useEffect, useId, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '../../global/hooks/useLayout'
@@ -50,10 +50,17 @@ export default function SheetLayer({ visible, onClose, onHidden, ...panel }: Pro
       backdropOpacity={0.55}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={styles.backdrop}
+        />
+      }
       deviceHeight={height}
       deviceWidth={width}
       onBackButtonPress={requestClose}
-      onBackdropPress={requestClose}
       onModalHide={onHidden}
       onModalWillHide={() => Keyboard.dismiss()}
       style={styles.modal}>
@@ -75,6 +82,7 @@ export default function SheetLayer({ visible, onClose, onHidden, ...panel }: Pro
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: 'black', flex: 1 },
   modal: { margin: 0 },
   place: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   leaving: { pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { scriptDirection } from '@nabda/core/format/text'
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps } from 'react-native'
 import { useTheme } from '../../global/hooks/useTheme'
@@ -16,9 +17,13 @@ type Props = TextProps & {
 // A phone reads left as the start of the line, in either direction.
 const alignments = { start: 'left', center: 'center', end: 'right' } as const
 
+// Tajawal sits high in its line.
+const lowered = { transform: [{ translateY: 2 }] }
+
 export default function Text(props: Props): ReactElement {
   const { variant = 'body', color = 'ink', weight, align = 'start', fixed, style, ...rest } = props
   const theme = useTheme()
+  const ownDirection = typeof rest.children === 'string' ? scriptDirection(rest.children) : null
   return (
     <NativeText
       allowFontScaling={!fixed}
@@ -26,12 +31,13 @@ export default function Text(props: Props): ReactElement {
       {...rest}
       style={[
         theme.type(variant),
+        theme.language === 'ar' && lowered,
         weight && { fontFamily: theme.fonts[weight] },
         {
           color: theme.colors[color],
           maxWidth: '100%',
           textAlign: alignments[align],
-          writingDirection: theme.direction,
+          writingDirection: ownDirection ?? theme.direction,
         },
         style,
       ]}
