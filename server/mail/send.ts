@@ -1,8 +1,12 @@
 import type { Context } from '../context'
+import { enqueueJob } from '../jobs/enqueue'
 import { layOutLetter } from './letter'
+import type { Mailer } from './mailer'
 import { type DueMail, takeDueMail } from './queries'
 
-// About a day, since a mail server that is set up wrongly also refuses addresses.
+// Few enough that a shutdown can wait for them.
+const MAILS_PER_JOB = 10
+// About a day's worth, since a mail server that is set up wrongly also refuses addresses.
 const TRIES_FOR_A_REFUSED_ADDRESS = 100
 
 type SmtpError = { command?: string; responseCode?: number }
@@ -17,19 +21,32 @@ async function post({ env, mailer }: Context, mail: DueMail): Promise<void> {
   })
 }
 
-export async function sendMail(ctx: Context): Promise<void> {
-  let mail: DueMail | undefined
-  while ((mail = await takeDueMail(ctx.db, ctx.clock.now()))) {
+/** Resolves to whether more may be waiting. */
+async function postSome(ctx: Context): Promise<boolean> {
+  for (let count = 0; count < MAILS_PER_JOB; count++) {
+    const mail = await takeDueMail(ctx.db, ctx.clock.now())
+    if (!mail) return false
     try {
       await post(ctx, mail)
     } catch (error) {
       ctx.log.warn({ err: error, tries: mail.tries }, 'an e-mail could not be sent')
       const { command, responseCode } = error as SmtpError
       // No answer at all is an outage, and the rest would only wait for the same silence.
-      if (!responseCode) return
+      if (!responseCode) return false
       const isRefused = command === 'RCPT TO' && responseCode >= 500
       if (!isRefused || mail.tries < TRIES_FOR_A_REFUSED_ADDRESS) continue
     }
     await ctx.db.deleteFrom('mailOutbox').where('id', '=', mail.id).execute()
   }
+  return true
+}
+
+const busyMailers = new WeakSet<Mailer>()
+
+/** One at a time in a process, so that a silent mail server cannot hold up every worker. */
+export async function sendMail(ctx: Context): Promise<void> {
+  if (busyMailers.has(ctx.mailer)) return
+  busyMailers.add(ctx.mailer)
+  const hasMore = await postSome(ctx).finally(() => busyMailers.delete(ctx.mailer))
+  if (hasMore) await enqueueJob(ctx.db, 'sendMail')
 }

@@ -1,8 +1,24 @@
+import type { Notice, NoticeSettings } from '@nabda/core/contract/notices'
+import type { Db } from '../db/tables'
 import type { Unit } from '../db/transact'
+import { readNotices } from './queries'
+import { readNoticeSettings } from './settings'
+
+type NoticeExport = {
+  notices: Pick<Notice, 'title' | 'body' | 'createdAt'>[]
+  noticeSettings: NoticeSettings
+}
+
+export async function exportNotices(db: Db, userId: string): Promise<NoticeExport> {
+  const notices = await readNotices(db, userId, {})
+  return {
+    notices: notices.map(({ title, body, createdAt }) => ({ title, body, createdAt })),
+    noticeSettings: await readNoticeSettings(db, userId),
+  }
+}
 
 /** For a deletion, with her row locked: her notices and mail, and those of others that name her. */
 export async function eraseNotices({ db }: Unit, userId: string): Promise<void> {
-  // The outbox goes first: that waits for a notice which is moving into an inbox at this moment.
   for (const table of ['noticeOutbox', 'notifications'] as const) {
     await db
       .deleteFrom(table)

@@ -32,9 +32,8 @@ create index notifications_age on notifications (created_at);
 create table notice_settings (
   user_id uuid primary key references users,
   reminders boolean not null,
-  credits boolean not null,
-  friends boolean not null,
-  email_reminders boolean not null
+  expiry boolean not null,
+  friends boolean not null
 );
 
 -- What the sweeps have already said: of a booking for one start time, or of a lot for one expiry.

@@ -1,4 +1,5 @@
 import type { Language } from '@nabda/core/contract/account'
+import type { NoticeKind, NoticeLink, NoticeSettings } from '@nabda/core/contract/notices'
 import type { Generated, JSONColumnType } from 'kysely'
 import type { Letter } from '../../mail/letter'
 import type { NoticeEvent } from '../../notices/events'
@@ -18,14 +19,14 @@ export type NoticeTables = {
     serial: number
     userId: string
     aboutUserId: string | null
-    kind: string
+    kind: NoticeKind
     title: string
     body: string
-    link: JSONColumnType<object>
+    link: JSONColumnType<NoticeLink>
     createdAt: Date
     readAt: Date | null
   }
-  noticeSettings: { userId: string }
+  noticeSettings: NoticeSettings & { userId: string }
   noticeMarks: { subjectId: string; dueAt: Date }
   mailOutbox: {
     id: Generated<string>

@@ -1,1 +1,114 @@
-export default {}
+export default {
+  when: '{{day}} at {{time}}',
+  facts: { class: 'Class', instructor: 'Instructor', day: 'Day', time: 'Time', bike: 'Bike' },
+  note: 'Open the Nabda app for the details, or to make a change.',
+  optionalNote: 'You can turn these off in the Nabda app, under Account.',
+  returned: {
+    credit: 'Your credit is back in your wallet.',
+    trial: 'Your free trial is yours to use again.',
+    complimentary: 'A complimentary credit is in your wallet, in place of your free trial.',
+  },
+  waitlist_booked: {
+    title: 'You’re in: {{type}}, bike {{bike}}',
+    body: 'A bike came free, so we booked you from the waitlist for {{type}} on {{when}}.',
+    credit: 'It used 1 credit.',
+    membership: 'Your membership covers it.',
+    freeUntil: 'You can cancel for free until {{deadline}}.',
+    late: 'Free cancellation has already ended for this class.',
+  },
+  waitlist_skipped: {
+    title: 'We couldn’t book you from the waitlist',
+    body: 'A bike came free in {{type}} on {{when}},',
+    no_credit: 'but you have no credit for it.',
+    booking_limit: 'but you already have as many bookings as the studio allows.',
+    overlapping_booking: 'but you have another class at that time.',
+    waiver_required: 'but you have not accepted the current waiver.',
+    profile_incomplete: 'but your profile is not complete.',
+    under_age: 'but riders must be 16 or over.',
+    stillFree: 'You keep your place, and can book the bike yourself while it is free.',
+    placeKept: 'You keep your place for the next one.',
+  },
+  waitlist_ended: {
+    title: 'You’re off the waitlist',
+    body: 'Free cancellation has ended for {{type}} on {{when}}, so we took you off its waitlist, as you asked. You can join again until it starts.',
+  },
+  reminder: {
+    title: '{{type}} starts at {{time}}',
+    body: 'You’re on bike {{bike}} with {{instructor}}, {{when}}.',
+  },
+  booked_by_staff: {
+    title: 'You’re booked: {{type}}, bike {{bike}}',
+    body: 'The desk booked you for {{type}} with {{instructor}} on {{when}}.',
+  },
+  cancelled_by_staff: {
+    title: 'Your booking is cancelled',
+    body: 'The desk cancelled your booking for {{type}} on {{when}}.',
+  },
+  class_cancelled: {
+    title: '{{type}} is cancelled',
+    body: 'We’re sorry: the studio has cancelled {{type}} on {{when}}.',
+    waiting: 'Its waitlist is closed too.',
+  },
+  class_changed: {
+    title: 'Your {{type}} class has changed',
+    body: 'There is a change to {{type}} on {{when}}.',
+    time: '{{type}} has moved from {{when}} to {{now}}.',
+    type: 'The class is now {{type}}.',
+    instructor: '{{instructor}} is teaching in place of {{was}}.',
+    duration_one: 'It now lasts 1 minute.',
+    duration_other: 'It now lasts {{count}} minutes.',
+    bike: 'You’re still booked, on bike {{bike}}.',
+    room: 'It is in another room, where you’re on bike {{bike}}.',
+    freeCancel: 'If the new time doesn’t suit you, cancel for free until it starts.',
+  },
+  bike_changed: {
+    title: 'You’re now on bike {{bike}}',
+    body: 'Your bike for {{type}} on {{when}} has changed from {{was}} to {{bike}}. You can pick any free bike instead until the class starts.',
+  },
+  bike_lost: {
+    title: 'Bike {{bike}} is out of service',
+    body: 'We’re sorry: no other bike is free in {{type}} on {{when}}, so your booking is cancelled and you’re at the front of the waitlist.',
+  },
+  forfeit_returned: {
+    title: 'Your forfeit is returned',
+    body: 'The studio has waived your forfeit for {{type}} on {{when}}.',
+  },
+  class_message: { title: 'A message about {{type}} at {{time}}' },
+  order_refunded: {
+    title: 'Your purchase is refunded',
+    body: '{{product}} was refunded and can no longer be used.',
+    voided_one: 'Its 1 unused credit has left your wallet.',
+    voided_other: 'Its {{count}} unused credits have left your wallet.',
+    cancelled: 'Your booking for {{type}} on {{when}} is cancelled.',
+  },
+  price_mismatch: {
+    title: 'A store charged a different price',
+    body: 'A store charged {{charged}} for {{product}}, but the Shop shows {{price}}. Change one of the two so that they agree.',
+  },
+  credits_adjusted: {
+    added_one: '1 credit added',
+    added_other: '{{count}} credits added',
+    removed_one: '1 credit removed',
+    removed_other: '{{count}} credits removed',
+    body: 'The studio has updated your wallet.',
+    bookBy: 'Book by the end of {{day}}.',
+    askDesk: 'Ask the desk if you have a question.',
+  },
+  credits_expiring: {
+    title_one: '1 credit expires soon',
+    title_other: '{{count}} credits expire soon',
+    body: 'Book by the end of {{day}}. The class itself can be later.',
+    membershipTitle: 'Your membership ends soon',
+    membershipBody:
+      'It covers classes until the end of {{day}}. If you renew now, the new one starts when this one ends.',
+  },
+  friend_request: { title: 'New friend request', body: '{{friend}} would like to be your friend.' },
+  friend_accepted: {
+    title: '{{friend}} is now your friend',
+    body: 'Invite her to a class and ride together.',
+  },
+  invite: {
+    title: '{{friend}} invited you to ride',
+    body: '{{type}} with {{instructor}} on {{when}}. Pick a bike to book it.',
+  },
+}
