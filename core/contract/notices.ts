@@ -6,6 +6,7 @@ const noticeKind = z.enum([
   'waitlist_booked',
   'waitlist_skipped',
   'waitlist_ended',
+  'waitlist_class_changed',
   'reminder',
   'booked_by_staff',
   'cancelled_by_staff',
@@ -15,7 +16,10 @@ const noticeKind = z.enum([
   'bike_lost',
   'forfeit_returned',
   'class_message',
+  'order_paid',
   'order_refunded',
+  'order_reinstated',
+  'stray_payment',
   'price_mismatch',
   'credits_adjusted',
   'credits_expiring',
@@ -30,7 +34,7 @@ export const noticeLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('booking'), classId: id, bookingId: id }),
   z.object({ to: z.literal('invite'), classId: id, friendId: id }),
   z.object({ to: z.literal('class'), classId: id }),
-  z.object({ to: z.enum(['timetable', 'waitlist', 'wallet', 'friends', 'products']) }),
+  z.object({ to: z.enum(['timetable', 'waitlist', 'wallet', 'friends', 'products', 'studio']) }),
 ])
 export type NoticeLink = z.infer<typeof noticeLink>
 

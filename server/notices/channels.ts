@@ -11,6 +11,7 @@ export const channels: Record<NoticeKind, Channel> = {
   waitlist_booked: { byMail: true },
   waitlist_skipped: { byMail: true },
   waitlist_ended: { byMail: false },
+  waitlist_class_changed: { byMail: true },
   reminder: { byMail: false, setting: 'reminders' },
   booked_by_staff: { byMail: true },
   cancelled_by_staff: { byMail: true },
@@ -20,7 +21,10 @@ export const channels: Record<NoticeKind, Channel> = {
   bike_lost: { byMail: true },
   forfeit_returned: { byMail: false },
   class_message: { byMail: true },
+  order_paid: { byMail: true },
   order_refunded: { byMail: true },
+  order_reinstated: { byMail: true },
+  stray_payment: { byMail: true },
   price_mismatch: { byMail: true },
   credits_adjusted: { byMail: false },
   credits_expiring: { byMail: true, setting: 'expiry' },
@@ -43,19 +47,24 @@ export function linkOf(event: NoticeEvent): NoticeLink {
     case 'class_message':
       return { to: 'class', classId: event.class.id }
     case 'waitlist_skipped':
+    case 'waitlist_class_changed':
     case 'bike_lost':
       return { to: 'waitlist' }
     case 'cancelled_by_staff':
     case 'class_cancelled':
       return { to: 'timetable' }
     case 'forfeit_returned':
+    case 'order_paid':
     case 'order_refunded':
+    case 'order_reinstated':
     case 'credits_adjusted':
     case 'credits_expiring':
       return { to: 'wallet' }
     case 'friend_request':
     case 'friend_accepted':
       return { to: 'friends' }
+    case 'stray_payment':
+      return { to: 'studio' }
     case 'price_mismatch':
       return { to: 'products' }
   }

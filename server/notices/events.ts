@@ -8,11 +8,24 @@ export type Returned = 'credit' | 'trial' | 'complimentary' | 'nothing'
 type Seated = { class: ClassSummary; bookingId: string; bikeNumber: number }
 type Product = { name: string; nameAr: string }
 
+export type PaidOrder = {
+  product: Product
+  orderNumber: number
+  /** -1 for a membership. */
+  credits: number
+  expiresAt: string
+  amount: string
+  currency: string
+  provider: string
+  paidAt: string
+}
+
 /** Something that a rider is to be told. It is put into her language when it is sent. */
 export type NoticeEvent =
   | ({ kind: 'waitlist_booked'; cancelBy: string; paidWith: Booking['paidWith'] } & Seated)
   | { kind: 'waitlist_skipped'; class: ClassSummary; reason: SkipReason; bikeIsFree: boolean }
   | { kind: 'waitlist_ended'; class: ClassSummary }
+  | { kind: 'waitlist_class_changed'; class: ClassSummary; before: ClassSummary }
   | ({ kind: 'reminder' } & Seated)
   | ({ kind: 'booked_by_staff' } & Seated)
   | { kind: 'cancelled_by_staff'; class: ClassSummary; returned: Returned }
@@ -22,6 +35,14 @@ export type NoticeEvent =
   | { kind: 'bike_lost'; class: ClassSummary; bikeNumber: number; returned: Returned }
   | { kind: 'forfeit_returned'; class: ClassSummary; returned: Returned }
   | { kind: 'class_message'; class: ClassSummary; text: string }
+  | ({ kind: 'order_paid' } & PaidOrder)
+  | { kind: 'order_reinstated'; product: Product; expiresAt: string }
+  | {
+      kind: 'stray_payment'
+      product: Product
+      orderNumber: number
+      account: 'deleted' | 'deactivated'
+    }
   | { kind: 'order_refunded'; product: Product; creditsVoided: number; classes: ClassSummary[] }
   | {
       kind: 'price_mismatch'
@@ -35,3 +56,5 @@ export type NoticeEvent =
   | { kind: 'friend_request'; friendName: string }
   | { kind: 'friend_accepted'; friendName: string }
   | { kind: 'invite'; class: ClassSummary; friendId: string; friendName: string }
+
+export type ClassEvent = Extract<NoticeEvent, { class: ClassSummary }>

@@ -4,6 +4,9 @@ import { type Bilingual, embed, inLanguage } from '@nabda/core/format/text'
 import { formatDay, formatTime } from '@nabda/core/format/time'
 import { textIn, type Translate } from '../text/translate'
 
+/** A sentence that does not apply is false. */
+export type Sentences = [title: string, ...body: (string | false)[]]
+
 /** The pieces that many notices share, in one language. */
 export type Phrases = {
   t: Translate

@@ -1,6 +1,21 @@
 export default {
   when: '{{day}} at {{time}}',
-  facts: { class: 'Class', instructor: 'Instructor', day: 'Day', time: 'Time', bike: 'Bike' },
+  facts: {
+    class: 'Class',
+    instructor: 'Instructor',
+    day: 'Day',
+    time: 'Time',
+    bike: 'Bike',
+    receipt: 'Receipt no.',
+    date: 'Date',
+    item: 'Item',
+    rides: 'Rides',
+    amount: 'Amount',
+    paidWith: 'Paid with',
+    validUntil: 'Valid until',
+  },
+  unlimited: 'Unlimited',
+  receiptNote: 'Valid only at this studio. Keep this e-mail as your receipt.',
   note: 'Open the Nabda app for the details, or to make a change.',
   optionalNote: 'You can turn these off in the Nabda app, under Account.',
   returned: {
@@ -31,6 +46,10 @@ export default {
   waitlist_ended: {
     title: 'You’re off the waitlist',
     body: 'Free cancellation has ended for {{type}} on {{when}}, so we took you off its waitlist, as you asked. You can join again until it starts.',
+  },
+  waitlist_class_changed: {
+    title: '{{type}} has a new time',
+    body: 'You keep your place on its waitlist. If the new time doesn’t suit you, leave the waitlist so that you aren’t booked.',
   },
   reminder: {
     title: '{{type}} starts at {{time}}',
@@ -74,6 +93,21 @@ export default {
     body: 'The studio has waived your forfeit for {{type}} on {{when}}.',
   },
   class_message: { title: 'A message about {{type}} at {{time}}' },
+  order_paid: {
+    title: 'Your receipt: {{product}}',
+    body: 'Thank you. {{product}} is in your wallet, and is valid until the end of {{day}}.',
+  },
+  order_reinstated: {
+    title: '{{product}} is back in your wallet',
+    body: 'The store reversed its refund, so your purchase is valid again until the end of {{day}}.',
+  },
+  stray_payment: {
+    title: 'A closed account was charged',
+    deleted: 'A store took a payment for {{product}} from a rider who has deleted her account.',
+    deactivated:
+      'A store took a payment for {{product}} from a rider whose account is deactivated.',
+    body: 'She cannot ride on it, so receipt {{number}} may need a refund.',
+  },
   order_refunded: {
     title: 'Your purchase is refunded',
     body: '{{product}} was refunded and can no longer be used.',
