@@ -1,3 +1,15 @@
+import { listenForLive } from '../live/listeners'
+import { signedOut } from '../session/slice'
 import type { Listen } from '../types'
+import { inTurn } from './inTurn'
 
-export function listenForNotices(_listen: Listen): void {}
+export function listenForNotices(listen: Listen): void {
+  listenForLive(listen)
+  listen({
+    actionCreator: signedOut,
+    effect: (_, { extra }) => {
+      const { localNotices } = extra.services
+      return inTurn(localNotices, () => localNotices.cancelAll())
+    },
+  })
+}

@@ -1,6 +1,40 @@
-import type en from '../en/notices'
-import type { InArabic } from '../inArabic'
-
 export default {
+  channel: 'الحجوزات والتذكيرات',
+  inbox: {
+    title: 'صندوق الوارد',
+    new: 'جديد',
+    settings: 'إعدادات الإشعارات',
+    emptyTitle: 'لا إشعارات بعد',
+    emptyMessage: 'ستجدين هنا التذكيرات وأخبار قائمة الانتظار وأي تغيير في حصصكِ.',
+  },
+  off: {
+    title: 'الإشعارات متوقفة',
+    message: 'فعّليها ليصلكِ تذكير قبل كل جولة بساعتين.',
+    missed: 'هذا ما كنا سنخبركِ به.',
+    turnOn: 'تفعيل',
+    dismiss: 'إخفاء',
+  },
+  settings: {
+    title: 'الإشعارات',
+    optional: 'حسب اختياركِ',
+    always: 'تصلكِ دائمًا، وبالبريد أيضًا',
+    reminders: { label: 'التذكير بالحصص', detail: 'قبل كل جولة بساعتين' },
+    expiry: { label: 'قرب انتهاء الأرصدة', detail: 'قبل انتهاء الأرصدة أو العضوية بثلاثة أيام' },
+    friends: { label: 'الصديقات', detail: 'طلبات الصداقة والدعوات إلى الحصص' },
+    waitlist: { label: 'قائمة الانتظار', detail: 'عند توفّر دراجة لكِ' },
+    changes: { label: 'تغييرات جولاتكِ', detail: 'إلغاء حصة، أو تغيير موعدها أو دراجتكِ' },
+    money: { label: 'المشتريات', detail: 'الإيصالات والمبالغ المستردة' },
+  },
+  reminder: {
+    title: 'تبدأ حصة {{type}} الساعة {{time}}',
+    body: 'موعدكِ على الدراجة {{bike}} مع {{instructor}}.',
+  },
+  calendar: {
+    title: 'حصة {{type}} في نبضة، الدراجة {{bike}}',
+    notes: 'مع {{instructor}}. لإلغاء هذه الجولة أو نقلها افتحي تطبيق نبضة.',
+    added: 'أُضيفت إلى تقويمكِ',
+    denied: 'اسمحي بالوصول إلى التقويم من إعدادات هاتفكِ، ثم حاولي مجددًا.',
+    failed: 'تعذّرت إضافة الجولة. تأكدي من وجود تقويم على هاتفكِ.',
+  },
   errors: {},
-} satisfies InArabic<typeof en>
+}
