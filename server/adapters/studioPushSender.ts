@@ -21,7 +21,7 @@ export function createStudioPushSender(ctx: Omit<Context, 'pushSender'>): PushSe
       await ctx.db.updateTable('sessions').set({ pushToken }).where('id', '=', sessionId).execute()
     },
 
-    send: (userId, title, body, { writeLetter, link, ...details }) => {
+    send: (userId, _title, _body, { writeLetter, link, texts, ...details }) => {
       const riderIds = [userId, details.aboutUserId ?? userId]
       return transact(ctx, { riderIds }, async (unit) => {
         // The rider it names is locked against her deletion, and is not to learn that it arrived.
@@ -29,7 +29,7 @@ export function createStudioPushSender(ctx: Omit<Context, 'pushSender'>): PushSe
         if (await hasAnyLeft(unit, riderIds)) return
         const added = await unit.db
           .insertInto('notifications')
-          .values({ ...details, userId, title, body, link: JSON.stringify(link) })
+          .values({ ...details, userId, texts: JSON.stringify(texts), link: JSON.stringify(link) })
           .onConflict((conflict) => conflict.column('id').doNothing())
           .returning('id')
           .executeTakeFirst()

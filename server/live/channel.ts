@@ -36,7 +36,11 @@ type Hearer = {
 
 /** Settles only when the connection is lost or the signal aborts. */
 async function listenUntilCut(ctx: Context, hearer: Hearer, signal: AbortSignal): Promise<void> {
-  const client = new pg.Client({ ...ctx.pool.options, query_timeout: HEARTBEAT_MS })
+  const client = new pg.Client({
+    ...ctx.pool.options,
+    application_name: CHANNEL,
+    query_timeout: HEARTBEAT_MS,
+  })
   client.on('error', () => {})
   client.on('notification', ({ payload = '{}' }) =>
     hearer.onChanges(JSON.parse(payload) as SomeChanges),

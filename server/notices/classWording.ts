@@ -65,7 +65,7 @@ export function aboutClass(event: ClassEvent, phrases: Phrases, happenedAt: Date
     case 'bike_changed':
       return [title, t('notices.bike_changed.body', { ...values, was: event.previousBikeNumber })]
     case 'class_message':
-      return [title, event.text]
+      return [title, embed(event.text, language)]
     case 'cancelled_by_staff':
     case 'bike_lost':
     case 'forfeit_returned':

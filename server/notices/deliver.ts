@@ -27,12 +27,14 @@ async function isWanted({ db, clock }: Context, notice: WaitingNotice): Promise<
 
 function push(ctx: Context, notice: WaitingNotice): Promise<void> {
   const { id, serial, userId, aboutUserId, createdAt, event } = notice
-  const { title, body } = wordNotice(event, notice.language, createdAt)
+  const texts = { en: wordNotice(event, 'en', createdAt), ar: wordNotice(event, 'ar', createdAt) }
+  const { title, body } = texts[notice.language]
   return ctx.pushSender.send(userId, title, body, {
     id,
     serial,
     aboutUserId,
     createdAt,
+    texts,
     kind: event.kind,
     link: linkOf(event),
     writeLetter: channels[event.kind].byMail

@@ -9,6 +9,7 @@ export type PushDetails = {
   serial: number
   kind: NoticeKind
   link: NoticeLink
+  texts: Record<Language, { title: string; body: string }>
   aboutUserId: string | null
   createdAt: Date
   /** For what she must not miss while the app is closed. */
@@ -18,5 +19,6 @@ export type PushDetails = {
 export interface PushSender {
   /** `token` names one installation, for as long as that session lasts. */
   register(token: string, sessionId: string): Promise<void>
+  /** `title` and `body` are in her language of the moment. */
   send(userId: string, title: string, body: string, details: PushDetails): Promise<void>
 }

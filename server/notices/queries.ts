@@ -58,7 +58,10 @@ export function readNotices(
     sql<Notice>`
       select id, kind, title, body, link, read_at is not null as read,
         ${sql.raw(isoOf('created_at'))} as created_at
-      from notifications where user_id = ${userId} ${beyondCursor}
+      from notifications,
+        jsonb_to_record(texts -> (select language from users where id = ${userId}))
+          as words (title text, body text)
+      where user_id = ${userId} ${beyondCursor}
       order by serial desc limit ${limit ?? null}`,
   )
 }

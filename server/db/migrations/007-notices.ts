@@ -18,8 +18,8 @@ create table notifications (
   user_id uuid not null references users,
   about_user_id uuid references users,
   kind text not null,
-  title text not null,
-  body text not null,
+  -- A title and body for each language, since she may switch.
+  texts jsonb not null,
   link jsonb not null,
   created_at timestamptz not null,
   read_at timestamptz

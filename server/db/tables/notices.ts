@@ -3,6 +3,7 @@ import type { NoticeKind, NoticeLink, NoticeSettings } from '@nabda/core/contrac
 import type { Generated, JSONColumnType } from 'kysely'
 import type { Letter } from '../../mail/letter'
 import type { NoticeEvent } from '../../notices/events'
+import type { PushDetails } from '../../notices/pushSender'
 
 export type NoticeTables = {
   noticeOutbox: {
@@ -20,8 +21,7 @@ export type NoticeTables = {
     userId: string
     aboutUserId: string | null
     kind: NoticeKind
-    title: string
-    body: string
+    texts: JSONColumnType<PushDetails['texts']>
     link: JSONColumnType<NoticeLink>
     createdAt: Date
     readAt: Date | null
