@@ -16,7 +16,6 @@ const noticeKind = z.enum([
   'bike_lost',
   'forfeit_returned',
   'class_message',
-  'order_paid',
   'order_refunded',
   'order_reinstated',
   'stray_payment',

@@ -9,10 +9,12 @@ export function aboutAccount(event: Exclude<NoticeEvent, ClassEvent>, phrases: P
   const dayOf = (instant: string): { day: string } => ({ day: formatDate(instant, language) })
 
   switch (event.kind) {
-    case 'order_paid':
     case 'order_reinstated': {
       const values = { product: name(event.product), ...dayOf(event.expiresAt) }
-      return [t(`notices.${event.kind}.title`, values), t(`notices.${event.kind}.body`, values)]
+      return [
+        t('notices.order_reinstated.title', values),
+        t('notices.order_reinstated.body', values),
+      ]
     }
     case 'stray_payment':
       return [

@@ -21,7 +21,6 @@ export const channels: Record<NoticeKind, Channel> = {
   bike_lost: { byMail: true },
   forfeit_returned: { byMail: false },
   class_message: { byMail: true },
-  order_paid: { byMail: true },
   order_refunded: { byMail: true },
   order_reinstated: { byMail: true },
   stray_payment: { byMail: true },
@@ -54,7 +53,6 @@ export function linkOf(event: NoticeEvent): NoticeLink {
     case 'class_cancelled':
       return { to: 'timetable' }
     case 'forfeit_returned':
-    case 'order_paid':
     case 'order_refunded':
     case 'order_reinstated':
     case 'credits_adjusted':

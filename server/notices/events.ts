@@ -8,18 +8,6 @@ export type Returned = 'credit' | 'trial' | 'complimentary' | 'nothing'
 type Seated = { class: ClassSummary; bookingId: string; bikeNumber: number }
 type Product = { name: string; nameAr: string }
 
-export type PaidOrder = {
-  product: Product
-  orderNumber: number
-  /** -1 for a membership. */
-  credits: number
-  expiresAt: string
-  amount: string
-  currency: string
-  provider: string
-  paidAt: string
-}
-
 /** Something that a rider is to be told. It is put into her language when it is sent. */
 export type NoticeEvent =
   | ({ kind: 'waitlist_booked'; cancelBy: string; paidWith: Booking['paidWith'] } & Seated)
@@ -35,7 +23,6 @@ export type NoticeEvent =
   | { kind: 'bike_lost'; class: ClassSummary; bikeNumber: number; returned: Returned }
   | { kind: 'forfeit_returned'; class: ClassSummary; returned: Returned }
   | { kind: 'class_message'; class: ClassSummary; text: string }
-  | ({ kind: 'order_paid' } & PaidOrder)
   | { kind: 'order_reinstated'; product: Product; expiresAt: string }
   | {
       kind: 'stray_payment'

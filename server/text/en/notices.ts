@@ -6,16 +6,7 @@ export default {
     day: 'Day',
     time: 'Time',
     bike: 'Bike',
-    receipt: 'Receipt no.',
-    date: 'Date',
-    item: 'Item',
-    rides: 'Rides',
-    amount: 'Amount',
-    paidWith: 'Paid with',
-    validUntil: 'Valid until',
   },
-  unlimited: 'Unlimited',
-  receiptNote: 'Valid only at this studio. Keep this e-mail as your receipt.',
   note: 'Open the Nabda app for the details, or to make a change.',
   optionalNote: 'You can turn these off in the Nabda app, under Account.',
   returned: {
@@ -93,10 +84,6 @@ export default {
     body: 'The studio has waived your forfeit for {{type}} on {{when}}.',
   },
   class_message: { title: 'A message about {{type}} at {{time}}' },
-  order_paid: {
-    title: 'Your receipt: {{product}}',
-    body: 'Thank you. {{product}} is in your wallet, and is valid until the end of {{day}}.',
-  },
   order_reinstated: {
     title: '{{product}} is back in your wallet',
     body: 'The store reversed its refund, so your purchase is valid again until the end of {{day}}.',

@@ -20,7 +20,7 @@ const icons: [LucideIcon, NoticeKind[]][] = [
   [CalendarX, ['class_cancelled', 'cancelled_by_staff']],
   [Hourglass, ['waitlist_skipped', 'waitlist_ended']],
   [MessageSquare, ['class_message']],
-  [ReceiptText, ['order_paid', 'order_refunded', 'order_reinstated']],
+  [ReceiptText, ['order_refunded', 'order_reinstated']],
   [Users, ['friend_request', 'friend_accepted', 'invite']],
   [Wallet, ['credits_adjusted', 'credits_expiring', 'forfeit_returned']],
 ]

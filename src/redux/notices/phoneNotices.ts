@@ -40,11 +40,6 @@ export function scheduleReminders(
     })
 }
 
-/** She has just paid, so a receipt is no news. */
-export function isNews(notice: Notice): boolean {
-  return !notice.read && notice.kind !== 'order_paid'
-}
-
 /** The server's reminder shows only in place of the phone's own, when that has yet to go off. */
 export function showNotice(notice: Notice, channelName: string): AppThunk<Promise<void>> {
   const { id, kind, title, body, link } = notice

@@ -8,7 +8,6 @@ import {
   useLatestNoticesQuery,
   useMarkNoticesReadMutation,
 } from '../../redux/notices/endpoints'
-import { isNews } from '../../redux/notices/phoneNotices'
 import { bannerDismissed } from '../../redux/notices/slice'
 import { useTurnOnNotices } from './useNoticePermission'
 import { useOpenNotice } from './useOpenNotice'
@@ -24,7 +23,7 @@ export default function BannerNotices(): ReactElement | null {
   const [markRead] = useMarkNoticesReadMutation()
   const { hasAsked, isAllowed, isBannerDismissed } = useAppSelector((state) => state.notices)
   const notices = useLatestNoticesQuery(FIRST_PAGE).data?.notifications ?? []
-  const missed = notices.filter(isNews).slice(0, MOST_SHOWN)
+  const missed = notices.filter(({ read }) => !read).slice(0, MOST_SHOWN)
 
   async function dismiss(): Promise<void> {
     dispatch(bannerDismissed())

@@ -5,7 +5,7 @@ import { useServices } from '../../global/hooks/useServices'
 import type { LocalNotice } from '../../global/services/phone'
 import { useAppDispatch } from '../../redux/hooks'
 import { FIRST_PAGE, useLatestNoticesQuery } from '../../redux/notices/endpoints'
-import { isNews, showNotice } from '../../redux/notices/phoneNotices'
+import { showNotice } from '../../redux/notices/phoneNotices'
 import { useOpenNotice } from './useOpenNotice'
 
 const MOST_AT_ONCE = 3
@@ -23,9 +23,7 @@ export function useArrivingNotices(): void {
     if (!notices) return
     const known = knownIds.current
     knownIds.current = notices.map((notice) => notice.id)
-    const arrivals = notices.filter(
-      (notice) => isNews(notice) && known && !known.includes(notice.id),
-    )
+    const arrivals = notices.filter((notice) => !notice.read && known && !known.includes(notice.id))
     for (const notice of arrivals.slice(0, MOST_AT_ONCE).reverse()) {
       dispatch(showNotice(notice, t('notices.channel'))).catch((error: unknown) =>
         crashReports.record(error),
