@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { AccessibilityInfo, PixelRatio, StyleSheet, Text, View, useColorScheme } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper'
 import { useLanguage } from '../global/hooks/useLanguage'
 import { TextScaleContext } from '../global/hooks/useLayout'
 import { ReducedMotionContext } from '../global/hooks/useReducedMotion'
@@ -15,7 +15,9 @@ const GAUGE_LINE = 20
 /** Follows the phone's theme, text size and motion settings. */
 export default function ProviderAppearance({ children }: Props): ReactElement {
   const theme = themeFor(useLanguage().language, useColorScheme() === 'dark')
-  const paperTheme = useMemo(() => toPaperTheme(theme), [theme])
+  // Importing Paper's default theme by name would bundle the whole library.
+  const paperDefault = usePaperTheme()
+  const paperTheme = useMemo(() => toPaperTheme(theme, paperDefault), [paperDefault, theme])
   const [textScale, setTextScale] = useState(() => PixelRatio.getFontScale())
   const [reducedMotion, setReducedMotion] = useState(false)
 

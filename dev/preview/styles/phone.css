@@ -66,7 +66,7 @@ body {
   zoom: 2;
 }
 /* A phone detaches the tabs that are not in front. */
-.app [aria-hidden='true'][style*='z-index: -1'] {
+.app [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 .app * {

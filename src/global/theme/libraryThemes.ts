@@ -1,12 +1,12 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native'
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, configureFonts } from 'react-native-paper'
+import { type MD3Theme, configureFonts } from 'react-native-paper'
 import type { Theme } from './theme'
 
-export function toPaperTheme({ colors, dark, fonts, radius }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme
+export function toPaperTheme({ colors, dark, fonts, radius }: Theme, base: MD3Theme): MD3Theme {
   const { ink, surface, raised, fill, card } = colors
   return {
     ...base,
+    dark,
     roundness: radius.button,
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
