@@ -27,7 +27,8 @@ const markers = z
   .array(cell.extend({ kind: marker.shape.kind, width: side.default(1) }))
   .max(MAX_MARKERS, problem('too_long'))
 
-export const roomFields = z.object({ name: line(60), cols: side, rows: side })
+export const roomName = z.object({ name: line(60) })
+const roomFields = roomName.extend({ cols: side, rows: side })
 
 function checkLayout({ value, issues }: z.core.ParsePayload<Layout>): void {
   const fault = issues.length === 0 && layoutFault(value)

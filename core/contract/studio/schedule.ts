@@ -15,6 +15,7 @@ import {
 import { route } from '../route'
 import { previewOf } from './impact'
 
+export const CLASS_MINUTES = { min: 5, max: 240 }
 export const MAX_SERIES_WEEKS = 26
 export const MAX_COPY_WEEKS = 8
 export const MAX_RANGE_DAYS = 92
@@ -35,10 +36,18 @@ export const classFields = z.object({
   typeAr: optionalLine(60).optional(),
   description: prose(1000).optional(),
   descriptionAr: prose(1000).optional(),
-  durationMin: wholeNumber(5, 240),
+  durationMin: wholeNumber(CLASS_MINUTES.min, CLASS_MINUTES.max),
   ...playlistFields.partial().shape,
 })
 export type ClassFields = z.output<typeof classFields>
+
+/** Just those fields, from a class or a form that has more. */
+export function fieldsOfClass(source: ClassFields): ClassFields {
+  const { roomId, instructorId, durationMin, playlistTitle, playlistTags } = source
+  const { type, typeAr, description, descriptionAr } = source
+  const texts = { type, typeAr, description, descriptionAr }
+  return { ...texts, roomId, instructorId, durationMin, playlistTitle, playlistTags }
+}
 
 const timedClass = classFields.extend({ startsAt: instant })
 

@@ -1,17 +1,16 @@
 import type { ParsedInput } from '@nabda/core/contract'
 import type { ClassSummary } from '@nabda/core/contract/classes'
 import type { ScheduledClass, Tally } from '@nabda/core/contract/studio/schedule'
-import { clashOf } from '@nabda/core/rules/schedule'
 import { endOf, isBefore, toIso } from '@nabda/core/rules/time'
 import { readSeating } from '../../classes/queries'
 import type { Unit } from '../../db/transact'
-import { badField, found, Refusal } from '../../refusal'
+import { badField, Refusal } from '../../refusal'
 import { offerGainedBikes, reseatDisplaced } from '../rooms/resettle'
 import { logStaffAction } from '../staffLog'
 import { announceChange, hasNewTime } from './announce'
 import { type Change, tallyOf, timetableLocks } from './change'
 import { readComingClasses, readScheduledClass } from './queries'
-import { readSurroundings } from './surroundings'
+import { obstacleTo, readSurroundings, refusalOf } from './surroundings'
 
 /** Once a class has started, its texts and who taught it can still be put right. */
 async function checkEdit(unit: Unit, before: ClassSummary, after: ClassSummary): Promise<void> {
@@ -21,10 +20,8 @@ async function checkEdit(unit: Unit, before: ClassSummary, after: ClassSummary):
   if (isMoved && !isBefore(unit.now, after.startsAt)) throw badField('startsAt', 'in_the_past')
   if (!isMoved && after.instructorId === before.instructorId) return
 
-  const around = await readSurroundings(unit.db, [after])
-  found(around.instructorFor(after))
-  const clash = clashOf(after, around.classes)
-  if (clash) throw new Refusal(clash.reason)
+  const obstacle = obstacleTo(after, await readSurroundings(unit.db, [after]))
+  if (obstacle) throw refusalOf(obstacle)
 }
 
 export function editClass(
@@ -74,10 +71,10 @@ export function swapInstructor(
     apply: async (unit, effects) => {
       const hers = await readComingClasses(unit.db, unit.now, scope)
       const around = await readSurroundings(unit.db, hers)
+      const instructor = around.instructorOf({ instructorId })
       for (const before of hers) {
-        const instructor = found(around.instructorFor({ ...before, instructorId }))
         const after = { ...before, instructorId, instructor }
-        const skipped = clashOf(after, around.classes)
+        const skipped = obstacleTo(after, around)
         if (skipped) {
           effects.push({ class: before, riders: [], skipped })
           continue

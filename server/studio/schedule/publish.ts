@@ -3,10 +3,11 @@ import type { ParsedInput } from '@nabda/core/contract'
 import { classSummary } from '@nabda/core/contract/classes'
 import {
   type ClassFields,
+  fieldsOfClass,
   type ScheduledClass,
   type Tally,
 } from '@nabda/core/contract/studio/schedule'
-import { clashOf, seriesDates, WEEK_DAYS, weekStartOf } from '@nabda/core/rules/schedule'
+import { seriesDates, WEEK_DAYS, weekStartOf } from '@nabda/core/rules/schedule'
 import {
   addMillis,
   addStudioDays,
@@ -18,11 +19,11 @@ import {
   toIso,
 } from '@nabda/core/rules/time'
 import type { Unit } from '../../db/transact'
-import { badField, found, Refusal } from '../../refusal'
+import { found, Refusal } from '../../refusal'
 import { logStaffAction } from '../staffLog'
 import { type Change, type Effect, tallyOf, timetableLocks } from './change'
 import { readScheduledClass, readScheduledClasses } from './queries'
-import { readSurroundings } from './surroundings'
+import { obstacleTo, readSurroundings, refusalOf } from './surroundings'
 
 // PostgreSQL takes 65,535 parameters in a statement.
 const MAX_CLASSES_AT_ONCE = 2000
@@ -42,12 +43,12 @@ async function publish(unit: Unit, drafts: Draft[]): Promise<Effect[]> {
       ...row,
       startsAt: toIso(row.startsAt),
       status: 'scheduled',
-      instructor: found(around.instructorFor(draft)),
+      instructor: around.instructorOf(draft),
     })
     const skipped = isBefore(unit.now, draft.startsAt)
-      ? clashOf(summary, around.classes)
+      ? obstacleTo(summary, around)
       : { reason: 'in_the_past' as const }
-    effects.push({ class: summary, riders: [], skipped: skipped ?? undefined })
+    effects.push({ class: summary, riders: [], skipped })
     if (skipped) continue
     around.classes.push(summary)
     rows.push(row)
@@ -82,8 +83,7 @@ export function createClass(
     apply: async (unit) => {
       const [effect] = await publish(unit, [{ ...body, startsAt: new Date(body.startsAt) }])
       const { class: made, skipped } = found(effect)
-      if (skipped?.reason === 'in_the_past') throw badField('startsAt', 'in_the_past')
-      if (skipped) throw new Refusal(skipped.reason)
+      if (skipped) throw refusalOf(skipped)
       await logStaffAction(unit, actorId, 'class_created', { classId: made.id })
       return readScheduledClass(unit.db, made.id)
     },
@@ -101,30 +101,19 @@ export function publishSeries(
   )
 }
 
-function copyOf(original: ScheduledClass, daysLater: number): Draft {
-  return {
-    roomId: original.roomId,
-    instructorId: original.instructorId,
-    type: original.type,
-    typeAr: original.typeAr,
-    description: original.description,
-    descriptionAr: original.descriptionAr,
-    durationMin: original.durationMin,
-    playlistTitle: original.playlistTitle,
-    playlistTags: original.playlistTags,
-    startsAt: addMillis(original.startsAt, daysLater * DAY),
-  }
-}
-
-/** Cancelled classes are not copied, nor those of a room or instructor since retired. */
+/** Cancelled classes are not copied. */
 export function copyWeek(actorId: string, { body }: ParsedInput<'copyWeek'>): Change<Tally> {
   const from = weekStartOf(body.source)
   const firstShift = studioDaysBetween(from, weekStartOf(body.target))
   const shifts = Array.from({ length: body.weeks }, (_, week) => firstShift + week * WEEK_DAYS)
   return publishMany(actorId, async ({ db }) => {
     const week = await readScheduledClasses(db, { from, to: addStudioDays(from, WEEK_DAYS - 1) })
-    const { instructorFor } = await readSurroundings(db, [])
-    const originals = week.filter((each) => each.status !== 'cancelled' && instructorFor(each))
-    return shifts.flatMap((days) => originals.map((original) => copyOf(original, days)))
+    const originals = week.filter(({ status }) => status !== 'cancelled')
+    return shifts.flatMap((days) =>
+      originals.map((original) => ({
+        ...fieldsOfClass(original),
+        startsAt: addMillis(original.startsAt, days * DAY),
+      })),
+    )
   })
 }

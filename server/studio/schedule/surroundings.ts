@@ -1,15 +1,19 @@
 import type { ClassSummary } from '@nabda/core/contract/classes'
+import type { AffectedClass } from '@nabda/core/contract/studio/impact'
+import { clashOf } from '@nabda/core/rules/schedule'
 import { addStudioDays, type Instant, studioDateOf } from '@nabda/core/rules/time'
 import type { Db } from '../../db/tables'
+import { badField, found, Refusal } from '../../refusal'
 import { readStandingClasses } from './queries'
+
+type Obstacle = NonNullable<AffectedClass['skipped']>
 
 type Surroundings = {
   /** Every class that one of the slots could overlap. */
   classes: ClassSummary[]
-  /** Nothing unless the studio still has both the instructor and the room. */
-  instructorFor: (
-    slot: Pick<ClassSummary, 'roomId' | 'instructorId'>,
-  ) => ClassSummary['instructor'] | undefined
+  /** The rooms and instructors that are not retired. */
+  activeIds: Set<string>
+  instructorOf: (slot: { instructorId: string }) => ClassSummary['instructor']
 }
 
 /** What must be known before classes are put at these times. */
@@ -21,16 +25,33 @@ export async function readSurroundings(
   const [first, last] = [dates[0], dates.at(-1)]
   // A class may run past midnight.
   const days = first && last && { from: addStudioDays(first, -1), to: addStudioDays(last, 1) }
-  const rooms = await db.selectFrom('rooms').select('id').where('retiredAt', 'is', null).execute()
+  const rooms = await db.selectFrom('rooms').select(['id', 'retiredAt']).execute()
   const instructors = await db
     .selectFrom('instructors')
-    .select(['id', 'name', 'nameAr', 'photoUrl'])
-    .where('retiredAt', 'is', null)
+    .select(['id', 'retiredAt', 'name', 'nameAr', 'photoUrl'])
     .execute()
-  const byId = new Map(instructors.map(({ id, ...instructor }) => [id, instructor]))
+  const active = [...rooms, ...instructors].filter(({ retiredAt }) => !retiredAt)
   return {
     classes: days ? await readStandingClasses(db, days) : [],
-    instructorFor: ({ roomId, instructorId }) =>
-      rooms.some((room) => room.id === roomId) ? byId.get(instructorId) : undefined,
+    activeIds: new Set(active.map(({ id }) => id)),
+    instructorOf: ({ instructorId }) => {
+      const { name, nameAr, photoUrl } = found(instructors.find(({ id }) => id === instructorId))
+      return { name, nameAr, photoUrl }
+    },
   }
+}
+
+export function obstacleTo(
+  wanted: ClassSummary,
+  { activeIds, classes }: Surroundings,
+): Obstacle | undefined {
+  if (!activeIds.has(wanted.roomId) || !activeIds.has(wanted.instructorId))
+    return { reason: 'retired' }
+  return clashOf(wanted, classes) ?? undefined
+}
+
+/** What a batch would leave out, a single class is refused for. */
+export function refusalOf({ reason }: Obstacle): Refusal {
+  if (reason === 'in_the_past') return badField('startsAt', reason)
+  return new Refusal(reason === 'retired' ? 'not_found' : reason)
 }

@@ -1,8 +1,10 @@
 import type { Screens } from '../../global/routes'
+import InstructorEditor from '../../screens/instructors/InstructorEditor'
 import Instructors from '../../screens/instructors/Instructors'
 
 export type InstructorsParams = {
   Instructors: undefined
+  InstructorEditor: { instructorId: string } | undefined
 }
 
-export const instructorsScreens: Screens<InstructorsParams> = { Instructors }
+export const instructorsScreens: Screens<InstructorsParams> = { Instructors, InstructorEditor }

@@ -1,0 +1,41 @@
+import type { ScheduledClass } from '@nabda/core/contract/studio/schedule'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import ProgressBar from '../common/ProgressBar'
+import Text from '../common/Text'
+
+type Props = { session: ScheduledClass }
+
+/** How full a class is. */
+export default function MeterSeats({ session }: Props): ReactElement {
+  const { booked, capacity, checkedIn, waiting, status } = session
+  const { t } = useTranslation()
+  if (status === 'cancelled') {
+    return (
+      <Text variant="caption" weight="medium" color="danger">
+        {t('schedule.cancelled')}
+      </Text>
+    )
+  }
+  return (
+    <View style={styles.meter}>
+      <Text variant="label">{t('schedule.seats', { booked, capacity })}</Text>
+      <View aria-hidden>
+        <ProgressBar progress={booked / capacity} label={t('studio.figures.booked')} />
+      </View>
+      {checkedIn > 0 && (
+        <Text variant="caption" color="quiet">
+          {t('schedule.checkedIn', { number: checkedIn })}
+        </Text>
+      )}
+      {waiting > 0 && (
+        <Text variant="caption" color="warning">
+          {t('schedule.waiting', { number: waiting })}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ meter: { gap: 4 } })

@@ -1,0 +1,51 @@
+import type { StudioDate } from '@nabda/core/rules/time'
+import { skipToken } from '@reduxjs/toolkit/query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Checkbox from '../../components/common/Checkbox'
+import { countChanged } from '../../components/schedule/impact'
+import InputRange from '../../components/schedule/InputRange'
+import SheetImpact from '../../components/schedule/SheetImpact'
+import { useToast } from '../../global/hooks/useToast'
+import { useCloseDatesMutation, usePreviewCloseDatesQuery } from '../../redux/schedule/endpoints'
+import { useStateWhile } from '../studio/useStateWhile'
+
+type Props = { visible: boolean; from: StudioDate; today: StudioDate; onClose: () => void }
+
+export default function SheetCloseDates({ visible, from, today, onClose }: Props): ReactElement {
+  const { t } = useTranslation()
+  const toast = useToast()
+  const [range, setRange] = useStateWhile(visible, { from, to: from })
+  const [returnForfeits, setReturnForfeits] = useStateWhile(visible, true)
+  const request = { body: { ...range, returnForfeits } }
+  const preview = usePreviewCloseDatesQuery(visible ? request : skipToken)
+  const [close] = useCloseDatesMutation()
+  const count = countChanged(preview.currentData)
+
+  async function confirm(): Promise<void> {
+    const { done } = await close(request).unwrap()
+    toast.show(t('schedule.cancelledCount', { count: done }))
+    onClose()
+  }
+
+  return (
+    <SheetImpact
+      danger
+      visible={visible}
+      title={t('schedule.close.title')}
+      message={t('schedule.cancel.message')}
+      preview={preview}
+      nothing={t('schedule.close.nothing')}
+      confirmLabel={count > 0 ? t('schedule.close.confirm', { count }) : t('schedule.close.title')}
+      disabled={count === 0}
+      onClose={onClose}
+      onConfirm={confirm}>
+      <InputRange value={range} today={today} onChange={setRange} />
+      <Checkbox
+        label={t('schedule.cancel.returnForfeits')}
+        value={returnForfeits}
+        onChange={setReturnForfeits}
+      />
+    </SheetImpact>
+  )
+}
