@@ -3,6 +3,7 @@ import { isActiveStatus } from '@nabda/core/rules/booking'
 import { cancelPhase } from '@nabda/core/rules/cancellation'
 import { findNewBikes } from '@nabda/core/rules/reseating'
 import { isInServiceAt } from '@nabda/core/rules/room'
+import { HOUR, toMillis } from '@nabda/core/rules/time'
 import { updateBooking } from '../../bookings/queries'
 import { releaseBooking } from '../../bookings/release'
 import { freeBikesOf } from '../../classes/freeBikes'
@@ -27,12 +28,13 @@ function tellOfNewBike(unit: Unit, booking: Booking, from: number, to: number): 
   ])
 }
 
-/** She waits past the free-cancel deadline only if her booking was already past it. */
+/** She keeps her booking's free-cancel deadline, and waits past it only if it had passed already. */
 async function refundAndQueueFirst(unit: Unit, booking: Booking, actorId: string): Promise<void> {
   const { userId, classId, bikeNumber, cancelBy } = booking
   const returned = await releaseBooking(unit, booking, { reason: 'bike_unavailable', actorId })
   const onlyWhileRefundable = cancelPhase({ ...booking.class, cancelBy }, unit.now) === 'free'
-  await addToQueue(unit, { userId, classId, onlyWhileRefundable }, 'front')
+  const cancelWindowHours = (toMillis(booking.class.startsAt) - toMillis(cancelBy)) / HOUR
+  await addToQueue(unit, { userId, classId, onlyWhileRefundable, cancelWindowHours }, 'front')
   await queueNotices(unit, [
     { userId, event: { kind: 'bike_lost', class: booking.class, bikeNumber, returned } },
   ])

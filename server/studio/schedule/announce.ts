@@ -9,7 +9,7 @@ export function hasNewTime(before: ClassSummary, after: ClassSummary): boolean {
   return after.startsAt !== before.startsAt || after.durationMin !== before.durationMin
 }
 
-/** Tells a class's riders of a new time, instructor or room. A new time frees them to cancel. */
+/** Tells a class's riders of a new time, instructor or room. */
 export async function announceChange(
   unit: Unit,
   before: ClassSummary,
@@ -20,14 +20,6 @@ export async function announceChange(
   const isRetimed = hasNewTime(before, after)
   if (!isRetimed && after.instructorId === before.instructorId && after.roomId === before.roomId) {
     return []
-  }
-  if (isRetimed) {
-    await db
-      .updateTable('bookings')
-      .set({ cancelWindowHours: 0 })
-      .where('classId', '=', classId)
-      .where('status', 'in', ['booked', 'attended'])
-      .execute()
   }
 
   const booked = (await readClassBookings(db, classId)).filter(({ status }) =>

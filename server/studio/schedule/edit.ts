@@ -2,13 +2,14 @@ import type { ParsedInput } from '@nabda/core/contract'
 import type { ClassSummary } from '@nabda/core/contract/classes'
 import type { ScheduledClass, Tally } from '@nabda/core/contract/studio/schedule'
 import { endOf, isBefore, toIso } from '@nabda/core/rules/time'
-import { readSeating } from '../../classes/queries'
+import { readSeating, type Seating } from '../../classes/queries'
+import { isActive } from '../../db/fragments'
 import type { Unit } from '../../db/transact'
 import { badField, Refusal } from '../../refusal'
 import { offerGainedBikes, reseatDisplaced } from '../rooms/resettle'
 import { logStaffAction } from '../staffLog'
 import { announceChange, hasNewTime } from './announce'
-import { type Change, tallyOf, timetableLocks } from './change'
+import { type Change, type Effect, tallyOf, timetableLocks } from './change'
 import { readComingClasses, readScheduledClass } from './queries'
 import { obstacleTo, readSurroundings, refusalOf } from './surroundings'
 
@@ -22,6 +23,28 @@ async function checkEdit(unit: Unit, before: ClassSummary, after: ClassSummary):
 
   const obstacle = obstacleTo(after, await readSurroundings(unit.db, [after]))
   if (obstacle) throw refusalOf(obstacle)
+}
+
+/** What an edit means for the riders of a class that has yet to start. */
+async function settleRiders(unit: Unit, before: Seating, actorId: string): Promise<Effect> {
+  const after = await readSeating(unit.db, before.class.id)
+  if (hasNewTime(before.class, after.class)) {
+    await unit.db
+      .updateTable('bookings')
+      .set({ cancelWindowHours: 0 })
+      .where('classId', '=', after.class.id)
+      .where(isActive('bookings'))
+      .execute()
+  }
+  // Not only a new room changes the bikes: a new time can fall inside an outage, or past its end.
+  const reseated = await reseatDisplaced(unit, { before, after }, actorId)
+  const told = await announceChange(unit, before.class, after.class)
+  const others = told.filter(
+    (rider) =>
+      rider.outcome !== 'told' || !reseated.some(({ riderId }) => riderId === rider.riderId),
+  )
+  const promoted = await offerGainedBikes(unit, before)
+  return { class: after.class, riders: [...reseated, ...others, ...promoted] }
 }
 
 export function editClass(
@@ -42,18 +65,7 @@ export function editClass(
         .where('id', '=', classId)
         .execute()
 
-      if (isBefore(unit.now, startsAt)) {
-        // A new time can fall inside a bike's outage, or past its end, as well as a new room.
-        const after = await readSeating(unit.db, classId)
-        const reseated = await reseatDisplaced(unit, { before, after }, actorId)
-        const told = await announceChange(unit, before.class, after.class)
-        const promoted = await offerGainedBikes(unit, before)
-        const untouched = told.filter(
-          (rider) =>
-            rider.outcome !== 'told' || !reseated.some(({ riderId }) => riderId === rider.riderId),
-        )
-        effects.push({ class: after.class, riders: [...reseated, ...untouched, ...promoted] })
-      }
+      if (isBefore(unit.now, startsAt)) effects.push(await settleRiders(unit, before, actorId))
       await logStaffAction(unit, actorId, 'class_edited', { classId })
       return readScheduledClass(unit.db, classId)
     },

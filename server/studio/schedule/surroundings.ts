@@ -11,8 +11,8 @@ type Obstacle = NonNullable<AffectedClass['skipped']>
 type Surroundings = {
   /** Every class that one of the slots could overlap. */
   classes: ClassSummary[]
-  /** The rooms and instructors that are not retired. */
-  activeIds: Set<string>
+  /** Whether the studio still has both its room and its instructor. */
+  canHold: (slot: ClassSummary) => boolean
   instructorOf: (slot: { instructorId: string }) => ClassSummary['instructor']
 }
 
@@ -30,10 +30,11 @@ export async function readSurroundings(
     .selectFrom('instructors')
     .select(['id', 'retiredAt', 'name', 'nameAr', 'photoUrl'])
     .execute()
-  const active = [...rooms, ...instructors].filter(({ retiredAt }) => !retiredAt)
+  const has = (rows: typeof rooms, id: string): boolean =>
+    rows.some((row) => row.id === id && !row.retiredAt)
   return {
     classes: days ? await readStandingClasses(db, days) : [],
-    activeIds: new Set(active.map(({ id }) => id)),
+    canHold: (slot) => has(rooms, slot.roomId) && has(instructors, slot.instructorId),
     instructorOf: ({ instructorId }) => {
       const { name, nameAr, photoUrl } = found(instructors.find(({ id }) => id === instructorId))
       return { name, nameAr, photoUrl }
@@ -43,10 +44,9 @@ export async function readSurroundings(
 
 export function obstacleTo(
   wanted: ClassSummary,
-  { activeIds, classes }: Surroundings,
+  { canHold, classes }: Surroundings,
 ): Obstacle | undefined {
-  if (!activeIds.has(wanted.roomId) || !activeIds.has(wanted.instructorId))
-    return { reason: 'retired' }
+  if (!canHold(wanted)) return { reason: 'retired' }
   return clashOf(wanted, classes) ?? undefined
 }
 

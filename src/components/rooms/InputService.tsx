@@ -38,7 +38,7 @@ export default function InputService({ value, offersRepair, onChange }: Props): 
   const outage = outUntil ? 'timed' : 'open'
   return (
     <>
-      <Choices
+      <Choices<keyof typeof choices>
         label={t('rooms.service.label')}
         options={offered.map((choice) => ({ value: choice, label: t(`rooms.service.${choice}`) }))}
         value={inService ? 'working' : outage}

@@ -33,7 +33,7 @@ export default function FieldsRepeat({ form, repeats, onChange }: Props): ReactE
     <>
       <RowSwitch
         bare
-        title={t('schedule.form.repeat')}
+        label={t('schedule.form.repeat')}
         detail={t('schedule.form.repeatDetail')}
         value={repeats}
         onChange={(next) => {

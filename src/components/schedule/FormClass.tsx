@@ -1,4 +1,5 @@
 import type { ClassSummary } from '@nabda/core/contract/classes'
+import { CLASS_MINUTES } from '@nabda/core/contract/studio/schedule'
 import type { Clash } from '@nabda/core/rules/schedule'
 import type { StudioDate } from '@nabda/core/rules/time'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'

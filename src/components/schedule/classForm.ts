@@ -4,6 +4,7 @@ import {
   type ClassFields,
   classSeries,
   type ClassType,
+  fieldsOfClass,
   type ScheduledClass,
 } from '@nabda/core/contract/studio/schedule'
 import {

@@ -2,14 +2,6 @@ import { api } from '../api/api'
 import { read, write } from '../api/endpoints'
 import { upload } from '../api/fileEndpoints'
 import { changesStudio } from '../schedule/endpoints'
-import {
-  useCreateInstructorMutation,
-  useEditInstructorMutation,
-  useListInstructorsQuery,
-  useRemoveInstructorPhotoMutation,
-  useRetireInstructorMutation,
-  useSetInstructorPhotoMutation,
-} from './endpoints'
 
 const instructorsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,15 +1,6 @@
 import { api } from '../api/api'
 import { read, write } from '../api/endpoints'
 import { changesStudio } from '../schedule/endpoints'
-import {
-  useCreateRoomMutation,
-  useLazyPreviewSaveRoomQuery,
-  useListRoomsQuery,
-  usePreviewSetBikeServiceQuery,
-  useRetireRoomMutation,
-  useSaveRoomMutation,
-  useSetBikeServiceMutation,
-} from './endpoints'
 
 const roomsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,24 +1,5 @@
 import { api } from '../api/api'
 import { read, write } from '../api/endpoints'
-import {
-  useCancelClassMutation,
-  useCloseDatesMutation,
-  useCopyWeekMutation,
-  useCreateClassMutation,
-  useEditClassMutation,
-  useLazyPreviewEditClassQuery,
-  useListClassTypesQuery,
-  usePreviewCancelClassQuery,
-  usePreviewCloseDatesQuery,
-  usePreviewCopyWeekQuery,
-  usePreviewPublishSeriesQuery,
-  usePreviewSwapInstructorQuery,
-  usePublishSeriesMutation,
-  useReadOpeningProgressQuery,
-  useReadScheduledClassQuery,
-  useReadScheduleQuery,
-  useSwapInstructorMutation,
-} from './endpoints'
 
 /** Staff ride too, so her own timetable, bookings and wallet may change with the rest. */
 export const changesStudio = {

@@ -1,5 +1,5 @@
 import type { Input } from '@nabda/core/contract'
-import type { StudioRoom } from '@nabda/core/contract/studio/rooms'
+import { roomName, type StudioRoom } from '@nabda/core/contract/studio/rooms'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
@@ -73,7 +73,7 @@ export default function RoomForm({ room }: Props): ReactElement {
       <SheetImpact
         visible={asking !== null}
         title={t('schedule.edit.title')}
-        preview={preview}
+        preview={{ ...preview, refetch: submit }}
         confirmLabel={t('schedule.edit.confirm')}
         cancelLabel={t('common.unsaved.keep')}
         onClose={() => setAsking(null)}

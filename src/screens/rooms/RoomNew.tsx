@@ -1,3 +1,4 @@
+import { roomName } from '@nabda/core/contract/studio/rooms'
 import { MAX_BIKES, MAX_GRID_SIDE } from '@nabda/core/rules/layout'
 import { quickLayout } from '@nabda/core/rules/quickLayout'
 import Move from 'lucide-react-native/icons/move'

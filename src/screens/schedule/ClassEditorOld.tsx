@@ -77,7 +77,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
             ? t('schedule.edit.newTime')
             : undefined
         }
-        preview={preview}
+        preview={{ ...preview, refetch: submit }}
         confirmLabel={t('schedule.edit.confirm')}
         cancelLabel={t('common.unsaved.keep')}
         onClose={() => setAsking(null)}
