@@ -92,6 +92,15 @@ export const studioInfo = z
   .meta({ id: 'StudioInfo' })
 export type StudioInfo = z.infer<typeof studioInfo>
 
+const deletionCost = z.object({
+  credits: z.int().describe('Her balance once her future bookings are refunded'),
+  membershipEndsAt: timestamp.nullable(),
+  bookings: z.int(),
+  waitlists: z.int(),
+  isLastStaff: z.boolean(),
+})
+export type DeletionCost = z.infer<typeof deletionCost>
+
 export const accountRoutes = {
   readMe: route({
     method: 'GET',
@@ -108,6 +117,34 @@ export const accountRoutes = {
     body: userChanges,
     reply: user,
     errors: ['dob_locked'],
+  }),
+  readDeletionCost: route({
+    method: 'GET',
+    path: '/me/deletion',
+    access: 'rider',
+    summary: 'What she would lose by deleting her account',
+    reply: deletionCost,
+  }),
+  deleteMe: route({
+    method: 'DELETE',
+    path: '/me',
+    access: 'rider',
+    summary: 'Delete her account. Orders and the ledger stay, anonymised',
+    errors: ['last_staff'],
+  }),
+  exportMyData: route({
+    method: 'GET',
+    path: '/me/export',
+    access: 'rider',
+    summary: 'A copy of her data',
+    download: 'application/json',
+  }),
+  readAcceptedWaiver: route({
+    method: 'GET',
+    path: '/me/waiver',
+    access: 'rider',
+    summary: 'The version of the waiver that she accepted last',
+    reply: z.object({ accepted: waiver.extend({ acceptedAt: timestamp }).nullable() }),
   }),
   readWaiver: route({
     method: 'GET',

@@ -12,12 +12,24 @@ create unique index friendships_one_per_pair
 create index friendships_requester on friendships (requester_id);
 create index friendships_addressee on friendships (addressee_id);
 
+-- Whose requests never reach her. A decline outlives its request, which the sender can withdraw.
+create table friend_barriers (
+  user_id uuid not null references users,
+  other_id uuid not null references users,
+  kind text not null check (kind in ('declined', 'blocked')),
+  primary key (user_id, other_id, kind),
+  check (user_id <> other_id)
+);
+create index friend_barriers_other on friend_barriers (other_id);
+
 create table invites (
   id uuid primary key default gen_random_uuid(),
   from_user_id uuid not null references users,
   to_user_id uuid not null references users,
   class_id uuid not null references classes,
   status text not null default 'sent' check (status in ('sent', 'booked', 'expired')),
+  -- Hidden from the invitee, by her own choice or because the friendship ended.
+  dismissed boolean not null default false,
   created_at timestamptz not null,
   unique (from_user_id, class_id, to_user_id)
 );

@@ -8,12 +8,14 @@ export type FriendTables = {
     status: 'pending' | 'accepted' | 'declined'
     createdAt: Date
   }
+  friendBarriers: { userId: string; otherId: string; kind: 'declined' | 'blocked' }
   invites: {
     id: Generated<string>
     fromUserId: string
     toUserId: string
     classId: string
     status: Generated<'sent' | 'booked' | 'expired'>
+    dismissed: Generated<boolean>
     createdAt: Date
   }
 }
