@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { cleanTyped } from '../rules/typing'
+import { placedBike, roomPlan } from './classes'
 import { id, line, optionalLine, phone, studioDate, timestamp, wholeNumber } from './fields'
 import { route } from './route'
 
@@ -58,13 +59,15 @@ export const bikeFitFields = z.object({
   handlebarHeight: postMark,
 })
 
+export const MOST_FAVOURITES = 20
+
 const userChanges = z
   .object({
     ...profileFields.shape,
     ...bikeFitFields.shape,
     shareBookings: z.boolean(),
     language,
-    favouriteBikeIds: z.array(id).max(20),
+    favouriteBikeIds: z.array(id).max(MOST_FAVOURITES),
   })
   .partial()
 export type UserChanges = z.output<typeof userChanges>
@@ -92,6 +95,9 @@ export const studioInfo = z
   .meta({ id: 'StudioInfo' })
 export type StudioInfo = z.infer<typeof studioInfo>
 
+const roomWithBikes = roomPlan.extend({ bikes: z.array(placedBike) })
+export type RoomWithBikes = z.infer<typeof roomWithBikes>
+
 const deletionCost = z.object({
   credits: z.int().describe('Her balance once her future bookings are refunded'),
   membershipEndsAt: timestamp.nullable(),
@@ -117,6 +123,13 @@ export const accountRoutes = {
     body: userChanges,
     reply: user,
     errors: ['dob_locked'],
+  }),
+  listBikeChoices: route({
+    method: 'GET',
+    path: '/rooms',
+    access: 'rider',
+    summary: 'The bikes that she can choose favourites from',
+    reply: z.object({ rooms: z.array(roomWithBikes) }),
   }),
   readDeletionCost: route({
     method: 'GET',

@@ -56,6 +56,7 @@ const friendCircle = z.object({
   outgoing: z.array(friendRequest),
   invites: z.array(receivedInvite).describe('To classes that have not started'),
   blocked: z.array(riderName),
+  offerSharing: z.boolean().describe('She has a friend, and has not yet said yes or no to sharing'),
 })
 export type FriendCircle = z.infer<typeof friendCircle>
 

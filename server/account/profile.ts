@@ -1,9 +1,14 @@
+import type { Reply } from '@nabda/core/contract'
 import type { User, UserChanges } from '@nabda/core/contract/account'
 import { isProfileComplete } from '@nabda/core/rules/eligibility'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
 import { Refusal } from '../refusal'
-import { readCurrentWaiver, readUser } from './queries'
+import { readCurrentWaiver, readRoomsWithBikes, readUser } from './queries'
+
+export function showProfile({ db, actor }: Call): Promise<User> {
+  return readUser(db, actor.id)
+}
 
 export function updateProfile(call: Call, changes: UserChanges): Promise<User> {
   const { id } = call.actor
@@ -18,11 +23,19 @@ export function updateProfile(call: Call, changes: UserChanges): Promise<User> {
     if (setUpAt && after.dob !== before.dob) throw new Refusal('dob_locked', undefined, 'dob')
     await db
       .updateTable('users')
-      .set({ ...changes, setUpAt: setUpAt ?? (isProfileComplete(after) ? now : null) })
+      .set({
+        ...changes,
+        ...('shareBookings' in changes && { sharingDecided: true }),
+        setUpAt: setUpAt ?? (isProfileComplete(after) ? now : null),
+      })
       .where('id', '=', id)
       .execute()
     return after
   })
+}
+
+export async function listBikeChoices({ db }: Call): Promise<Reply<'listBikeChoices'>> {
+  return { rooms: await readRoomsWithBikes(db) }
 }
 
 export function acceptWaiver(call: Call, version: number): Promise<User> {

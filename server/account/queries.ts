@@ -1,4 +1,5 @@
 import {
+  type RoomWithBikes,
   studioInfo,
   type StudioInfo,
   user,
@@ -7,6 +8,7 @@ import {
 } from '@nabda/core/contract/account'
 import { toIso } from '@nabda/core/rules/time'
 import { sql } from 'kysely'
+import { rowsOf } from '../db/fragments'
 import type { Db } from '../db/tables'
 import { found } from '../refusal'
 
@@ -31,6 +33,18 @@ export async function readUser(db: Db, id: string): Promise<User> {
     createdAt: toIso(row.createdAt),
     waiverAcceptedAt: row.waiverAcceptedAt && toIso(row.waiverAcceptedAt),
   }
+}
+
+export function readRoomsWithBikes(db: Db): Promise<RoomWithBikes[]> {
+  return rowsOf(
+    db,
+    sql<RoomWithBikes>`
+      select r.id, r.name, r.cols, r.rows, r.markers, json_agg(json_build_object(
+        'id', k.id, 'number', k.number, 'x', k.x, 'y', k.y, 'feature', k.feature
+      ) order by k.number) as bikes
+      from rooms r join bikes k on k.room_id = r.id and k.retired_at is null
+      group by r.id order by count(*) desc, r.name`,
+  )
 }
 
 export function readCurrentWaiver(db: Db): Promise<Waiver> {

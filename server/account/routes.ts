@@ -1,14 +1,23 @@
 import type { accountRoutes } from '@nabda/core/contract/account'
 import type { Area } from '../area'
-import { acceptWaiver, updateProfile } from './profile'
-import { readCurrentWaiver, readStudioInfo, readUser } from './queries'
+import { deleteAccount, readDeletionCost } from './deletion'
+import { exportData } from './export'
+import { servePages } from './pages/routes'
+import { acceptWaiver, listBikeChoices, showProfile, updateProfile } from './profile'
+import { showAcceptedWaiver, showCurrentWaiver, showStudioInfo } from './texts'
 
 export const accountArea: Area<typeof accountRoutes> = {
   handlers: {
-    readMe: ({ db, actor }) => readUser(db, actor.id),
+    readMe: showProfile,
     updateMe: (call, { body }) => updateProfile(call, body),
-    readWaiver: ({ db }) => readCurrentWaiver(db),
+    listBikeChoices,
+    readDeletionCost: (call) => readDeletionCost(call, call.actor.id),
+    deleteMe: (call) => deleteAccount(call, call.actor.id),
+    exportMyData: exportData,
+    readAcceptedWaiver: showAcceptedWaiver,
+    readWaiver: showCurrentWaiver,
     acceptWaiver: (call, { body }) => acceptWaiver(call, body.version),
-    readStudioInfo: ({ db }) => readStudioInfo(db),
+    readStudioInfo: showStudioInfo,
   },
+  plugin: servePages,
 }

@@ -6,7 +6,7 @@ import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
 import type { Unit } from '../db/transact'
 import { Refusal } from '../refusal'
-import { readCircle, readFriendIds } from './circleQueries'
+import { readCircle, readCircleIds } from './circleQueries'
 import { changePair, keepQuietTo } from './pair'
 import {
   deleteFriendship,
@@ -20,9 +20,9 @@ export function listFriends({ db, actor, clock }: Call): Promise<FriendCircle> {
   return readCircle(db, actor.id, clock.now())
 }
 
-/** Makes her friends' phones fetch again what they show of her. */
-export async function refreshFriendsOf(unit: Unit, userId: string): Promise<void> {
-  for (const id of await readFriendIds(unit.db, userId)) unit.changes.riderIds.add(id)
+/** Refreshes the phones of everyone who has her as a friend or in a request. */
+export async function refreshCircleOf(unit: Unit, userId: string): Promise<void> {
+  for (const id of await readCircleIds(unit.db, userId)) unit.changes.riderIds.add(id)
 }
 
 export function removeFriend(call: Call, friendId: string): Promise<void> {

@@ -61,6 +61,13 @@ function blocked(userId: string): RawBuilder<FriendCircle['blocked']> {
     where x.user_id = ${userId} and x.kind = 'blocked')`
 }
 
+function offerSharing(userId: string): RawBuilder<boolean> {
+  return sql`(
+    select not (her.sharing_decided or her.share_bookings)
+      and exists (select from ${friendshipsOf(userId)} where f.status = 'accepted')
+    from users her where her.id = ${userId})`
+}
+
 export function readCircle(db: Db, userId: string, now: Date): Promise<FriendCircle> {
   const toHer = sql`f.addressee_id = ${userId} and f.status = 'pending' and u.deactivated_at is null`
   const fromHer = sql`f.requester_id = ${userId} and f.status <> 'accepted'`
@@ -71,14 +78,12 @@ export function readCircle(db: Db, userId: string, now: Date): Promise<FriendCir
       requests(userId, fromHer).as('outgoing'),
       invites(userId, now).as('invites'),
       blocked(userId).as('blocked'),
+      offerSharing(userId).as('offerSharing'),
     ])
     .executeTakeFirstOrThrow()
 }
 
-export async function readFriendIds(db: Db, userId: string): Promise<string[]> {
-  const rows = await rowsOf(
-    db,
-    sql<{ id: string }>`select u.id from ${friendshipsOf(userId)} where f.status = 'accepted'`,
-  )
+export async function readCircleIds(db: Db, userId: string): Promise<string[]> {
+  const rows = await rowsOf(db, sql<{ id: string }>`select u.id from ${friendshipsOf(userId)}`)
   return rows.map((row) => row.id)
 }

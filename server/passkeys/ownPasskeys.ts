@@ -61,7 +61,7 @@ export async function beginPasskey(call: Call): Promise<Reply<'beginPasskey'>> {
   const options = await generateRegistrationOptions({
     rpName: 'Nabda',
     rpID: relyingParty(call.env).expectedRPID,
-    userID: new TextEncoder().encode(authId),
+    userID: Buffer.from(authId),
     userName: found(email),
     userDisplayName: firstName ?? found(email),
     timeout: CHALLENGE_LIFETIME,

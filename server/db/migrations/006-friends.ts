@@ -1,4 +1,7 @@
 export default `
+-- Whether she has ever said yes or no to sharing her bookings.
+alter table users add sharing_decided boolean not null default false;
+
 create table friendships (
   id uuid primary key default gen_random_uuid(),
   requester_id uuid not null references users,

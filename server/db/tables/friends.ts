@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely'
 
 export type FriendTables = {
+  users: { sharingDecided: Generated<boolean> }
   friendships: {
     id: Generated<string>
     requesterId: string

@@ -1,1 +1,46 @@
-export default {}
+export default {
+  privacy: { title: 'Privacy' },
+  deletion: {
+    title: 'Delete your account',
+    lead: 'Deleting removes your profile, sign-ins, passkeys, friends and notices at once. It cancels your upcoming bookings, and you lose any credits or membership.',
+    kept: 'Orders, bookings and credit records stay for our accounts, without your name. We also keep a keyed hash of your e-mail address, which cannot be read back, so that the free trial is given once and a deactivation still holds.',
+    how: 'We will e-mail you a code to check that it is you. Nothing is deleted until you confirm.',
+    email: 'The e-mail address you sign in with',
+    sendCode: 'Send me a code',
+    checkMail: 'Check your e-mail',
+    codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    code: 'Code',
+    continue: 'Continue',
+    startAgain: 'Start again',
+    sure: 'Delete for good?',
+    credits_one: 'You lose 1 credit.',
+    credits_other: 'You lose {{count}} credits.',
+    membership: 'You lose your membership, which runs until {{date}}.',
+    bookings_one: 'Your upcoming booking is cancelled.',
+    bookings_other: 'Your {{count}} upcoming bookings are cancelled.',
+    waitlists_one: 'You leave 1 waitlist.',
+    waitlists_other: 'You leave {{count}} waitlists.',
+    final: 'Your personal details are removed, and this cannot be undone. No money is paid back.',
+    confirm: 'Delete my account',
+    keep: 'Keep my account',
+    deleted: {
+      heading: 'Your account is deleted',
+      text: 'Your personal details are gone, and you are signed out on every phone. Thank you for riding with us.',
+    },
+    noAccount: {
+      heading: 'No account uses this address',
+      text: 'There is nothing to delete. You may have signed up with another address.',
+    },
+    lastStaff: {
+      heading: 'This is the studio’s only staff account',
+      text: 'Give someone else the staff role in the app, then come back.',
+    },
+  },
+  problems: {
+    bad_input: 'Enter an e-mail address, such as you@example.com.',
+    wrong_code: 'That code is wrong or has expired. Try again, or start again for a new one.',
+    too_often: 'Too many tries. Wait a while and try again.',
+    mail_unavailable: 'We could not send the code. Try again in a moment.',
+    signed_out: 'That took too long, so nothing was deleted. Ask for a new code.',
+  },
+}

@@ -1,0 +1,52 @@
+import type { DeletionCost } from '@nabda/core/contract/account'
+import CalendarX from 'lucide-react-native/icons/calendar-x'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Ticket from 'lucide-react-native/icons/ticket'
+import UserX from 'lucide-react-native/icons/user-x'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../global/hooks/useFormat'
+import Row from '../common/Row'
+
+type Props = { cost: DeletionCost }
+
+export default function ListLosses({ cost }: Props): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { credits, membershipEndsAt, bookings, waitlists } = cost
+  const noMoney = t('account.deletion.noMoney')
+  return (
+    <View>
+      {credits > 0 && (
+        <Row
+          bare
+          danger
+          icon={Wallet}
+          title={t('account.deletion.credits', { count: credits })}
+          detail={noMoney}
+        />
+      )}
+      {membershipEndsAt ? (
+        <Row
+          bare
+          danger
+          icon={Ticket}
+          title={t('account.deletion.membership', { date: format.date(membershipEndsAt) })}
+          detail={noMoney}
+        />
+      ) : null}
+      {bookings > 0 && (
+        <Row bare icon={CalendarX} title={t('account.deletion.bookings', { count: bookings })} />
+      )}
+      {waitlists > 0 && <Row bare icon={Hourglass} title={t('account.deletion.waitlists')} />}
+      <Row
+        bare
+        icon={UserX}
+        title={t('account.deletion.erased')}
+        detail={t('account.deletion.erasedDetail')}
+      />
+    </View>
+  )
+}
