@@ -10,6 +10,7 @@ import { readCircle, readCircleIds } from './circleQueries'
 import { changePair, keepQuietTo } from './pair'
 import {
   deleteFriendship,
+  hasBarrier,
   liftBarrier,
   raiseBarrier,
   readCandidates,
@@ -50,11 +51,17 @@ export function blockRider(call: Call, otherId: string): Promise<void> {
   })
 }
 
+/** A request that only the block held back now reaches her. */
 export function unblockRider(call: Call, otherId: string): Promise<void> {
   const userId = call.actor.id
-  return answerOnce(call, { riderIds: [userId] }, ({ db }) =>
-    liftBarrier(db, { userId, otherId, kind: 'blocked' }),
-  )
+  return changePair(call, otherId, async (unit, friendship) => {
+    await liftBarrier(unit.db, { userId, otherId, kind: 'blocked' })
+    const wasHeldBack = friendship?.status === 'declined' && friendship.addresseeId === userId
+    if (wasHeldBack && !(await hasBarrier(unit.db, { userId, otherId }))) {
+      await setFriendshipStatus(unit.db, friendship.id, 'pending')
+    }
+    keepQuietTo(unit, otherId)
+  })
 }
 
 export function renewFriendCode(call: Call): Promise<User> {

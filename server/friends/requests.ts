@@ -93,7 +93,8 @@ async function changeRequest(
 
 export function acceptRequest(call: Call, id: string): Promise<void> {
   return changeRequest(call, id, 'addresseeId', async (unit, request) => {
-    if (request.status !== 'accepted') await accept(unit, request)
+    if (request.status === 'declined') throw new Refusal('not_found')
+    if (request.status === 'pending') await accept(unit, request)
   })
 }
 

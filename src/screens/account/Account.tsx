@@ -17,12 +17,13 @@ export default function Account(): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const user = useUser()
+  const query = useReadMeQuery()
   const unread = useNoticesBadge()
   const label = t('account.inbox')
   return (
     <Screen
       title={t('common.tabs.Account')}
-      query={useReadMeQuery()}
+      query={query}
       body="flush"
       hero={<HeroRider user={user} />}
       actions={

@@ -35,8 +35,8 @@ export default function PaneRequests({ requests }: Props): ReactElement {
 
   async function refuse(how: 'declined' | 'blocked'): Promise<void> {
     if (!unwanted) return
+    await declineRequest({ params: { id: unwanted.id } }).unwrap()
     if (how === 'blocked') await blockRider({ params: { id: unwanted.rider.id } }).unwrap()
-    else await declineRequest({ params: { id: unwanted.id } }).unwrap()
     setUnwanted(null)
     toast.show(t(`friends.requests.${how}`))
   }
