@@ -38,7 +38,7 @@ async function blankProfile(db: Db, { id }: Leaver, now: Date): Promise<void> {
       waiver_accepted_at = null, friend_code = null, share_bookings = default, language = default,
       favourite_bike_ids = default, own_shoes = default, shoe_size = null, saddle_height = default,
       saddle_distance = default, handlebar_height = default, deactivated_at = null,
-      deactivation_reason = null
+      deactivation_reason = null, sharing_decided = default, earlier_rides = default
     where id = ${id}
   `.execute(db)
 }

@@ -1,3 +1,4 @@
+import { readUser } from '../account/queries'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
 import type { Unit } from '../db/transact'
@@ -10,9 +11,11 @@ export function changePair<Reply>(
   work: (unit: Unit, friendship: Friendship | undefined) => Promise<Reply>,
 ): Promise<Reply> {
   const riderIds = [call.actor.id, otherId]
-  return answerOnce(call, { riderIds }, async (unit) =>
-    work(unit, await readFriendship(unit.db, riderIds)),
-  )
+  return answerOnce(call, { riderIds }, async (unit) => {
+    // She may have deleted her account while this waited for the lock.
+    await readUser(unit.db, call.actor.id)
+    return work(unit, await readFriendship(unit.db, riderIds))
+  })
 }
 
 /** A live message with nothing new behind it would give a decline or a block away. */

@@ -106,6 +106,7 @@ describe.each(['decline', 'block'])('a %s', (how) => {
       ].map(({ status, text }) => `${status} ${text}`)
 
     const before = await allSheSees()
+    expect(before.map((reply) => parseInt(reply))).toEqual([200, 200, 201, 404, 404, 200])
     expect(await announcedBy(() => turnDown(noor, aisha, request))).toEqual([noor.id])
     expect(await allSheSees()).toEqual(before)
     expect(await noticesOf(aisha)).toEqual([])

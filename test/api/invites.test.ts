@@ -106,6 +106,7 @@ test('friends who do not share look alike whether they booked before, after or n
     (await her.attempt('sendInvite', inviteTo(session, late))).text,
   ]
   const before = await allSheSees()
+  expect(before.join()).not.toContain('server_error')
   await late.book(session, 2)
   await never.call('dismissInvite', byId(invites[2]))
   expect(await allSheSees()).toEqual(before)

@@ -1,6 +1,7 @@
 import { bikeFitFields } from '@nabda/core/contract/account'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import Button from '../../components/common/Button'
 import FieldCheckbox from '../../components/common/FieldCheckbox'
 import FieldText from '../../components/common/FieldText'
@@ -14,9 +15,19 @@ import { useSaveAndLeave } from './useSaveAndLeave'
 
 const posts = ['saddleHeight', 'saddleDistance', 'handlebarHeight'] as const
 
+// The field's hint gives way to its error, so the error names the range too.
+const fitForm = bikeFitFields.extend({
+  shoeSize: z
+    .custom<z.input<typeof bikeFitFields>['shoeSize']>(
+      (size) => bikeFitFields.shape.shoeSize.safeParse(size).success,
+      'account.fit.badShoeSize',
+    )
+    .pipe(bikeFitFields.shape.shoeSize),
+})
+
 export default function BikeFit(): ReactElement {
   const { t } = useTranslation()
-  const form = useZodForm(bikeFitFields, bikeFitFields.parse(useUser()))
+  const form = useZodForm(fitForm, bikeFitFields.parse(useUser()))
   const save = form.submit(useSaveAndLeave())
   const { control } = form
   return (

@@ -24,6 +24,7 @@ export default {
     shoes: 'الحذاء',
     shoeSize: 'مقاس الحذاء',
     shoeHint: 'المقاس الأوروبي، من 33 إلى 47.',
+    badShoeSize: 'اكتبي مقاسًا أوروبيًا من 33 إلى 47.',
     ownShoes: 'أُحضر حذائي الخاص',
     bike: 'الدراجة',
     saddleHeight: 'ارتفاع المقعد',

@@ -21,6 +21,7 @@ export default {
     shoes: 'Shoes',
     shoeSize: 'Shoe size',
     shoeHint: 'European size, 33 to 47.',
+    badShoeSize: 'Enter a European size, from 33 to 47.',
     ownShoes: 'I bring my own shoes',
     bike: 'Bike',
     saddleHeight: 'Saddle height',
