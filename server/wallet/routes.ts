@@ -1,19 +1,34 @@
 import type { walletRoutes } from '@nabda/core/contract/wallet'
-import { balanceOf, inSpendingOrder, isTrialAvailable } from '@nabda/core/rules/credits'
-import type { Area } from '../area'
-import { readMeans } from '../credits/queries'
+import { type Area, EVERY_MINUTE, HOURLY } from '../area'
+import { createOrder } from './createOrder'
+import { reportDeliveries } from './deliveryReports'
+import { settleHeldReceipts, timeOutPendingOrders } from './pendingOrders'
+import { hearStore } from './storeNotifications'
+import { fetchStoreRefunds, followStoreRefunds } from './storeRefunds'
+import { listOrders, readShop, readStatement, readWallet } from './wallet'
 
 export const walletArea: Area<typeof walletRoutes> = {
   handlers: {
-    readWallet: async ({ db, actor, clock }) => {
-      const means = await readMeans(db, actor.id, clock.now())
-      const lots = inSpendingOrder(means.lots)
-      return {
-        balance: balanceOf(lots, clock.now()),
-        trialAvailable: isTrialAvailable(means),
-        membershipEndsAt: lots.findLast((lot) => lot.unlimited)?.expiresAt ?? null,
-        lots: lots.map((lot) => ({ ...lot, total: lot.remaining })),
-      }
-    },
+    readWallet: (call) => readWallet(call, call.actor.id),
+    readStatement: (call, { query }) => readStatement(call, call.actor.id, query.after),
+    listProducts: (call) => readShop(call, call.actor.id),
+    listOrders: (call, { query }) => listOrders(call, call.actor.id, query.after),
+    createOrder,
+  },
+  jobs: {
+    settleHeldReceipts: { schedule: EVERY_MINUTE, run: settleHeldReceipts },
+    reportDeliveries: { schedule: EVERY_MINUTE, run: reportDeliveries },
+    followStoreRefunds: { schedule: EVERY_MINUTE, run: followStoreRefunds },
+    fetchStoreRefunds: { schedule: HOURLY, run: fetchStoreRefunds },
+    timeOutPendingOrders: { schedule: HOURLY, run: timeOutPendingOrders },
+  },
+  plugin: (app, ctx) => {
+    for (const [provider, check] of Object.entries(ctx.receiptChecks)) {
+      if (!check.readNotification) continue
+      app.post(`/stores/${provider}/notifications`, async (request, reply) => {
+        await hearStore(ctx, provider, request.body)
+        return reply.send()
+      })
+    }
   },
 }

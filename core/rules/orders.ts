@@ -1,0 +1,65 @@
+import { expiryAfterReturn, inSpendingOrder, isExpired, type Lot, purchaseExpiry } from './credits'
+import { isSameAmount, type Money, multiplyAmount } from './money'
+import { type Instant, isBefore, studioDateOf, studioDaysBetween } from './time'
+
+/** A membership's `credits`. */
+export const UNLIMITED = -1
+
+/** A store may never say that it refused a pending payment, so "Processing" ends by itself. */
+export const PENDING_DAYS = 3
+
+export type Terms = { credits: number; validityDays: number; priceQar: string }
+
+/** Several packs add up their credits, and several memberships their days. */
+export function termsFor({ credits, validityDays, priceQar }: Terms, quantity: number): Terms {
+  const unlimited = credits === UNLIMITED
+  return {
+    credits: unlimited ? credits : credits * quantity,
+    validityDays: unlimited ? validityDays * quantity : validityDays,
+    priceQar: multiplyAmount(priceQar, quantity),
+  }
+}
+
+export function isShopPrice(charged: Money, priceQar: string): boolean {
+  return charged.currency === 'QAR' && isSameAmount(charged.amount, priceQar)
+}
+
+/** When something bought now would end. */
+export function expiryOfTerms(terms: Omit<Terms, 'priceQar'>, held: Lot[], now: Instant): Date {
+  return purchaseExpiry({ ...terms, unlimited: terms.credits === UNLIMITED }, held, now)
+}
+
+/** 0 on a lot's last day. */
+export function daysLeft(lot: Pick<Lot, 'expiresAt'>, now: Instant): number {
+  return studioDaysBetween(studioDateOf(now), studioDateOf(lot.expiresAt))
+}
+
+/** `validityDays` is its order's, and null for a lot that was not bought. */
+export type HeldLot = Lot & { validityDays: number | null }
+
+/**
+ * Given the lots that she keeps after a refund, the memberships that must end sooner because they
+ * were waiting behind the refunded one. Each still has all of its own days.
+ */
+export function shortenedMemberships<L extends HeldLot>(kept: L[], now: Instant): L[] {
+  const chain: L[] = []
+  for (const lot of inSpendingOrder(kept).filter((each) => each.unlimited)) {
+    const { validityDays } = lot
+    const latest = validityDays && purchaseExpiry({ unlimited: true, validityDays }, chain, now)
+    chain.push(latest && isBefore(latest, lot.expiresAt) ? { ...lot, expiresAt: latest } : lot)
+  }
+  return chain.filter((lot) => !kept.includes(lot))
+}
+
+/** A reversed refund gives back the days that the lot had left when it was voided. */
+export function expiryAfterReversal(
+  lot: Lot & { validityDays: number; voidedAt: Instant },
+  held: Lot[],
+  now: Instant,
+): Date {
+  if (isExpired(lot, lot.voidedAt)) {
+    return lot.remaining > 0 ? expiryAfterReturn(lot, 'studio', now) : new Date(lot.expiresAt)
+  }
+  const validityDays = Math.min(daysLeft(lot, lot.voidedAt), lot.validityDays)
+  return purchaseExpiry({ unlimited: lot.unlimited, validityDays }, held, now)
+}

@@ -1,0 +1,60 @@
+import type { Order } from '@nabda/core/contract/orders'
+import { expiryOfTerms, UNLIMITED } from '@nabda/core/rules/orders'
+import { toIso } from '@nabda/core/rules/time'
+import { grantLot } from '../credits/grantLot'
+import { appendToLedger, readMeans } from '../credits/queries'
+import type { Unit } from '../db/transact'
+import { closureOf, productOf, tellBuyer, tellStaff } from './orderNotices'
+import { type OrderRow, readOrder, updateOrder } from './orderQueries'
+import type { ProductTerms } from './productQueries'
+
+type SoldTerms = Pick<OrderRow, 'productId' | 'credits' | 'validityDays' | 'amountQar'>
+
+export function soldWith({ productId, credits, validityDays, priceQar }: ProductTerms): SoldTerms {
+  return { productId, credits, validityDays, amountQar: priceQar }
+}
+
+/** The store is not told of a delivery, so one that refunds undelivered purchases refunds this. */
+async function writeOff(unit: Unit, order: Order, lotId: string): Promise<Order> {
+  const { id: orderId, userId, credits } = order
+  const delta = credits === UNLIMITED ? 0 : -credits
+  await appendToLedger(unit, [{ userId, lotId, orderId, kind: 'written_off', delta }])
+  await unit.db
+    .updateTable('creditLots')
+    .set({ voidedAt: unit.now })
+    .where('id', '=', lotId)
+    .execute()
+  return updateOrder(unit.db, orderId, { deliveryUnreported: false })
+}
+
+/** Gives a paid order its lot and sends the receipt. Its rider must be locked. */
+export async function deliver(unit: Unit, order: Order, actorId: string | null): Promise<Order> {
+  const { id: orderId, number: orderNumber, userId, credits } = order
+  const { lots } = await readMeans(unit.db, userId, unit.now)
+  const expiresAt = expiryOfTerms(order, lots, unit.now)
+  const lotId = await grantLot(unit, {
+    userId,
+    orderId,
+    credits: credits === UNLIMITED ? 'unlimited' : credits,
+    expiresAt,
+    reason: 'purchase',
+    actorId,
+  })
+
+  const product = productOf(order)
+  const account = await closureOf(unit, userId)
+  if (account) await tellStaff(unit, { kind: 'stray_payment', product, orderNumber, account })
+  if (account === 'deleted') return writeOff(unit, order, lotId)
+
+  await tellBuyer(unit, order, {
+    kind: 'order_paid',
+    product,
+    orderNumber,
+    credits,
+    expiresAt: toIso(expiresAt),
+    ...(order.charged ?? { amount: order.amountQar, currency: 'QAR' }),
+    provider: order.provider ?? '',
+    paidAt: order.paidAt ?? toIso(unit.now),
+  })
+  return readOrder(unit.db, orderId)
+}
