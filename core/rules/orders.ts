@@ -20,6 +20,10 @@ export function termsFor({ credits, validityDays, priceQar }: Terms, quantity: n
   }
 }
 
+export function amountPaid(order: { amountQar: string; charged: Money | null }): Money {
+  return order.charged ?? { amount: order.amountQar, currency: 'QAR' }
+}
+
 export function isShopPrice(charged: Money, priceQar: string): boolean {
   return charged.currency === 'QAR' && isSameAmount(charged.amount, priceQar)
 }

@@ -1,12 +1,13 @@
 import type { Order } from '@nabda/core/contract/orders'
 import { expiryOfTerms, UNLIMITED } from '@nabda/core/rules/orders'
-import { toIso } from '@nabda/core/rules/time'
 import { grantLot } from '../credits/grantLot'
 import { appendToLedger, readMeans } from '../credits/queries'
 import type { Unit } from '../db/transact'
-import { closureOf, productOf, tellBuyer, tellStaff } from './orderNotices'
+import { queueMail } from '../mail/queue'
+import { closureOf, productOf, tellStaff } from './orderNotices'
 import { type OrderRow, readOrder, updateOrder } from './orderQueries'
 import type { ProductTerms } from './productQueries'
+import { receiptLetter } from './receiptLetter'
 
 type SoldTerms = Pick<OrderRow, 'productId' | 'credits' | 'validityDays' | 'amountQar'>
 
@@ -46,15 +47,6 @@ export async function deliver(unit: Unit, order: Order, actorId: string | null):
   if (account) await tellStaff(unit, { kind: 'stray_payment', product, orderNumber, account })
   if (account === 'deleted') return writeOff(unit, order, lotId)
 
-  await tellBuyer(unit, order, {
-    kind: 'order_paid',
-    product,
-    orderNumber,
-    credits,
-    expiresAt: toIso(expiresAt),
-    ...(order.charged ?? { amount: order.amountQar, currency: 'QAR' }),
-    provider: order.provider ?? '',
-    paidAt: order.paidAt ?? toIso(unit.now),
-  })
+  await queueMail(unit, userId, (language) => receiptLetter(order, expiresAt, language))
   return readOrder(unit.db, orderId)
 }
