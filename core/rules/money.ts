@@ -28,6 +28,12 @@ export function divideAmount(amount: string, parts: number): string {
   return fromThousandths(((toThousandths(amount) + step / 2n) / step) * 10n)
 }
 
+/** Rounded down, and 0 if it is not below. */
+export function percentBelow(amount: string, full: string): number {
+  const [part, whole] = [toThousandths(amount), toThousandths(full)]
+  return part < whole ? Number(((whole - part) * 100n) / whole) : 0
+}
+
 /** "450.00" from "450", "QAR 450", "٤٥٠" or "450,00". Null for what is no price, or is ambiguous. */
 export function parsePrice(typed: string): string | null {
   const figure = cleanTyped(typed)

@@ -1,5 +1,5 @@
 import { expiryAfterReturn, inSpendingOrder, isExpired, type Lot, purchaseExpiry } from './credits'
-import { isSameAmount, type Money, multiplyAmount } from './money'
+import { divideAmount, isSameAmount, type Money, multiplyAmount, percentBelow } from './money'
 import { type Instant, isBefore, studioDateOf, studioDaysBetween } from './time'
 
 /** A membership's `credits`. */
@@ -18,6 +18,21 @@ export function termsFor({ credits, validityDays, priceQar }: Terms, quantity: n
     validityDays: unlimited ? validityDays * quantity : validityDays,
     priceQar: multiplyAmount(priceQar, quantity),
   }
+}
+
+/** A membership is reckoned at a ride every other day. */
+export function pricePerRide({ credits, validityDays, priceQar }: Terms): string {
+  return divideAmount(priceQar, credits === UNLIMITED ? Math.ceil(validityDays / 2) : credits)
+}
+
+/** What a pack saves on as many of the cheapest single ride, rounded down. */
+export function savingPercent(pack: Terms, onSale: Terms[]): number {
+  const singles = onSale.filter((terms) => terms.credits === 1)
+  if (pack.credits <= 1 || singles.length === 0) return 0
+  const savings = singles.map(({ priceQar }) =>
+    percentBelow(pack.priceQar, multiplyAmount(priceQar, pack.credits)),
+  )
+  return Math.min(...savings)
 }
 
 export function amountPaid(order: { amountQar: string; charged: Money | null }): Money {

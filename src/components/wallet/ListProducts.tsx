@@ -1,0 +1,107 @@
+import type { Product } from '@nabda/core/contract/products'
+import type { Wallet } from '@nabda/core/contract/wallet'
+import { savingPercent } from '@nabda/core/rules/orders'
+import Gift from 'lucide-react-native/icons/gift'
+import Store from 'lucide-react-native/icons/store'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../global/hooks/useFormat'
+import { useNow } from '../../global/hooks/useNow'
+import { makeStyles } from '../../global/theme/makeStyles'
+import Button from '../common/Button'
+import Divider from '../common/Divider'
+import Note from '../common/Note'
+import SectionTitle from '../common/SectionTitle'
+import Tag from '../common/Tag'
+import Text from '../common/Text'
+import RowProduct from './RowProduct'
+
+type Props = {
+  products: Product[]
+  wallet: Wallet | undefined
+  /** Whether the server can check this phone's store. */
+  canPay: boolean
+  buyingId: string | null
+  onBuy: (productId: string, storeId: string) => unknown
+}
+
+export default function ListProducts(props: Props): ReactElement {
+  const { products, wallet, canPay, buyingId, onBuy } = props
+  const { t } = useTranslation()
+  const format = useFormat()
+  const styles = useStyles()
+  const now = useNow()
+  const sections = [
+    { title: t('wallet.shop.packs'), items: products.filter(({ kind }) => kind !== 'membership') },
+    {
+      title: t('wallet.shop.memberships'),
+      items: products.filter(({ kind }) => kind === 'membership'),
+    },
+  ].filter(({ items }) => items.length > 0)
+
+  function actionFor(product: Product): ReactNode {
+    const { id, storeId, priceQar } = product
+    if (!canPay) return null
+    if (!storeId) return <Tag label={t('wallet.shop.atDesk')} />
+    const name = format.pick(product, 'name')
+    return (
+      <Button
+        small
+        needsNetwork
+        label={t('wallet.shop.buy')}
+        spokenLabel={t('wallet.shop.buyLabel', { name, price: format.money(priceQar) })}
+        busy={buyingId === id}
+        disabled={buyingId !== null && buyingId !== id}
+        onPress={() => onBuy(id, storeId)}
+      />
+    )
+  }
+
+  return (
+    <>
+      {(!canPay || wallet?.trialAvailable) && (
+        <View style={styles.notes}>
+          {!canPay && (
+            <Note
+              icon={Store}
+              title={t('wallet.shop.deskTitle')}
+              text={t('wallet.shop.deskText')}
+            />
+          )}
+          {wallet?.trialAvailable && (
+            <Note
+              tone="accent"
+              icon={Gift}
+              title={t('wallet.shop.trialTitle')}
+              text={t('wallet.shop.trialText')}
+            />
+          )}
+        </View>
+      )}
+      {sections.map(({ title, items }) => (
+        <View key={title}>
+          <SectionTitle inset title={title} />
+          {items.map((product) => (
+            <RowProduct
+              key={product.id}
+              product={product}
+              wallet={wallet}
+              now={now}
+              savingPercent={savingPercent(product, products)}
+              action={actionFor(product)}
+            />
+          ))}
+        </View>
+      ))}
+      <Divider />
+      <Text variant="caption" color="quiet" style={styles.notes}>
+        {t('wallet.shop.onlyHere')}
+      </Text>
+    </>
+  )
+}
+
+const useStyles = makeStyles(({ margin }) => ({
+  notes: { gap: 8, paddingHorizontal: margin, paddingTop: 16 },
+}))
