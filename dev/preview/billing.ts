@@ -1,20 +1,3 @@
-import type { Billing } from '../../src/global/services/billing'
-
-export const billing: Billing = {
-  provider: 'stand_in',
-  setAccountTag: () => undefined,
-  purchase: () => Promise.resolve({ error: 'unavailable', message: 'No store is set up' }),
-  unfinished: () => Promise.resolve([]),
-  finish: () => Promise.resolve(),
-  onPurchasesChanged: () => () => undefined,
-}
-
-/** Drawn over the phone's screen. */
-export function SheetPayment(): null {
-  return null
-}
-
-/** Drawn in the panel. */
-export function SwitchPayment(): null {
-  return null
-}
+export { default as SwitchPayment } from './panel/SwitchPayment'
+export { default as SheetPayment } from './phone/SheetPayment'
+export { billing } from './services/billing'
