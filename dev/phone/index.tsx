@@ -1,15 +1,16 @@
 import 'react-native-get-random-values'
-import { storeBilling } from '@nabda/store-billing'
 import type { ReactNode } from 'react'
 import { AppRegistry } from 'react-native'
 import { name } from '../../app.json'
 import App from '../../src/App'
 import { createPhoneServices } from '../../src/global/device/phoneServices'
 import type { Services } from '../../src/global/services'
+import { createPhoneBilling } from './billing'
 
+const phone = createPhoneServices(process.env.NABDA_SERVER_URL || 'http://localhost:3000')
 const services: Services = {
-  ...createPhoneServices(process.env.NABDA_SERVER_URL || 'http://localhost:3000'),
-  billing: storeBilling,
+  ...phone,
+  billing: createPhoneBilling(phone.storage),
   crashReports: { record: console.error },
 }
 
