@@ -3,8 +3,9 @@ import { bikeFitFields, profileFields, role, user } from '../account'
 import { bookingLists, pastPage } from '../bookings'
 import { id, line, optionalLine, problem, studioDate, timestamp, wholeNumber } from '../fields'
 import { route } from '../route'
+import { statementPage, statementQuery, wallet } from '../wallet'
 
-const riderGroup = z.enum(['all', 'team', 'deactivated'])
+export const riderGroup = z.enum(['all', 'team', 'deactivated'])
 export type RiderGroup = z.infer<typeof riderGroup>
 
 const foundRider = user
@@ -86,6 +87,21 @@ export const riderRoutes = {
     summary: 'A page of her past bookings',
     query: z.object({ after: id.optional() }),
     reply: pastPage,
+  }),
+  readRiderWallet: route({
+    method: 'GET',
+    path: '/staff/riders/:id/wallet',
+    access: 'staff',
+    summary: 'Her balance and lots',
+    reply: wallet,
+  }),
+  readRiderStatement: route({
+    method: 'GET',
+    path: '/staff/riders/:id/statement',
+    access: 'staff',
+    summary: 'A page of her ledger',
+    query: statementQuery,
+    reply: statementPage,
   }),
   adjustCredits: route({
     method: 'POST',

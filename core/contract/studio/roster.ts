@@ -47,21 +47,12 @@ const roster = classFloor.extend({
 })
 export type Roster = z.infer<typeof roster>
 
-const walkInObstacle = z.enum([
-  'account_deactivated',
-  'profile_incomplete',
-  'under_age',
-  'waiver_required',
-  'class_cancelled',
-  'class_started',
-  'booking_not_open',
-  'already_booked',
-  'overlapping_booking',
-  'booking_limit',
-])
+/** A booking rule that stands in a rider's way, whichever bike she takes. */
+export const deskObstacle = z.enum(newBookingErrors).exclude(['bike_taken', 'bike_out_of_service'])
 
 const walkInCheck = z.object({
-  obstacle: walkInObstacle.nullable(),
+  rider: user.pick({ firstName: true, lastName: true, email: true, phone: true }),
+  obstacle: deskObstacle.nullable(),
   paidWith: z.enum(['credit', 'membership']).nullable(),
   balance: z.int(),
   trialAvailable: z.boolean(),

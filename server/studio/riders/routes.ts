@@ -1,6 +1,7 @@
 import type { riderRoutes } from '@nabda/core/contract/studio/riders'
 import type { Area } from '../../area'
 import { listBookings, listPast } from '../../bookings/lists'
+import { readStatement, readWallet } from '../../wallet/wallet'
 import { adjustCredits } from './adjustCredits'
 import { correctRider, readRecord } from './record'
 import { searchRiders } from './search'
@@ -13,6 +14,8 @@ export const riderArea: Area<typeof riderRoutes> = {
     correctRider,
     listRiderBookings: (call, { params }) => listBookings(call, params.id),
     listRiderPast: (call, { params, query }) => listPast(call, params.id, query.after),
+    readRiderWallet: (call, { params }) => readWallet(call, params.id),
+    readRiderStatement: (call, { params, query }) => readStatement(call, params.id, query.after),
     adjustCredits,
     deactivateRider,
     reactivateRider,

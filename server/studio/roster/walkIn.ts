@@ -3,6 +3,7 @@ import type { Booking } from '@nabda/core/contract/bookings'
 import type { WalkInCheck } from '@nabda/core/contract/studio/roster'
 import { entryObstacle } from '@nabda/core/rules/booking'
 import { balanceOf, isTrialAvailable, payingLot } from '@nabda/core/rules/credits'
+import { readUser } from '../../account/queries'
 import { bookSeat } from '../../bookings/book'
 import { readEntryFacts } from '../../bookings/factQueries'
 import { updateBooking } from '../../bookings/queries'
@@ -17,8 +18,10 @@ export async function checkWalkIn(
 ): Promise<WalkInCheck> {
   const now = clock.now()
   const facts = await readEntryFacts({ db, now }, { classId: params.id, riderId: params.riderId })
+  const { firstName, lastName, email, phone } = await readUser(db, params.riderId)
   const lot = payingLot(facts.lots, facts.class.startsAt, now)
   return {
+    rider: { firstName, lastName, email, phone },
     obstacle: entryObstacle(facts, now),
     paidWith: lot ? (lot.unlimited ? 'membership' : 'credit') : null,
     balance: balanceOf(facts.lots, now),

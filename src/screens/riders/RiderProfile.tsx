@@ -1,6 +1,48 @@
-import type { ReactElement } from 'react'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import ButtonIcon from '../../components/common/ButtonIcon'
+import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
+import TabStrip from '../../components/common/TabStrip'
+import { useRiderName } from '../../components/riders/useRiderName'
+import { dataToShow } from '../../global/query'
+import type { ScreenProps } from '../../global/routes'
+import { useReadRiderQuery } from '../../redux/riders/endpoints'
+import PaneBookings from './PaneBookings'
+import PaneCredits from './PaneCredits'
+import PaneProfile from './PaneProfile'
 
-export default function RiderProfile(): ReactElement {
-  return <Screen title="RiderProfile" />
+const panes = { profile: PaneProfile, bookings: PaneBookings, credits: PaneCredits }
+const ORDER = ['profile', 'bookings', 'credits'] as const
+
+export default function RiderProfile({
+  navigation,
+  route,
+}: ScreenProps<'RiderProfile'>): ReactElement {
+  const { t } = useTranslation()
+  const nameOf = useRiderName()
+  const query = useReadRiderQuery({ params: { id: route.params.riderId } })
+  const [pane, setPane] = useState<keyof typeof panes>('profile')
+  const rider = dataToShow(query)
+  const Pane = panes[pane]
+  const tabs = ORDER.map((value) => ({ value, label: t(`riders.panes.${value}`) }))
+  return (
+    <Screen
+      body={pane === 'profile' ? 'padded' : 'fixed'}
+      title={rider ? nameOf(rider) : t('riders.roles.rider.name')}
+      query={query}
+      actions={
+        rider && (
+          <ButtonIcon
+            icon={Pencil}
+            label={t('riders.edit')}
+            onPress={() => navigation.navigate('RiderEditor', { rider })}
+          />
+        )
+      }
+      tabs={<TabStrip tabs={tabs} value={pane} onChange={setPane} />}>
+      <Loaded query={query}>{(loaded) => <Pane rider={loaded} />}</Loaded>
+    </Screen>
+  )
 }

@@ -1,0 +1,53 @@
+import type { WalkInCheck } from '@nabda/core/contract/studio/roster'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '../common/Button'
+import ButtonGroup from '../common/ButtonGroup'
+import Inline from '../common/Inline'
+import Text from '../common/Text'
+
+type Props = {
+  check: WalkInCheck
+  bikeNumber: number
+  onBook: (useTrial: boolean) => unknown
+  onSell: () => void
+}
+
+/** What would pay, and the ways on: her credit, her trial, or a sale. */
+export default function ButtonsWalkIn({ check, bikeNumber, onBook, onSell }: Props): ReactElement {
+  const { t } = useTranslation()
+  const { paidWith, trialAvailable, balance } = check
+  const payment = paidWith ?? (trialAvailable ? 'trial' : 'nothing')
+  return (
+    <>
+      <Inline spread>
+        <Text aria-live="polite" variant="heading">
+          {t('common.bike', { number: bikeNumber })}
+        </Text>
+        <Text variant="small">
+          {t(`roster.walkIn.pays.${payment}`, { remaining: balance - 1 })}
+        </Text>
+      </Inline>
+      <ButtonGroup>
+        {!paidWith && (
+          <Button
+            variant={trialAvailable ? 'outlined' : 'solid'}
+            label={t('riders.sell')}
+            onPress={onSell}
+          />
+        )}
+        {trialAvailable && (
+          <Button
+            needsNetwork
+            variant={paidWith ? 'outlined' : 'solid'}
+            label={t('roster.walkIn.useTrial')}
+            onPress={() => onBook(true)}
+          />
+        )}
+        {paidWith ? (
+          <Button needsNetwork label={t('roster.walkIn.book')} onPress={() => onBook(false)} />
+        ) : null}
+      </ButtonGroup>
+    </>
+  )
+}

@@ -1,0 +1,27 @@
+import type { Roster } from '@nabda/core/contract/studio/roster'
+import type { ReactElement } from 'react'
+import { useRiderName } from '../riders/useRiderName'
+import FloorClass, { type Dressing } from './FloorClass'
+import { type FloorBike, holderOf } from './seats'
+
+type Props = {
+  roster: Roster
+  value: string | undefined
+  onChange: (bikeId: string) => void
+  /** The bike that she is on. With one to offer, a taken bike can be chosen for a swap. */
+  ownBikeId?: string
+}
+
+export default function FloorPicker({ roster, value, onChange, ownBikeId }: Props): ReactElement {
+  const nameOf = useRiderName()
+
+  function dress({ id }: FloorBike): Dressing {
+    const rider = holderOf(roster, id)?.rider
+    const held = rider && { caption: rider.firstName ?? undefined, spoken: [nameOf(rider)] }
+    if (id === value) return { ...held, look: 'accent', selected: true }
+    if (id === ownBikeId) return { ...held, look: 'tinted', disabled: true }
+    return held ? { ...held, disabled: !ownBikeId } : { look: 'solid' }
+  }
+
+  return <FloorClass floor={roster} dress={dress} height="content" onPressBike={onChange} />
+}

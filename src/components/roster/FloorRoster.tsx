@@ -1,0 +1,66 @@
+import type { Roster } from '@nabda/core/contract/studio/roster'
+import Check from 'lucide-react-native/icons/check'
+import Star from 'lucide-react-native/icons/star'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useLayout } from '../../global/hooks/useLayout'
+import { useOnline } from '../../global/hooks/useOnline'
+import Text from '../common/Text'
+import { useRiderName } from '../riders/useRiderName'
+import RoomLegend from '../room/RoomLegend'
+import type { DeskActions } from './deskActions'
+import FloorClass, { type Dressing } from './FloorClass'
+import { type FloorBike, holderOf, takesWalkIns } from './seats'
+
+type Props = { roster: Roster; now: number; desk: DeskActions }
+
+export default function FloorRoster({ roster, now, desk }: Props): ReactElement {
+  const { t } = useTranslation()
+  const { cramped } = useLayout()
+  const nameOf = useRiderName()
+  const online = useOnline()
+  const bookable = takesWalkIns(roster, now)
+
+  function dress(bike: FloorBike): Dressing {
+    const entry = holderOf(roster, bike.id)
+    if (!entry) return { disabled: !bookable }
+    const first = entry.rideNumber === 1
+    const rider = {
+      caption: entry.rider.firstName ?? undefined,
+      spoken: [
+        nameOf(entry.rider),
+        t(`roster.status.${entry.status}`),
+        ...(first ? [t('roster.firstRide')] : []),
+      ],
+    }
+    if (entry.status === 'attended')
+      return { ...rider, look: first ? 'accent' : 'solid', badge: Check }
+    return first ? { ...rider, look: 'tinted', badge: Star } : { ...rider, look: 'outlined' }
+  }
+
+  function press(bikeId: string): void {
+    const entry = holderOf(roster, bikeId)
+    if (!entry) desk.bookWalkIn({ bikeId })
+    else if (entry.status === 'booked' && online) desk.mark(entry, 'attended')
+    else desk.open('details', entry)
+  }
+
+  return (
+    <>
+      <RoomLegend
+        entries={[
+          { look: 'outlined', label: t('roster.status.booked') },
+          { look: 'solid', label: t('roster.status.attended') },
+          { look: 'tinted', label: t('roster.firstRide') },
+          { look: 'muted', label: t('roster.room.free') },
+        ]}
+      />
+      <FloorClass floor={roster} dress={dress} onPressBike={press} />
+      {!cramped && (
+        <Text variant="caption" color="quiet" align="center">
+          {t('roster.room.hint')}
+        </Text>
+      )}
+    </>
+  )
+}

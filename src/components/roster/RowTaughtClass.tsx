@@ -1,0 +1,31 @@
+import type { TaughtClass } from '@nabda/core/contract/studio/teaching'
+import Music from 'lucide-react-native/icons/music'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../global/hooks/useFormat'
+import Row from '../common/Row'
+import Tag from '../common/Tag'
+
+type Props = { session: TaughtClass; now: number; onPress: () => void }
+
+export default function RowTaughtClass({ session, now, onPress }: Props): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { startsAt, durationMin, booked, playlistTitle } = session
+  return (
+    <Row
+      title={format.relativeDayTime(startsAt, now)}
+      detail={format.join(
+        format.pick(session, 'type'),
+        t('common.minutes', { count: durationMin }),
+      )}
+      value={t('roster.teaching.riders', { count: booked })}
+      onPress={onPress}>
+      <Tag
+        icon={Music}
+        tone={playlistTitle ? 'neutral' : 'warning'}
+        label={playlistTitle || t('roster.teaching.noPlaylist')}
+      />
+    </Row>
+  )
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Screen from '../../components/common/Screen'
+import { takesWalkIns } from '../../components/roster/seats'
+import StateNoWalkIns from '../../components/roster/StateNoWalkIns'
+import { useClassLine } from '../../components/roster/useClassLine'
+import { useNow } from '../../global/hooks/useNow'
+import type { ScreenProps } from '../../global/routes'
+import { useReadRosterQuery } from '../../redux/roster/endpoints'
+import SearchRiders from '../riders/SearchRiders'
+
+export default function WalkInRider({
+  navigation,
+  route,
+}: ScreenProps<'WalkInRider'>): ReactElement {
+  const { t } = useTranslation()
+  const now = useNow()
+  const { data: roster } = useReadRosterQuery({ params: { id: route.params.classId } })
+  return (
+    <Screen
+      body="fixed"
+      title={t('roster.walkIn.title')}
+      subtitle={useClassLine(roster?.class, now)}>
+      {roster && !takesWalkIns(roster, now) ? (
+        <StateNoWalkIns session={roster.class} now={now} onBack={() => navigation.goBack()} />
+      ) : (
+        <SearchRiders
+          autoFocus
+          onPick={(riderId) => navigation.navigate('WalkInBike', { ...route.params, riderId })}
+        />
+      )}
+    </Screen>
+  )
+}
