@@ -118,6 +118,16 @@ describe('editing', () => {
     expect(await noor.balance()).toBe(1)
   })
 
+  test('the waitlist hears of a new time too', async () => {
+    const session = await studio.addClass({ bikes: 1 })
+    await seatRiders(studio, session, { Noor: 1 })
+    const reem = await queueRider(studio, session, 'Reem')
+
+    await staff.call('editClass', on(session, { startsAt: later(session, 1) }))
+
+    expect(await newsFor(studio, reem)).toMatchObject([{ kind: 'waitlist_class_changed' }])
+  })
+
   test('the preview of a new time names a rider who then has two classes at once', async () => {
     const [session, next] = [await studio.addClass(), await studio.addClass({ inHours: 49 })]
     const [noor] = await seatRiders(studio, session, { Noor: 1, Sara: 2 })

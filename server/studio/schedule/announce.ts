@@ -2,6 +2,7 @@ import type { ClassSummary } from '@nabda/core/contract/classes'
 import { isActiveStatus } from '@nabda/core/rules/booking'
 import type { Unit } from '../../db/transact'
 import { queueNotices } from '../../notices/queue'
+import { readQueue } from '../../waitlist/queries'
 import type { RiderEffect } from './change'
 import { readClassBookings, readDoubleBooked } from './queries'
 
@@ -9,7 +10,7 @@ export function hasNewTime(before: ClassSummary, after: ClassSummary): boolean {
   return after.startsAt !== before.startsAt || after.durationMin !== before.durationMin
 }
 
-/** Tells a class's riders of a new time, instructor or room. */
+/** Tells a class's riders of a new time, instructor or room, and its waitlist of a new time. */
 export async function announceChange(
   unit: Unit,
   before: ClassSummary,
@@ -32,8 +33,16 @@ export async function announceChange(
       event: { kind: 'class_changed', class: after, before, bookingId, bikeNumber },
     })),
   )
-  const doubleBooked = isRetimed ? await readDoubleBooked(db, classId) : []
-  return booked.map(({ userId }) => ({
+  if (!isRetimed) return booked.map(({ userId }) => ({ riderId: userId, outcome: 'told' }))
+
+  const waiting = await readQueue(db, { classId })
+  const event = { kind: 'waitlist_class_changed', class: after, before } as const
+  await queueNotices(
+    unit,
+    waiting.map(({ userId }) => ({ userId, event })),
+  )
+  const doubleBooked = await readDoubleBooked(db, classId)
+  return [...booked, ...waiting].map(({ userId }) => ({
     riderId: userId,
     outcome: doubleBooked.includes(userId) ? 'double_booked' : 'told',
   }))
