@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url'
-import type { InlineConfig, ProxyOptions } from 'vite'
+import { type InlineConfig, type Logger, type ProxyOptions, createLogger } from 'vite'
 
 // Libraries ship their browser halves as `.web` files. Our own source has none.
 const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json']
@@ -14,9 +14,21 @@ export const reactNativeWeb = {
   build: { rolldownOptions: { moduleTypes } },
 } satisfies InlineConfig
 
+/** Every page that closes drops its live connection, which is no error. */
+function quietLogger(): Logger {
+  const logger = createLogger('error')
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) logger.error(message, options)
+    },
+  }
+}
+
 export const previewConfig = {
   ...reactNativeWeb,
   configFile: false,
+  customLogger: quietLogger(),
   logLevel: 'error',
   root: fileURLToPath(new URL('.', import.meta.url)),
   cacheDir: fileURLToPath(new URL('../../node_modules/.vite/preview', import.meta.url)),

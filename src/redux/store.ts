@@ -15,7 +15,6 @@ import { type RootState, rootReducer } from './rootReducer'
 import { listenForSession } from './session/listeners'
 import { restoreSession } from './session/restoreSession'
 import type { AppDispatch, AppStore, Listen } from './types'
-import { listenForWallet } from './wallet/listeners'
 
 export type OpenStore = {
   store: AppStore
@@ -24,13 +23,7 @@ export type OpenStore = {
   close: () => void
 }
 
-const areaListeners = [
-  listenForSession,
-  listenForConnection,
-  listenForClasses,
-  listenForWallet,
-  listenForNotices,
-]
+const areaListeners = [listenForSession, listenForConnection, listenForClasses, listenForNotices]
 
 function refreshOnReturn(store: AppStore, listen: Listen): () => void {
   return setupListeners(store.dispatch, (dispatch, { onFocus, onOnline }) => {

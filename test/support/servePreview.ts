@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net'
-import { createLogger, preview, type ProxyOptions } from 'vite'
+import { preview, type ProxyOptions } from 'vite'
 import { previewConfig, serverProxy } from '../../dev/preview/viteConfig'
 
 /** Serves the run's build. The server needs this address to start, so it is named afterwards. */
@@ -8,8 +8,6 @@ export async function servePreview() {
   const proxy = serverProxy({ configure: (_, options) => (proxyOptions = options) })
   const server = await preview({
     ...previewConfig,
-    // Each page that closes drops a socket, which Vite would report.
-    customLogger: createLogger('silent'),
     build: { outDir: process.env.NABDA_TEST_PREVIEW },
     preview: { host: '127.0.0.1', port: 0, proxy },
   })

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react'
-import { SwitchPayment } from '../billing'
 import { deviceLanguage, deviceSize, largeText, noticePermission, offline } from '../settings'
 import Logins from './Logins'
 import Mailbox from './Mailbox'
 import Segments from './Segments'
+import SwitchPayment from './SwitchPayment'
 
 /** Beside the phone, or behind a handle where the window is narrow. The app knows nothing of it. */
 export default function Panel(): ReactElement {

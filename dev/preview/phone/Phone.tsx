@@ -3,11 +3,11 @@ import { View } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import App from '../../../src/App'
 import type { Services } from '../../../src/global/services'
-import { SheetPayment } from '../billing'
 import { useSetting } from '../setting'
 import { deviceSize, direction, largeText, systemBars } from '../settings'
 import BannerNotice from './BannerNotice'
 import SafeArea from './SafeArea'
+import SheetPayment from './SheetPayment'
 import SheetShare from './SheetShare'
 import SystemBars from './SystemBars'
 
@@ -50,7 +50,7 @@ export default function Phone({ services, framed = false }: Props): ReactElement
       {hasBars && <SystemBars insets={insets} />}
       <BannerNotice top={insets.top} />
       <SheetShare />
-      <SheetPayment />
+      <SheetPayment services={services} />
     </main>
   )
 }

@@ -1,6 +1,6 @@
 import type { Services } from '../../../src/global/services'
-import { billing } from '../billing'
 import { deviceLanguage, direction } from '../settings'
+import { billing } from './billing'
 import { calendar } from './calendar'
 import { api, network } from './connection'
 import { files } from './files'

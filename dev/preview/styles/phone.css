@@ -33,6 +33,8 @@ body {
   .framed .device {
     flex: none;
     max-height: 100%;
+    outline: 3px solid #000;
+    outline-offset: -1px;
     box-shadow:
       0 0 0 9px #000,
       0 0 0 11px #55555c,

@@ -9,26 +9,22 @@ type Outcome = { data: unknown; error?: undefined } | { error: ApiError }
 
 type Exchange = { outcome: Outcome; clockOffset: number | null }
 
-const GATEWAY_STATUSES = [502, 503, 504]
-
 /** A slower reply, or one that waited while the app slept, says little about the time now. */
 const CLOCK_READING_MS = 5000
 
 const refusal = z.looseObject({ code: z.string(), message: z.string() })
 
-function silence(code: 'offline' | 'timeout', status = 0): Outcome {
-  return { error: { code, status, message: 'The server did not answer' } }
+function silence(code: 'offline' | 'timeout'): Outcome {
+  return { error: { code, status: 0, message: 'The server did not answer' } }
 }
 
 async function readRefusal(response: Response): Promise<Outcome> {
   const { status } = response
   const { data: reply } = refusal.safeParse(await response.json().catch(() => null))
-  if (GATEWAY_STATUSES.includes(status) && (!reply || reply.code === 'unavailable')) {
-    return silence('offline', status)
-  }
-  if (reply) return { error: { ...reply, status } as ApiError }
-  // A proxy in front of the server has its own error pages.
-  return { error: { code: status === 413 ? 'too_large' : 'server_error', status, message: '' } }
+  if (reply && reply.code !== 'unavailable') return { error: { ...reply, status } as ApiError }
+  // Any other error page is a proxy's or a Wi-Fi network's, so even its 401 signs nobody out.
+  if (status === 413) return { error: { code: 'too_large', status, message: 'Too large' } }
+  return silence('offline')
 }
 
 async function readOutcome(response: Response, wantsFile: boolean): Promise<Outcome> {

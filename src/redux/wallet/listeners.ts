@@ -1,3 +1,0 @@
-import type { Listen } from '../types'
-
-export function listenForWallet(_listen: Listen): void {}
