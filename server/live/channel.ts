@@ -11,7 +11,7 @@ const IDS_PER_LIST = 100
 const RECONNECT_MS = 500
 
 /** Tells every process, this one included. It follows the commit, where it holds up no booking. */
-export async function announce({ pool }: Context, changes: Changes): Promise<void> {
+export async function announce(pool: pg.Pool, changes: Changes): Promise<void> {
   const classIds = [...changes.classIds]
   const riderIds = [...changes.riderIds]
   const payloads: SomeChanges[] = changes.studio ? [{ studio: true }] : []

@@ -1,5 +1,6 @@
 import type { StaleTopic } from '@nabda/core/contract/live'
 import type { Changes, Context } from '../context'
+import type { Db } from '../db/tables'
 import { readClassStates } from './classStates'
 import { dismiss, type Phone, tell } from './phones'
 import { readSessionViews, type SessionView } from './queries'
@@ -16,7 +17,13 @@ function staleTopics(phone: Phone, view: SessionView, changes: Changes): StaleTo
   return topics
 }
 
-async function relayPersonal(ctx: Context, phones: Phone[], changes: Changes): Promise<void> {
+/** Tells each phone what of its own is stale, and closes those whose session has ended. */
+export async function relayPersonal(
+  ctx: Context,
+  phones: Phone[],
+  changes: Changes,
+): Promise<void> {
+  if (phones.length === 0) return
   const unchecked = phones.filter((phone) => changes.studio || phone.needsCheck)
   const riderIds = new Set([...changes.riderIds, ...unchecked.map((phone) => phone.actor.id)])
   const rows = await readSessionViews(ctx.db, {
@@ -41,15 +48,9 @@ async function relayPersonal(ctx: Context, phones: Phone[], changes: Changes): P
   }
 }
 
-async function relayClasses(ctx: Context, phones: Phone[], classIds: string[]): Promise<void> {
+/** Reads the classes once, however many phones there are, and not at all for none. */
+export async function relayClasses(db: Db, phones: Phone[], changes: Changes): Promise<void> {
   const ready = phones.filter((phone) => phone.view)
-  if (ready.length === 0 || classIds.length === 0) return
-  tell(ready, { type: 'classes', classes: await readClassStates(ctx.db, classIds) })
-}
-
-/** Passes a batch of changes on to this process's phones, in three queries however many they are. */
-export async function relay(ctx: Context, phones: Phone[], changes: Changes): Promise<void> {
-  if (phones.length === 0) return
-  await relayClasses(ctx, phones, [...changes.classIds])
-  await relayPersonal(ctx, phones, changes)
+  if (ready.length === 0 || changes.classIds.size === 0) return
+  tell(ready, { type: 'classes', classes: await readClassStates(db, [...changes.classIds]) })
 }
