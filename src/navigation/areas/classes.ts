@@ -3,7 +3,7 @@ import BikeMap from '../../screens/classes/BikeMap'
 import ClassDetail from '../../screens/classes/ClassDetail'
 
 export type ClassesParams = {
-  ClassDetail: { classId: string }
+  ClassDetail: { classId: string; moveBookingId?: string }
   BikeMap: { classId: string; bikeId?: string; nearFriendId?: string; moveBookingId?: string }
 }
 

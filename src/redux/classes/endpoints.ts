@@ -16,4 +16,4 @@ export const classesApi = api.injectEndpoints({
   }),
 })
 
-export const { useListClassesQuery, useReadClassQuery, useReadBikeMapQuery } = classesApi
+export const { useReadClassQuery, useReadBikeMapQuery } = classesApi

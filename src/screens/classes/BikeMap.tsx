@@ -1,6 +1,76 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import FrameMap from '../../components/bikeMap/FrameMap'
+import RoomLoading from '../../components/bikeMap/RoomLoading'
+import Button from '../../components/common/Button'
+import OnDark from '../../components/common/OnDark'
 import Screen from '../../components/common/Screen'
+import StateError from '../../components/common/StateError'
+import { useFormat } from '../../global/hooks/useFormat'
+import { useLayout } from '../../global/hooks/useLayout'
+import { dataToShow } from '../../global/query'
+import type { ScreenProps } from '../../global/routes'
+import { useReadBikeMapQuery } from '../../redux/classes/endpoints'
+import { useListedClass } from '../../redux/classes/useTimetable'
+import PaneMap from './bikeMap/PaneMap'
+import { usePurpose } from './bikeMap/usePurpose'
 
-export default function BikeMap(): ReactElement {
-  return <Screen title="BikeMap" />
+/** With less height than this for the size of its text, the screen scrolls. */
+const LEAST_FIXED_HEIGHT = 560
+
+export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { height, textScale } = useLayout()
+  const [openedAt] = useState(Date.now)
+  const query = useReadBikeMapQuery({ params: { id: params.classId } })
+  const map = query.currentData && dataToShow(query)
+  const listed = useListedClass(params.classId)
+  const session = map?.class ?? listed
+  const purpose = usePurpose(session, params.moveBookingId)
+  const scrolls = height / textScale < LEAST_FIXED_HEIGHT
+  return (
+    <OnDark>
+      <Screen
+        title={t(`classes.map.title.${purpose.kind}`)}
+        subtitle={
+          session &&
+          format.join(
+            format.pick(session, 'type'),
+            format.zoned(format.dayTime(session.startsAt)),
+            format.pick(session.instructor, 'name'),
+          )
+        }
+        query={query}
+        body={scrolls || !map ? 'flush' : 'fixed'}>
+        {map ? (
+          <PaneMap
+            key={params.classId}
+            map={map}
+            purpose={purpose}
+            wish={params}
+            fresh={(query.fulfilledTimeStamp ?? 0) >= openedAt}
+            refreshing={query.isFetching}
+            scrolls={scrolls}
+          />
+        ) : (
+          <FrameMap
+            room={
+              query.error ? (
+                <StateError error={query.error} onRetry={query.refetch} />
+              ) : (
+                <RoomLoading />
+              )
+            }>
+            <Button
+              disabled
+              needsNetwork
+              label={t('classes.map.confirm')}
+              onPress={() => undefined}
+            />
+          </FrameMap>
+        )}
+      </Screen>
+    </OnDark>
+  )
 }

@@ -1,6 +1,93 @@
+import { isBefore } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import AboutClass from '../../components/classes/AboutClass'
+import ButtonStanding from '../../components/classes/ButtonStanding'
+import NoteStanding from '../../components/classes/NoteStanding'
+import { standingWith } from '../../components/classes/standing'
+import Button from '../../components/common/Button'
+import ButtonGroup from '../../components/common/ButtonGroup'
+import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
+import Text from '../../components/common/Text'
+import { errorCode } from '../../global/apiError'
+import { useOpenTab } from '../../global/hooks/useAppNavigation'
+import { useFormat } from '../../global/hooks/useFormat'
+import { useLayout } from '../../global/hooks/useLayout'
+import { useNow } from '../../global/hooks/useNow'
+import type { ScreenProps } from '../../global/routes'
+import { useReadClassQuery } from '../../redux/classes/endpoints'
+import { useListedClass } from '../../redux/classes/useTimetable'
+import SheetJoinWaitlist from '../waitlist/SheetJoinWaitlist'
+import { useClassAction } from './useClassAction'
 
-export default function ClassDetail(): ReactElement {
-  return <Screen title="ClassDetail" />
+export default function ClassDetail({
+  navigation,
+  route,
+}: ScreenProps<'ClassDetail'>): ReactElement {
+  const { classId, moveBookingId } = route.params
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { cramped } = useLayout()
+  const now = useNow()
+  const openTab = useOpenTab()
+  const { act, joinSheet } = useClassAction(moveBookingId)
+  const query = useReadClassQuery({ params: { id: classId } })
+  const session = useListedClass(classId, query)
+  if (!session || errorCode(query.error) === 'not_found') {
+    return (
+      <Screen query={query}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    )
+  }
+
+  const { capacity, durationMin, myBooking, spotsLeft: free, startsAt } = session
+  const standing = standingWith(session, now)
+  return (
+    <Screen
+      query={query}
+      hero={
+        <>
+          <Text variant="label" color="accent">
+            {format.zoned(format.join(format.day(startsAt, 'long'), format.time(startsAt)))}
+          </Text>
+          <Text role="heading" variant={cramped ? 'title' : 'display'}>
+            {format.pick(session, 'type')}
+          </Text>
+        </>
+      }
+      figures={[
+        {
+          value: format.number(durationMin),
+          label: t('classes.detail.minutes', { count: durationMin }),
+        },
+        {
+          value: t('classes.detail.freeOf', { free, capacity }),
+          label: t('classes.detail.bikesLeft'),
+        },
+        { value: format.number(1), label: t('classes.detail.credit') },
+      ]}
+      footer={
+        standing !== 'cancelled' &&
+        isBefore(now, startsAt) && (
+          <ButtonGroup>
+            <Button
+              variant="outlined"
+              label={t('classes.detail.invite')}
+              onPress={() => navigation.navigate('InviteFriends', { classId })}
+            />
+            <ButtonStanding standing={standing} onPress={() => act(session, standing)} />
+          </ButtonGroup>
+        )
+      }>
+      <NoteStanding
+        session={{ ...query.data, ...session }}
+        standing={standing}
+        onOpenBooking={() => openTab('Bookings', { bookingId: myBooking?.id })}
+      />
+      <AboutClass session={session} detail={query.data} />
+      <SheetJoinWaitlist {...joinSheet} />
+    </Screen>
+  )
 }

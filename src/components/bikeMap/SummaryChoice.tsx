@@ -1,0 +1,64 @@
+import type { BikeMap, MapBike } from '@nabda/core/contract/classes'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../global/hooks/useFormat'
+import { makeStyles } from '../../global/theme/makeStyles'
+import Inline from '../common/Inline'
+import Text from '../common/Text'
+import { useBikePlace } from '../room/useBikePlace'
+import type { Terms } from './useTerms'
+
+type Props = {
+  map: BikeMap
+  bike: MapBike | undefined
+  terms: Terms
+  /** Beside the bike's number. */
+  children?: ReactNode
+}
+
+/** The bike that she is about to take: where it stands, what it costs and on what terms. */
+export default function SummaryChoice({ map, bike, terms, children }: Props): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const styles = useStyles()
+  const placeOf = useBikePlace()
+
+  function describe(hers: MapBike): string {
+    const beside = map.bikes.filter(({ x, y }) => y === hers.y && Math.abs(x - hers.x) === 1)
+    const friend = map.class.friends.find(({ bikeNumber }) =>
+      beside.some(({ number }) => number === bikeNumber),
+    )
+    const place = format.list([
+      ...placeOf(hers, map.bikes, map.room.markers),
+      ...(friend ? [t('classes.map.nextTo', { name: friend.firstName })] : []),
+    ])
+    return `${place.replace(/[a-z\u0620-\u064a]/, (first) => first.toUpperCase())}. `
+  }
+
+  return (
+    <View>
+      <Inline spread gap={0} style={styles.heading}>
+        <Inline gap={0}>
+          <Text variant={bike ? 'headline' : 'heading'}>
+            {bike ? t('common.bike', { number: bike.number }) : t('classes.map.pick')}
+          </Text>
+          {children}
+        </Inline>
+        <Text variant="small">{terms.price}</Text>
+      </Inline>
+      <Text variant="small" color="quiet" style={styles.terms}>
+        {bike ? describe(bike) : null}
+        <Text variant="small" color={terms.tone ?? 'quiet'}>
+          {terms.text}
+        </Text>
+      </Text>
+    </View>
+  )
+}
+
+// It keeps one height with and without a bike, so that the room holds still under her finger.
+const useStyles = makeStyles(({ target, type }) => ({
+  heading: { minHeight: target },
+  terms: { minHeight: 2 * type('small').lineHeight },
+}))
