@@ -1,7 +1,7 @@
 import { playwright } from '@vitest/browser-playwright'
 import { defineConfig } from 'vitest/config'
-import { reactNativeWeb } from './dev/preview/viteConfig'
-import { findChromium } from './test/support/chromium'
+import { reactNativeWeb } from './dev/preview/viteConfig.ts'
+import { findChromium } from './test/support/chromium.ts'
 
 const limits = { hookTimeout: 60_000, testTimeout: 60_000 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '../../global/hooks/useLayout'
+import { useTheme } from '../../global/hooks/useTheme'
 import { makeStyles } from '../../global/theme/makeStyles'
 import ButtonIcon from './ButtonIcon'
 import Column from './Column'
@@ -29,8 +30,9 @@ export default function Header(props: Props): ReactElement {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const { cramped, width } = useLayout()
-  const [actionsWidth, setActionsWidth] = useState(0)
-  const balance = cramped ? 0 : Math.min(actionsWidth, width - actionsWidth - TITLE_ROOM)
+  const [actionsWidth, setActionsWidth] = useState(useTheme().target)
+  const spare = Math.max(0, width - actionsWidth - TITLE_ROOM)
+  const balance = cramped ? 0 : Math.min(actionsWidth, spare)
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <OnDark>

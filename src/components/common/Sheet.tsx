@@ -1,5 +1,6 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native'
-import { type ReactElement, useContext, useState } from 'react'
+import { type ReactElement, useContext, useLayoutEffect, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { Portal } from 'react-native-paper'
 import SheetLayer, { type SheetProps } from './SheetLayer'
 
@@ -14,6 +15,10 @@ export default function Sheet(props: SheetProps): ReactElement | null {
   // While it slides away it keeps what it last showed.
   const [shown, setShown] = useState<SheetProps | null>(null)
   if (visible && shown !== props) setShown(props)
+  // The keyboard would otherwise go on typing into a field that the sheet covers.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss()
+  }, [visible])
   if (!shown) return null
   return (
     <Portal>

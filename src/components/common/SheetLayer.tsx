@@ -34,7 +34,12 @@ export default function SheetLayer({ visible, onClose, onHidden, ...panel }: Pro
   const duration = useReducedMotion() ? 1 : 240
   const [unsaved, setUnsaved] = useState(false)
   const [asking, setAsking] = useState(false)
-  const requestClose = (): void => (unsaved ? setAsking(!asking) : onClose())
+
+  function requestClose(): void {
+    Keyboard.dismiss()
+    if (unsaved) setAsking(!asking)
+    else onClose()
+  }
 
   useEffect(() => {
     if (!visible) return undefined
@@ -62,7 +67,6 @@ export default function SheetLayer({ visible, onClose, onHidden, ...panel }: Pro
       deviceWidth={width}
       onBackButtonPress={requestClose}
       onModalHide={onHidden}
-      onModalWillHide={() => Keyboard.dismiss()}
       style={styles.modal}>
       <KeyboardAvoidingView
         aria-hidden={!onTop}
