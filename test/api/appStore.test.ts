@@ -159,8 +159,7 @@ describe('a notification', () => {
   test('of a payment for a deleted account is kept for the books, and staff are told', async () => {
     const staff = await studio.addRider({ role: 'staff' })
     const { rider, sold } = await sell()
-    const headers = { authorization: `Bearer ${rider.token}` }
-    expect((await fetch(`${studio.url}/me`, { method: 'DELETE', headers })).status).toBe(204)
+    await rider.call('deleteMe')
     expect(await notify('ONE_TIME_CHARGE', sold)).toBe(200)
     expect(await shop.noticesOf(studio, staff)).toEqual([expect.stringMatching(/deleted/)])
     expect([await notify('REFUND', sold), await notify('REFUND_REVERSED', sold, 2)]).toEqual([

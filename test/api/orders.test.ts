@@ -1,6 +1,7 @@
 import { DAY } from '@nabda/core/rules/time'
 import { beforeAll, describe, expect, test } from 'vitest'
 import { createClient } from '../support/client'
+import { mailsTo } from '../support/notices'
 import { sharedStudio } from '../support/sharedStudio'
 import {
   addProducts,
@@ -16,9 +17,9 @@ const studio = sharedStudio()
 let shop: TestProducts
 beforeAll(async () => void (shop = await addProducts(studio)))
 
-async function mailsTo(rider: { email: string }) {
+async function receiptsOf(rider: { email: string }) {
   await studio.runQueuedJobs()
-  return studio.mail.mails.filter((mail) => mail.to === rider.email)
+  return mailsTo(studio, rider)
 }
 
 describe('a paid order', () => {
@@ -32,7 +33,7 @@ describe('a paid order', () => {
       lots: [{ total: 5, remaining: 5, expiresAt, state: 'active', orderId: order.id }],
       orders: [order],
     })
-    const [mail] = await mailsTo(rider)
+    const [mail] = await receiptsOf(rider)
     expect(mail.subject).toBe(`Your receipt for 5-pack (no. ${order.number})`)
     expect(mail.text).toMatch(/5 credits.*7 Jan 2027.*QAR 450.*8 Mar 2027.*only at this studio/s)
   })
@@ -40,7 +41,7 @@ describe('a paid order', () => {
   test('has its receipt in her language', async () => {
     const rider = await studio.addRider({ language: 'ar' })
     await buy(rider, shop.five)
-    expect((await mailsTo(rider))[0].text).toMatch(/5 أرصدة.*باقة 5 جولات.*450 ر\.ق/s)
+    expect((await receiptsOf(rider))[0].text).toMatch(/5 أرصدة.*باقة 5 جولات.*450 ر\.ق/s)
   })
 
   test('is one order, lot and mail when its receipt reaches two servers ten times at once', async () => {
@@ -52,7 +53,7 @@ describe('a paid order', () => {
     )
     expect(new Set(orders.map((order) => order.id)).size).toBe(1)
     expect(await rider.call('readWallet')).toMatchObject({ balance: 5, lots: [{}], orders: [{}] })
-    expect(await mailsTo(rider)).toHaveLength(1)
+    expect(await receiptsOf(rider)).toHaveLength(1)
   })
 
   test('is for the product on the receipt, whatever the request names', async () => {

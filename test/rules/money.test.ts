@@ -1,6 +1,12 @@
 import { expiryAfter } from '@nabda/core/rules/credits'
 import { divideAmount, fromThousandths, multiplyAmount, parsePrice } from '@nabda/core/rules/money'
-import { expiryAfterReversal, shortenedMemberships, termsFor } from '@nabda/core/rules/orders'
+import {
+  expiryAfterReversal,
+  pricePerRide,
+  savingPercent,
+  shortenedMemberships,
+  termsFor,
+} from '@nabda/core/rules/orders'
 import { addMillis, DAY } from '@nabda/core/rules/time'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
@@ -42,6 +48,19 @@ test('dividing undoes multiplying', () => {
     expect(divideAmount(multiplyAmount(amount, times), times)).toBe(amount)
   })
   fc.assert(property, { seed: 3 })
+})
+
+test('the Shop never overstates a saving', () => {
+  const terms = (credits: number, priceQar: string) => ({ credits, priceQar, validityDays: 30 })
+  const offers = [
+    terms(1, '120.00'),
+    terms(1, '100.00'),
+    terms(3, '280.00'),
+    terms(2, '210.00'),
+    terms(-1, '1200.00'),
+  ]
+  expect(offers.map((offer) => savingPercent(offer, offers))).toEqual([0, 0, 6, 0, 0])
+  expect(offers.map(pricePerRide)).toEqual(['120.00', '100.00', '93.33', '105.00', '80.00'])
 })
 
 test('two memberships at once add their days and stay unlimited', () => {

@@ -4,6 +4,7 @@ import { writeReceipt } from '../../dev/billing/receipt'
 import { transact } from '../../server/db/transact'
 import { addProduct } from '../../server/studio/sales/products'
 import type { TestRider } from './builders'
+import { inboxOf } from './notices'
 import type { Studio } from './studio'
 
 const PRICES = ['100.00', '450.00', '850.00', '1200.00']
@@ -55,9 +56,5 @@ export function refund(staff: TestRider, order: { id: string }, reason = '') {
 /** Her inbox, as text. */
 export async function noticesOf(studio: Studio, rider: TestRider) {
   await studio.runQueuedJobs()
-  const reply = await fetch(`${studio.url}/notifications`, {
-    headers: { authorization: `Bearer ${rider.token}` },
-  })
-  const { notifications } = await reply.json()
-  return notifications.map(({ title, body }) => `${title}: ${body}`) as string[]
+  return (await inboxOf(rider)).map(({ title, body }) => `${title}: ${body}`)
 }
