@@ -8,8 +8,8 @@ import type { Context } from '../context'
 import { lapseExpiredLots } from '../credits/expiry'
 import { appendToLedger, readMeans } from '../credits/queries'
 import { isActive, isAnyOf } from '../db/fragments'
-import { transact, type Unit } from '../db/transact'
-import { refreshCircleOf } from '../friends/circle'
+import { type FindLocks, transact, type Unit } from '../db/transact'
+import { readCircleIds } from '../friends/circleQueries'
 import { eraseNotices } from '../notices/riderData'
 import { readQueue, removeFromQueue } from '../waitlist/queries'
 import { eraseRider, rememberAddress } from './eraseQueries'
@@ -61,9 +61,17 @@ async function writeOffBalance(unit: Unit, userId: string): Promise<void> {
     .execute()
 }
 
+/** Her friends share rows with her, and their phones must hear that she has gone. */
+function allThatSheTouches(userId: string): FindLocks {
+  return async (db, now) => ({
+    ...(await riderWithHerClasses(userId)(db, now)),
+    riderIds: [userId, ...(await readCircleIds(db, userId))],
+  })
+}
+
 /** No reply is stored, since the session that could repeat the call goes with the account. */
 export function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  return transact(ctx, withFellowStaff(userId, riderWithHerClasses(userId)), async (unit) => {
+  return transact(ctx, withFellowStaff(userId, allThatSheTouches(userId)), async (unit) => {
     const { db, now } = unit
     const { id, email } = await readUser(db, userId)
     await refuseLastStaff(unit, id)
@@ -75,7 +83,6 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     await releaseFutureBookings(unit, { riderId: id }, { reason: 'account_deleted', actorId: id })
     await writeOffBalance(unit, id)
 
-    await refreshCircleOf(unit, id)
     await eraseNotices(unit, id)
     await eraseRider(db, leaver, now)
   })

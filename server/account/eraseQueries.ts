@@ -25,14 +25,15 @@ async function eraseMentions(db: Db, { id, email }: Leaver): Promise<void> {
       or strpos(reply::text, ${id}) > 0 or strpos(reply::text, ${JSON.stringify(email)}) > 0
   `.execute(db)
   await sql`update ledger set note = null where user_id = ${id} and note is not null`.execute(db)
+  await db.updateTable('orders').set({ message: null }).where('userId', '=', id).execute()
   await db.updateTable('staffLog').set({ note: null }).where('riderId', '=', id).execute()
   await db.updateTable('instructors').set({ userId: null }).where('userId', '=', id).execute()
 }
 
-/** Her row stays for the orders, bookings and ledger to point at. New tags cut it from the stores. */
+/** Her row stays for the orders, bookings and ledger, and its purchase tag for a late payment. */
 async function blankProfile(db: Db, { id }: Leaver, now: Date): Promise<void> {
   await sql`
-    update users set deleted_at = ${now}, auth_id = default, purchase_tag = default, role = default,
+    update users set deleted_at = ${now}, auth_id = default, role = default,
       email = null, first_name = null, last_name = null, phone = null, dob = null,
       emergency_contact = null, woman_confirmed = default, set_up_at = null, waiver_version = null,
       waiver_accepted_at = null, friend_code = null, share_bookings = default, language = default,

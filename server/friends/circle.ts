@@ -4,9 +4,8 @@ import { readUser } from '../account/queries'
 import { newFriendCode } from '../auth/accounts'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
-import type { Unit } from '../db/transact'
 import { Refusal } from '../refusal'
-import { readCircle, readCircleIds } from './circleQueries'
+import { readCircle } from './circleQueries'
 import { changePair, keepQuietTo } from './pair'
 import {
   deleteFriendship,
@@ -19,11 +18,6 @@ import {
 
 export function listFriends({ db, actor, clock }: Call): Promise<FriendCircle> {
   return readCircle(db, actor.id, clock.now())
-}
-
-/** Refreshes the phones of everyone who has her as a friend or in a request. */
-export async function refreshCircleOf(unit: Unit, userId: string): Promise<void> {
-  for (const id of await readCircleIds(unit.db, userId)) unit.changes.riderIds.add(id)
 }
 
 export function removeFriend(call: Call, friendId: string): Promise<void> {
@@ -57,7 +51,7 @@ export function unblockRider(call: Call, otherId: string): Promise<void> {
   return changePair(call, otherId, async (unit, friendship) => {
     await liftBarrier(unit.db, { userId, otherId, kind: 'blocked' })
     const wasHeldBack = friendship?.status === 'declined' && friendship.addresseeId === userId
-    if (wasHeldBack && !(await hasBarrier(unit.db, { userId, otherId }))) {
+    if (wasHeldBack && !(await hasBarrier(unit.db, { userId, otherId }, 'declined'))) {
       await setFriendshipStatus(unit.db, friendship.id, 'pending')
     }
     keepQuietTo(unit, otherId)

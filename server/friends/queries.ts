@@ -47,7 +47,10 @@ export async function setFriendshipStatus(
 
 /** Their invites stay on record, so that ending a friendship frees none of the three. */
 export async function deleteFriendship(db: Db, friendship: Friendship): Promise<void> {
-  const pair = [friendship.requesterId, friendship.addresseeId]
+  const { addresseeId: userId, requesterId: otherId } = friendship
+  const pair = [userId, otherId]
+  if (friendship.status !== 'accepted')
+    await raiseBarrier(db, { userId, otherId, kind: 'withdrawn' })
   await db.deleteFrom('friendships').where('id', '=', friendship.id).execute()
   await db
     .updateTable('invites')
@@ -61,10 +64,15 @@ type Barrier = Tables['friendBarriers']
 
 export async function hasBarrier(
   db: Db,
-  barrier: Barrier | Omit<Barrier, 'kind'>,
+  between: Omit<Barrier, 'kind'>,
+  ...kinds: Barrier['kind'][]
 ): Promise<boolean> {
-  const query = db.selectFrom('friendBarriers').select('kind')
-  return Boolean(await query.where((eb) => eb.and(barrier)).executeTakeFirst())
+  const barriers = await db
+    .selectFrom('friendBarriers')
+    .select('kind')
+    .where((eb) => eb.and(between))
+    .execute()
+  return barriers.some(({ kind }) => kinds.includes(kind))
 }
 
 export async function raiseBarrier(db: Db, barrier: Barrier): Promise<void> {

@@ -36,9 +36,11 @@ async function accept(unit: Unit, request: Friendship): Promise<Friendship> {
 /** A request to someone who has declined or blocked her is kept, and reaches nobody. */
 async function ask(unit: Unit, requesterId: string, addresseeId: string): Promise<Friendship> {
   const requester = await ownName(unit.db, requesterId)
-  const isUnwanted = await hasBarrier(unit.db, { userId: addresseeId, otherId: requesterId })
+  const between = { userId: addresseeId, otherId: requesterId }
+  const isUnwanted = await hasBarrier(unit.db, between, 'declined', 'blocked')
+  const isRepeat = await hasBarrier(unit.db, between, 'withdrawn')
   if (isUnwanted) keepQuietTo(unit, addresseeId)
-  else await tell(unit, addresseeId, 'friend_request', requester)
+  else if (!isRepeat) await tell(unit, addresseeId, 'friend_request', requester)
   const status = isUnwanted ? 'declined' : 'pending'
   return unit.db
     .insertInto('friendships')
@@ -57,7 +59,7 @@ export async function requestFriend(call: Call, lookup: FriendLookup): Promise<F
     const rider = otherId && (await findListedRider(unit.db, { id: otherId }))
     if (!rider) throw new Refusal('rider_not_found')
     if (existing?.status === 'accepted') throw new Refusal('already_friends')
-    if (await hasBarrier(unit.db, { userId, otherId, kind: 'blocked' })) {
+    if (await hasBarrier(unit.db, { userId, otherId }, 'blocked')) {
       throw new Refusal('blocked_by_her')
     }
     await liftBarrier(unit.db, { userId, otherId, kind: 'declined' })

@@ -41,7 +41,7 @@ async function relationTo(
   otherId: string,
 ): Promise<FriendMatch['relation']> {
   if (userId === otherId) return 'self'
-  if (await hasBarrier(db, { userId, otherId, kind: 'blocked' })) return 'blocked'
+  if (await hasBarrier(db, { userId, otherId }, 'blocked')) return 'blocked'
   const friendship = await readFriendship(db, [userId, otherId])
   if (friendship?.status === 'accepted') return 'friend'
   if (friendship?.requesterId === userId) return 'outgoing'

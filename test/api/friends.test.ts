@@ -78,6 +78,16 @@ describe('requests', () => {
     }
   })
 
+  test('asking and withdrawing over and over brings her one notice', async () => {
+    const [aisha, noor] = await addPair()
+    for (let round = 0; round < 3; round++) {
+      await aisha.call('withdrawFriendRequest', byId(await ask(aisha, noor)))
+    }
+    await ask(aisha, noor)
+    expect((await noor.call('listFriends')).incoming).toHaveLength(1)
+    expect(await noticesOf(noor)).toHaveLength(1)
+  })
+
   test('a rider who declined can change her mind', async () => {
     const [aisha, noor] = await addPair()
     await noor.call('declineFriendRequest', byId(await ask(aisha, noor)))

@@ -15,11 +15,12 @@ create unique index friendships_one_per_pair
 create index friendships_requester on friendships (requester_id);
 create index friendships_addressee on friendships (addressee_id);
 
--- Whose requests never reach her. A decline outlives its request, which the sender can withdraw.
+-- What outlives a request. After a decline or a block, the other's requests never reach her. After
+-- a withdrawal they come with no notice, so that asking and withdrawing cannot be used to pester.
 create table friend_barriers (
   user_id uuid not null references users,
   other_id uuid not null references users,
-  kind text not null check (kind in ('declined', 'blocked')),
+  kind text not null check (kind in ('declined', 'blocked', 'withdrawn')),
   primary key (user_id, other_id, kind),
   check (user_id <> other_id)
 );

@@ -9,7 +9,7 @@ export type FriendTables = {
     status: 'pending' | 'accepted' | 'declined'
     createdAt: Date
   }
-  friendBarriers: { userId: string; otherId: string; kind: 'declined' | 'blocked' }
+  friendBarriers: { userId: string; otherId: string; kind: 'declined' | 'blocked' | 'withdrawn' }
   invites: {
     id: Generated<string>
     fromUserId: string

@@ -19,7 +19,7 @@ export default function Account(): ReactElement {
   const user = useUser()
   const query = useReadMeQuery()
   const unread = useNoticesBadge()
-  const label = t('account.inbox')
+  const label = t('notices.inbox.title')
   return (
     <Screen
       title={t('common.tabs.Account')}

@@ -39,7 +39,7 @@ export default function DeleteAccount(): ReactElement {
             needsNetwork
             variant="danger"
             label={t('account.deletion.action')}
-            disabled={query.data.isLastStaff}
+            disabled={query.isFetching || query.data.isLastStaff}
             onPress={() => setAsking(true)}
           />
         )

@@ -3,7 +3,7 @@ import Bike from 'lucide-react-native/icons/bike'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import RoomFavourites from '../../components/account/RoomFavourites'
 import Button from '../../components/common/Button'
@@ -16,7 +16,6 @@ import Text from '../../components/common/Text'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
-import { makeStyles } from '../../global/theme/makeStyles'
 import { useListBikeChoicesQuery } from '../../redux/account/endpoints'
 import { useUser } from '../../redux/session/useUser'
 import { useSaveAndLeave } from './useSaveAndLeave'
@@ -25,7 +24,6 @@ const favouritesForm = z.object({ favouriteBikeIds: z.array(z.string()) })
 
 export default function FavouriteBikes(): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const format = useFormat()
   const toast = useToast()
   const query = useListBikeChoicesQuery()
@@ -85,4 +83,4 @@ export default function FavouriteBikes(): ReactElement {
   )
 }
 
-const useStyles = makeStyles(() => ({ room: { gap: 8 } }))
+const styles = StyleSheet.create({ room: { gap: 8 } })

@@ -43,7 +43,7 @@ export default function MenuPreferences(): ReactElement {
       />
       <Row
         icon={BellRing}
-        title={t('account.noticeSettings')}
+        title={t('notices.inbox.settings')}
         onPress={() => navigation.navigate('NoticeSettings')}
       />
       <Row

@@ -11,12 +11,17 @@ import SectionTitle from '../../components/common/SectionTitle'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useUser } from '../../redux/session/useUser'
+import { useReadWalletQuery } from '../../redux/wallet/endpoints'
 
 export default function MenuRiding(): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const format = useFormat()
   const { ownShoes, shoeSize, saddleHeight } = useUser()
+  const { data: wallet } = useReadWalletQuery()
+  const means = wallet?.membershipEndsAt
+    ? t('account.memberUntil', { date: format.dayMonth(wallet.membershipEndsAt) })
+    : wallet && t('common.credits', { count: wallet.balance })
   const fit = format.join(
     ownShoes
       ? t('account.fit.ownShoesShort')
@@ -29,6 +34,7 @@ export default function MenuRiding(): ReactElement {
       <Row
         icon={Wallet}
         title={t('account.wallet')}
+        value={means}
         onPress={() => navigation.navigate('Wallet')}
       />
       <Row
