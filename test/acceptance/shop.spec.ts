@@ -9,10 +9,10 @@ import {
   setOffline,
   tap,
 } from '../support/phone'
+import { bike, expectBooked, openMap, shown } from '../support/rideSteps'
 import { addProducts, buy } from '../support/shop'
 import { openFromAccount, payFor } from '../support/shopSteps'
 
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true })
 const heldByStore = async (page: Page) => JSON.parse(await readSetting(page, 'purchases')).length
 
 test('acceptance check 8: a paid 5-pack is a 5-credit lot in the Wallet', async ({
@@ -63,6 +63,30 @@ test("acceptance check 9: a declined card fails the order, with the store's mess
       { status: 'failed', failure: 'declined' },
     ],
   })
+})
+
+test('buying on the way from the map leads back to it, with her bike selected', async ({
+  studio,
+  openApp,
+}) => {
+  await addProducts(studio)
+  const session = await studio.addClass()
+  const rider = await studio.addRider({ trialUsed: true })
+  const page = await openApp(rider)
+  await openMap(page)
+  await bike(page, 7).click()
+  await tap(page, 'Confirm')
+  await expect(shown(page, 'You have 0 credits')).toBeVisible()
+  const { bikes } = await (await studio.addRider()).call('readBikeMap', { params: session })
+  expect(bikes.find(({ number }) => number === 7)?.state).toBe('free')
+
+  await payFor(page, '5-pack')
+  await expect(page.getByRole('status')).toContainText('You have 5 credits.')
+  await expect(bike(page, 7)).toHaveAccessibleName(/selected/)
+  await expect(shown(page, '1 credit · 4 left after')).toBeVisible()
+  await tap(page, 'Confirm')
+  await expectBooked(page, 7)
+  expect(await rider.balance()).toBe(4)
 })
 
 test('a pending order reads Processing, and settles by itself', async ({ studio, openApp }) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { findRider, openFromStudio } from './deskScreens'
 import { openTab, tap } from './phone'
 
 export async function openFromAccount(page: Page, screen: 'Shop' | 'Wallet') {
@@ -15,4 +16,10 @@ export async function payFor(page: Page, product: string, choice: 'Pay' | 'Cance
 export async function openProducts(page: Page) {
   await openTab(page, 'Studio')
   await tap(page, /^Products and prices/)
+}
+
+export async function openCreditsOf(page: Page, firstName: string) {
+  await openFromStudio(page, 'Riders')
+  await findRider(page, firstName, firstName)
+  await openTab(page, 'Credits')
 }

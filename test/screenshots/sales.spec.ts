@@ -1,0 +1,50 @@
+import { DAY } from '@nabda/core/rules/time'
+import { test } from '../support/app'
+import { tap } from '../support/phone'
+import { shoot } from '../support/shoot'
+import { addProducts, buy, refund } from '../support/shop'
+import { openCreditsOf, openProducts } from '../support/shopSteps'
+
+test('products', async ({ studio, openApp }) => {
+  const staff = await studio.addRider({ role: 'staff' })
+  const page = await openApp(staff)
+  await openProducts(page)
+  await page.getByRole('button', { name: 'Put on sale' }).waitFor()
+  await shoot(page, 'sales-starter-prices')
+
+  const { ten, monthly } = await addProducts(studio)
+  await staff.call('updateProduct', { params: ten, body: { active: false } })
+  await staff.call('updateProduct', { params: monthly, body: { storeId: null } })
+  await tap(page, 'Back')
+  await openProducts(page)
+  await page.getByText('Desk only').waitFor()
+  await shoot(page, 'sales-products')
+  await tap(page, /^5-pack/)
+  await shoot(page, 'sales-product-editor')
+})
+
+test('selling and refunding', async ({ studio, openApp }) => {
+  const { single, five } = await addProducts(studio)
+  const staff = await studio.addRider({ role: 'staff' })
+  const rider = await studio.addRider({ firstName: 'Hessa', lastName: 'Al-Kuwari' })
+  await refund(staff, await buy(rider, single))
+  await staff.call('sellAtDesk', { params: rider, body: { productId: five.id, method: 'cash' } })
+  for (const inHours of [8, 57, 81]) await rider.book(await studio.addClass({ inHours }))
+  studio.clock.advance(DAY)
+
+  const page = await openApp(staff)
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, /^Purchases and refunds/)
+  await page.getByRole('button', { name: /^5-pack.*QAR 450/ }).waitFor()
+  await shoot(page, 'sales-orders')
+  await tap(page, /^5-pack.*QAR 450/)
+  await tap(page, 'Refund')
+  await page.getByText('2 unspent credits').waitFor()
+  await shoot(page, 'sales-refund')
+  await tap(page, 'Keep the order')
+  await tap(page, 'Record a sale')
+  await page.getByRole('radio', { name: /^10-pack/ }).click()
+  await shoot(page, 'sales-desk')
+  await tap(page, 'Record sale')
+  await shoot(page, 'sales-desk-confirm')
+})
