@@ -102,6 +102,36 @@ test('a week is copied whole, without its cancelled classes, and only once', asy
   ])
 })
 
+test('a cancelled class is copied on request, unless another has taken its place', async () => {
+  await staff.call('cancelClass', on(await staff.call('createClass', one('2027-01-08', '07:00'))))
+  await staff.call('cancelClass', on(await staff.call('createClass', one('2027-01-08', '18:00'))))
+  await staff.call('createClass', one('2027-01-08', '18:15', { type: 'Climb' }))
+
+  await staff.call('copyWeek', {
+    body: { source: '2027-01-08', target: '2027-01-15', includeCancelled: true },
+  })
+
+  expect(await between('2027-01-15', '2027-01-15')).toMatchObject([
+    { type: 'Rhythm', status: 'scheduled' },
+    { type: 'Climb' },
+  ])
+})
+
+test('days closed ahead of time stay empty until they are reopened', async () => {
+  const holiday = { from: '2027-02-08', to: '2027-02-09' }
+  const body = { ...fields, from: '2027-02-07', time: '18:00', weekdays: [0, 1, 2, 3], weeks: 1 }
+  await staff.call('closeDates', { body: holiday })
+
+  expect(await staff.call('publishSeries', { body })).toEqual({ done: 2, skipped: 2 })
+  expect(await staff.call('readSchedule', { query: holiday })).toEqual({
+    classes: [],
+    closedDays: [holiday.from, holiday.to],
+  })
+
+  await staff.call('reopenDates', { body: { ...holiday, to: holiday.from } })
+  expect(await staff.call('publishSeries', { body })).toEqual({ done: 1, skipped: 3 })
+})
+
 test('copying says which classes have lost their instructor', async () => {
   await staff.call('createClass', one('2027-01-08', '18:00'))
   studio.clock.set(at('2027-01-09', '09:00'))

@@ -26,7 +26,7 @@ const affectedClass = z.object({
   class: classSummary,
   skipped: z
     .object({
-      reason: z.enum(['room_busy', 'instructor_busy', 'in_the_past', 'retired']),
+      reason: z.enum(['room_busy', 'instructor_busy', 'in_the_past', 'retired', 'closed']),
       other: classSummary.optional(),
     })
     .optional()

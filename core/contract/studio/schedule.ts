@@ -136,6 +136,7 @@ const copyWeek = route({
     source: studioDate.describe('Any day of the week to copy. Weeks start on Sunday'),
     target: studioDate.describe('Any day of the first week to fill'),
     weeks: wholeNumber(1, MAX_COPY_WEEKS).default(1),
+    includeCancelled: z.boolean().default(false),
   }),
   reply: tally,
 })
@@ -160,7 +161,7 @@ const closeDates = route({
   method: 'POST',
   path: '/staff/schedule/close',
   access: 'staff',
-  summary: 'Cancel every coming class in a range of dates',
+  summary: 'Cancel every coming class in a range of dates, and keep series and copies off them',
   body: dateRange(MAX_RANGE_DAYS).and(forfeitChoice),
   reply: tally,
 })
@@ -179,7 +180,7 @@ export const scheduleRoutes = {
     access: 'staff',
     summary: 'Up to 62 days of classes with how full they are, cancelled ones too',
     query: dateRange(62),
-    reply: z.object({ classes: z.array(scheduledClass) }),
+    reply: z.object({ classes: z.array(scheduledClass), closedDays: z.array(z.iso.date()) }),
   }),
   readScheduledClass: route({
     method: 'GET',
@@ -217,4 +218,11 @@ export const scheduleRoutes = {
   previewSwapInstructor: previewOf(swapInstructor),
   closeDates,
   previewCloseDates: previewOf(closeDates),
+  reopenDates: route({
+    method: 'POST',
+    path: '/staff/schedule/reopen',
+    access: 'staff',
+    summary: 'Let series and copies use closed dates again. Cancelled classes stay cancelled',
+    body: dateRange(MAX_RANGE_DAYS),
+  }),
 }

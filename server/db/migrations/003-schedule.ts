@@ -72,4 +72,7 @@ create table classes (
 );
 create index classes_start on classes (starts_at);
 create index classes_to_complete on classes (ends_at) where status = 'scheduled';
+
+-- Repeating and copying put no class on these days.
+create table closed_days (date date primary key);
 `

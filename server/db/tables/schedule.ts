@@ -34,6 +34,7 @@ export type ScheduleTables = {
     retiredAt: Date | null
   }
   instructorPhotos: { id: Generated<string>; instructorId: string; jpeg: Buffer }
+  closedDays: { date: string }
   classes: {
     id: Generated<string>
     roomId: string

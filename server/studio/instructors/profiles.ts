@@ -96,7 +96,7 @@ export function retireInstructor(
       await linkAccount(call, unit, instructor, null)
       await storePortrait(db, id, null)
       await db.updateTable('instructors').set({ retiredAt: now }).where('id', '=', id).execute()
-      await logStaffAction(unit, call.actor.id, 'instructor_saved', { subject: instructor.name })
+      await logStaffAction(unit, call.actor.id, 'instructor_removed', { subject: instructor.name })
     },
   })
 }

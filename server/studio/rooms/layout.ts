@@ -84,7 +84,7 @@ export function retireRoom(actorId: string, { params }: ParsedInput<'retireRoom'
       const coming = await readComingClasses(db, now, { roomId: room.id })
       if (coming.length > 0) throw new Refusal('room_has_classes')
       await db.updateTable('rooms').set({ retiredAt: now }).where('id', '=', room.id).execute()
-      await logStaffAction(unit, actorId, 'room_saved', { subject: room.name })
+      await logStaffAction(unit, actorId, 'room_removed', { subject: room.name })
     },
   }
 }

@@ -3,7 +3,8 @@ import { type ClassSummary, classSummary } from '@nabda/core/contract/classes'
 import type { ScheduledClass, Tally } from '@nabda/core/contract/studio/schedule'
 import { isActiveStatus } from '@nabda/core/rules/booking'
 import { holdsForfeit } from '@nabda/core/rules/cancellation'
-import { endOf, isBefore } from '@nabda/core/rules/time'
+import { daysFrom } from '@nabda/core/rules/schedule'
+import { endOf, isBefore, studioDaysBetween } from '@nabda/core/rules/time'
 import { releaseBooking, returnForfeit } from '../../bookings/release'
 import type { Unit } from '../../db/transact'
 import { type QueuedNotice, queueNotices } from '../../notices/queue'
@@ -79,10 +80,28 @@ export function closeDates(actorId: string, { body }: ParsedInput<'closeDates'>)
       for (const scheduled of await readComingClasses(unit.db, unit.now, { days: body })) {
         effects.push(await callOff(unit, scheduled, { ...body, actorId }))
       }
-      if (effects.length > 0) {
-        await logStaffAction(unit, actorId, 'dates_closed', { amount: effects.length })
-      }
+      const dates = daysFrom(body.from, studioDaysBetween(body.from, body.to) + 1)
+      await unit.db
+        .insertInto('closedDays')
+        .values(dates.map((date) => ({ date })))
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+      await logStaffAction(unit, actorId, 'dates_closed', { amount: effects.length })
       return tallyOf(effects)
+    },
+  }
+}
+
+export function reopenDates(actorId: string, { body }: ParsedInput<'reopenDates'>): Change<void> {
+  return {
+    locks: timetableLocks(),
+    apply: async (unit) => {
+      const reopened = await unit.db
+        .deleteFrom('closedDays')
+        .where((eb) => eb.between('date', body.from, body.to))
+        .returning('date')
+        .execute()
+      await logStaffAction(unit, actorId, 'dates_reopened', { amount: reopened.length })
     },
   }
 }

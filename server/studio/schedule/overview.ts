@@ -3,6 +3,7 @@ import type { OpeningProgress, ScheduledClass } from '@nabda/core/contract/studi
 import type { Call } from '../../context'
 import {
   readClassTypes,
+  readClosedDays,
   readOpeningProgress,
   readScheduledClass,
   readScheduledClasses,
@@ -16,7 +17,11 @@ export async function showSchedule(
   { db }: Call,
   { query }: ParsedInput<'readSchedule'>,
 ): Promise<Reply<'readSchedule'>> {
-  return { classes: await readScheduledClasses(db, query) }
+  const [classes, closedDays] = await Promise.all([
+    readScheduledClasses(db, query),
+    readClosedDays(db, query),
+  ])
+  return { classes, closedDays }
 }
 
 export function showClass(

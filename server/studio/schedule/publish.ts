@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { ParsedInput } from '@nabda/core/contract'
-import { classSummary } from '@nabda/core/contract/classes'
+import { type ClassSummary, classSummary } from '@nabda/core/contract/classes'
 import {
   type ClassFields,
   fieldsOfClass,
@@ -14,6 +14,7 @@ import {
   DAY,
   endOf,
   isBefore,
+  studioDateOf,
   studioDaysBetween,
   studioInstant,
   toIso,
@@ -23,69 +24,81 @@ import { found, Refusal } from '../../refusal'
 import { logStaffAction } from '../staffLog'
 import { type Change, type Effect, tallyOf, timetableLocks } from './change'
 import { readScheduledClass, readScheduledClasses } from './queries'
-import { obstacleTo, readSurroundings, refusalOf } from './surroundings'
+import { obstacleTo, readSurroundings, refusalOf, type Surroundings } from './surroundings'
 
 // PostgreSQL takes 65,535 parameters in a statement.
 const MAX_CLASSES_AT_ONCE = 2000
 
 type Draft = ClassFields & { startsAt: Date }
 
-/** Publishes each draft that is in the future and clashes with nothing. */
-async function publish(unit: Unit, drafts: Draft[]): Promise<Effect[]> {
-  if (drafts.length > MAX_CLASSES_AT_ONCE) throw new Refusal('too_large')
-  const around = await readSurroundings(unit.db, drafts)
-  const rows = []
-  const effects: Effect[] = []
-  for (const draft of drafts) {
-    const row = { ...draft, id: randomUUID(), endsAt: endOf(draft) }
-    const summary = classSummary.parse({
-      typeAr: '',
-      ...row,
-      startsAt: toIso(row.startsAt),
-      status: 'scheduled',
-      instructor: around.instructorOf(draft),
-    })
-    const skipped = isBefore(unit.now, draft.startsAt)
-      ? obstacleTo(summary, around)
-      : { reason: 'in_the_past' as const }
-    effects.push({ class: summary, riders: [], skipped })
-    if (skipped) continue
-    around.classes.push(summary)
-    rows.push(row)
-  }
-  if (rows.length > 0) await unit.db.insertInto('classes').values(rows).execute()
-  return effects
+function summaryOf(draft: Draft, around: Surroundings): ClassSummary {
+  return classSummary.parse({
+    ...draft,
+    id: randomUUID(),
+    typeAr: draft.typeAr ?? '',
+    startsAt: toIso(draft.startsAt),
+    status: 'scheduled',
+    instructor: around.instructorOf(draft),
+  })
 }
 
-function publishMany(
-  actorId: string,
-  draft: (unit: Unit) => Draft[] | Promise<Draft[]>,
-): Change<Tally> {
-  return {
-    locks: timetableLocks(),
-    apply: async (unit, effects) => {
-      effects.push(...(await publish(unit, await draft(unit))))
-      const tally = tallyOf(effects)
-      if (tally.done > 0) {
-        await logStaffAction(unit, actorId, 'classes_published', { amount: tally.done })
-      }
-      return tally
-    },
-  }
+async function insertClasses({ db }: Unit, drafts: (Draft & { id: string })[]): Promise<void> {
+  const rows = drafts.map((draft) => ({ ...draft, endsAt: endOf(draft) }))
+  await db.insertInto('classes').values(rows).execute()
 }
 
+/** One class may go on a closed day, since that is plainly meant. */
 export function createClass(
   actorId: string,
   { body }: ParsedInput<'createClass'>,
 ): Change<ScheduledClass> {
+  const draft = { ...body, startsAt: new Date(body.startsAt) }
   return {
     locks: timetableLocks(),
     apply: async (unit) => {
-      const [effect] = await publish(unit, [{ ...body, startsAt: new Date(body.startsAt) }])
-      const { class: made, skipped } = found(effect)
-      if (skipped) throw refusalOf(skipped)
-      await logStaffAction(unit, actorId, 'class_created', { classId: made.id })
-      return readScheduledClass(unit.db, made.id)
+      if (!isBefore(unit.now, draft.startsAt)) throw badField('startsAt', 'in_the_past')
+      const around = await readSurroundings(unit.db, [draft])
+      const wanted = summaryOf(draft, around)
+      const obstacle = obstacleTo(wanted, around)
+      if (obstacle) throw refusalOf(obstacle)
+      await insertClasses(unit, [{ ...draft, id: wanted.id }])
+      await logStaffAction(unit, actorId, 'class_created', { classId: wanted.id })
+      return readScheduledClass(unit.db, wanted.id)
+    },
+  }
+}
+
+function whySkip(wanted: ClassSummary, around: Surroundings, now: Date): Effect['skipped'] {
+  if (!isBefore(now, wanted.startsAt)) return { reason: 'in_the_past' }
+  if (around.closedDays.includes(studioDateOf(wanted.startsAt))) return { reason: 'closed' }
+  return obstacleTo(wanted, around)
+}
+
+/** Publishes each draft that can be. Of two that clash, the earlier in the list wins. */
+function publishMany(
+  actorId: string,
+  draftAll: (unit: Unit) => Draft[] | Promise<Draft[]>,
+): Change<Tally> {
+  return {
+    locks: timetableLocks(),
+    apply: async (unit, effects) => {
+      const drafts = await draftAll(unit)
+      if (drafts.length > MAX_CLASSES_AT_ONCE) throw badField('weeks', 'out_of_range')
+      const around = await readSurroundings(unit.db, drafts)
+      const accepted = []
+      for (const draft of drafts) {
+        const wanted = summaryOf(draft, around)
+        const skipped = whySkip(wanted, around, unit.now)
+        effects.push({ class: wanted, riders: [], skipped })
+        if (skipped) continue
+        around.classes.push(wanted)
+        accepted.push({ ...draft, id: wanted.id })
+      }
+      if (accepted.length > 0) {
+        await insertClasses(unit, accepted)
+        await logStaffAction(unit, actorId, 'classes_published', { amount: accepted.length })
+      }
+      return tallyOf(effects)
     },
   }
 }
@@ -101,14 +114,15 @@ export function publishSeries(
   )
 }
 
-/** Cancelled classes are not copied. */
 export function copyWeek(actorId: string, { body }: ParsedInput<'copyWeek'>): Change<Tally> {
   const from = weekStartOf(body.source)
   const firstShift = studioDaysBetween(from, weekStartOf(body.target))
   const shifts = Array.from({ length: body.weeks }, (_, week) => firstShift + week * WEEK_DAYS)
   return publishMany(actorId, async ({ db }) => {
     const week = await readScheduledClasses(db, { from, to: addStudioDays(from, WEEK_DAYS - 1) })
-    const originals = week.filter(({ status }) => status !== 'cancelled')
+    const cancelled = week.filter(({ status }) => status === 'cancelled')
+    const originals = week.filter((each) => !cancelled.includes(each))
+    if (body.includeCancelled) originals.push(...cancelled)
     return shifts.flatMap((days) =>
       originals.map((original) => ({
         ...fieldsOfClass(original),

@@ -6,7 +6,7 @@ import type {
   ScheduledClass,
 } from '@nabda/core/contract/studio/schedule'
 import { capacityAt } from '@nabda/core/rules/room'
-import { endOfStudioDay, studioInstant } from '@nabda/core/rules/time'
+import { endOfStudioDay, type StudioDate, studioInstant } from '@nabda/core/rules/time'
 import { type RawBuilder, sql } from 'kysely'
 import { readBookings } from '../../bookings/queries'
 import { classSummaryJson } from '../../classes/queries'
@@ -83,6 +83,14 @@ export function readComingClasses(db: Db, now: Date, scope: Scope): Promise<Clas
   if (scope.roomId) conditions.push(sql`c.room_id = ${scope.roomId}`)
   if (scope.instructorId) conditions.push(sql`c.instructor_id = ${scope.instructorId}`)
   return readSummaries(db, sql.join(conditions, sql` and `))
+}
+
+export async function readClosedDays(db: Db, { from, to }: DateRange): Promise<StudioDate[]> {
+  const closed = db
+    .selectFrom('closedDays')
+    .select('date')
+    .where((eb) => eb.between('date', from, to))
+  return (await closed.orderBy('date').execute()).map(({ date }) => date)
 }
 
 /** Of every status, in the order they were made. */

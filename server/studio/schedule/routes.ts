@@ -1,6 +1,6 @@
 import type { scheduleRoutes } from '@nabda/core/contract/studio/schedule'
 import type { Area } from '../../area'
-import { cancelClass, closeDates } from './cancel'
+import { cancelClass, closeDates, reopenDates } from './cancel'
 import { committing, previewing } from './change'
 import { editClass, swapInstructor } from './edit'
 import { listClassTypes, showClass, showOpeningProgress, showSchedule } from './overview'
@@ -25,6 +25,7 @@ export const scheduleArea: Area<typeof scheduleRoutes> = {
     previewSwapInstructor: previewing(swapInstructor),
     closeDates: committing(closeDates),
     previewCloseDates: previewing(closeDates),
+    reopenDates: committing(reopenDates),
   },
   constraints: { classes_one_per_room: 'room_busy', classes_one_per_instructor: 'instructor_busy' },
 }

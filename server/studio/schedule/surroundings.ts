@@ -1,16 +1,16 @@
 import type { ClassSummary } from '@nabda/core/contract/classes'
-import type { AffectedClass } from '@nabda/core/contract/studio/impact'
-import { clashOf } from '@nabda/core/rules/schedule'
-import { addStudioDays, type Instant, studioDateOf } from '@nabda/core/rules/time'
+import { type Clash, clashOf } from '@nabda/core/rules/schedule'
+import { addStudioDays, type Instant, type StudioDate, studioDateOf } from '@nabda/core/rules/time'
 import type { Db } from '../../db/tables'
-import { badField, found, Refusal } from '../../refusal'
-import { readStandingClasses } from './queries'
+import { found, Refusal } from '../../refusal'
+import { readClosedDays, readStandingClasses } from './queries'
 
-type Obstacle = NonNullable<AffectedClass['skipped']>
+type Obstacle = Clash<ClassSummary> | { reason: 'retired' }
 
 type Surroundings = {
   /** Every class that one of the slots could overlap. */
   classes: ClassSummary[]
+  closedDays: StudioDate[]
   /** Whether the studio still has both its room and its instructor. */
   canHold: (slot: ClassSummary) => boolean
   instructorOf: (slot: { instructorId: string }) => ClassSummary['instructor']
@@ -34,6 +34,7 @@ export async function readSurroundings(
     rows.some((row) => row.id === id && !row.retiredAt)
   return {
     classes: days ? await readStandingClasses(db, days) : [],
+    closedDays: days ? await readClosedDays(db, days) : [],
     canHold: (slot) => has(rooms, slot.roomId) && has(instructors, slot.instructorId),
     instructorOf: ({ instructorId }) => {
       const { name, nameAr, photoUrl } = found(instructors.find(({ id }) => id === instructorId))
@@ -52,6 +53,5 @@ export function obstacleTo(
 
 /** What a batch would leave out, a single class is refused for. */
 export function refusalOf({ reason }: Obstacle): Refusal {
-  if (reason === 'in_the_past') return badField('startsAt', reason)
   return new Refusal(reason === 'retired' ? 'not_found' : reason)
 }

@@ -25,14 +25,14 @@ export default function InputService({ value, offersRepair, onChange }: Props): 
   const format = useFormat()
   const today = studioDateOf(useNow())
   const { inService, outUntil } = value
-  const until = (date: StudioDate, time?: string): Service => ({
+  const until = (date: StudioDate, time: string): Service => ({
     inService: false,
     outUntil: toIso(studioInstant(date, time)),
   })
   const choices = {
     working: { inService: true, outUntil: null },
     open: { inService: false, outUntil: null },
-    timed: until(addStudioDays(today, 1)),
+    timed: until(addStudioDays(today, 1), '12:00'),
   }
   const offered = (['working', 'open', 'timed'] as const).slice(offersRepair ? 0 : 1)
   const outage = outUntil ? 'timed' : 'open'

@@ -1,7 +1,7 @@
 import type { ClassType } from '@nabda/core/contract/studio/schedule'
 import Languages from 'lucide-react-native/icons/languages'
 import { type ReactElement, useState } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../global/hooks/useFormat'
 import Button from '../common/Button'
@@ -19,6 +19,7 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
   const format = useFormat()
   const { control } = form
   const name = useWatch({ control, name: 'type' })
+  const { errors } = useFormState({ control })
   const [unfolded, setUnfolded] = useState(types.length === 0)
   const isNewType = name !== '' && !types.some(({ type }) => type === name)
 
@@ -48,7 +49,7 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
         label={t('schedule.form.type')}
         placeholder={t('schedule.form.typeExample')}
       />
-      {unfolded || isNewType ? (
+      {unfolded || isNewType || typeFields.some((field) => errors[field]) ? (
         <>
           <FieldText
             multiline

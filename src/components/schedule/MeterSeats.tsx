@@ -1,14 +1,19 @@
 import type { ScheduledClass } from '@nabda/core/contract/studio/schedule'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import Inline from '../common/Inline'
 import ProgressBar from '../common/ProgressBar'
 import Text from '../common/Text'
 
-type Props = { session: ScheduledClass }
+type Props = {
+  session: ScheduledClass
+  /** Shares the count's line. */
+  children?: ReactNode
+}
 
 /** How full a class is. */
-export default function MeterSeats({ session }: Props): ReactElement {
+export default function MeterSeats({ session, children }: Props): ReactElement {
   const { booked, capacity, checkedIn, waiting, status } = session
   const { t } = useTranslation()
   if (status === 'cancelled') {
@@ -20,7 +25,10 @@ export default function MeterSeats({ session }: Props): ReactElement {
   }
   return (
     <View style={styles.meter}>
-      <Text variant="label">{t('schedule.seats', { booked, capacity })}</Text>
+      <Inline spread gap={4}>
+        {children}
+        <Text variant="label">{t('schedule.seats', { booked, capacity })}</Text>
+      </Inline>
       <View aria-hidden>
         <ProgressBar progress={booked / capacity} label={t('studio.figures.booked')} />
       </View>

@@ -7,59 +7,45 @@ import { makeStyles } from '../../global/theme/makeStyles'
 import Icon from '../common/Icon'
 import Text from '../common/Text'
 import Touch from '../common/Touch'
-import MeterSeats from './MeterSeats'
+import ButtonReopen from './ButtonReopen'
+import CardScheduled from './CardScheduled'
 import type { WeekProps } from './week'
 
 /** A week on a tablet: a column for each day. */
-export default function WeekGrid({
-  days,
-  today,
-  showRoom,
-  onOpen,
-  onAdd,
-}: WeekProps): ReactElement {
+export default function WeekGrid(props: WeekProps): ReactElement {
+  const { days, today, showRoom, onOpen, onAdd, onReopen } = props
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
   return (
     <View style={styles.grid}>
-      {days.map(({ date, classes }) => (
+      {days.map(({ date, closed, classes }) => (
         <View key={date} style={styles.column}>
           <View accessible style={[styles.day, date === today && styles.today]}>
             <Text variant="caption" color="quiet" align="center">
-              {date === today ? t('common.today') : format.weekday(date, 'short')}
+              {format.join(
+                date === today ? t('common.today') : format.weekday(date, 'short'),
+                closed && t('schedule.closed'),
+              )}
             </Text>
             <Text role="heading" variant="subheading" align="center">
               {format.dayMonth(date)}
             </Text>
           </View>
           {classes.map((session) => (
-            <Touch
+            <CardScheduled
               key={session.id}
+              session={session}
+              showRoom={showRoom}
               onPress={() => onOpen(session)}
-              style={[styles.card, session.status === 'scheduled' && styles.coming]}>
-              <View>
-                <Text variant="caption" weight="medium">
-                  {format.time(session.startsAt)}
-                </Text>
-                <Text variant="small" weight="bold">
-                  {format.pick(session, 'type')}
-                </Text>
-                <Text variant="caption" color="quiet">
-                  {format.join(
-                    format.pick(session.instructor, 'name'),
-                    showRoom && session.roomName,
-                  )}
-                </Text>
-              </View>
-              <MeterSeats session={session} />
-            </Touch>
+            />
           ))}
-          {date >= today && (
+          {date >= today && closed && <ButtonReopen date={date} onReopen={onReopen} />}
+          {date >= today && !closed && (
             <Touch
               aria-label={t('schedule.addOn', { day: format.day(date, 'long') })}
               onPress={() => onAdd(date)}
-              style={[styles.card, styles.add]}>
+              style={styles.add}>
               <Icon icon={Plus} color="quiet" />
             </Touch>
           )}
@@ -74,13 +60,13 @@ const useStyles = makeStyles(({ colors, margin, radius, target }) => ({
   column: { flex: 1, gap: 8 },
   day: { borderBottomColor: colors.hairline, borderBottomWidth: 3, paddingVertical: 12 },
   today: { borderBottomColor: colors.ink },
-  card: {
+  add: {
+    alignItems: 'center',
     borderColor: colors.hairline,
     borderRadius: radius.card,
+    borderStyle: 'dashed',
     borderWidth: 1,
-    gap: 8,
-    padding: 8,
+    justifyContent: 'center',
+    minHeight: target,
   },
-  coming: { backgroundColor: colors.raised },
-  add: { alignItems: 'center', borderStyle: 'dashed', justifyContent: 'center', minHeight: target },
 }))

@@ -7,17 +7,13 @@ import { makeStyles } from '../../global/theme/makeStyles'
 import Button from '../common/Button'
 import ButtonIcon from '../common/ButtonIcon'
 import Text from '../common/Text'
+import ButtonReopen from './ButtonReopen'
 import RowScheduled from './RowScheduled'
 import type { WeekProps } from './week'
 
 /** A week on a phone: day under day, from today on unless she asks for the days gone by. */
-export default function WeekList({
-  days,
-  today,
-  showRoom,
-  onOpen,
-  onAdd,
-}: WeekProps): ReactElement {
+export default function WeekList(props: WeekProps): ReactElement {
+  const { days, today, showRoom, onOpen, onAdd, onReopen } = props
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
@@ -38,13 +34,18 @@ export default function WeekList({
           onPress={() => setShowsAll(true)}
         />
       )}
-      {days.slice(first).map(({ date, classes }) => (
+      {days.slice(first).map(({ date, closed, classes }) => (
         <View key={date}>
           <View style={styles.day}>
             <Text role="heading" variant="label" style={styles.name}>
-              {format.join(date === today && t('common.today'), format.day(date, 'long'))}
+              {format.join(
+                date === today && t('common.today'),
+                format.day(date, 'long'),
+                closed && t('schedule.closed'),
+              )}
             </Text>
-            {date >= today && (
+            {date >= today && closed && <ButtonReopen date={date} onReopen={onReopen} />}
+            {date >= today && !closed && (
               <ButtonIcon
                 icon={Plus}
                 label={t('schedule.addOn', { day: format.day(date, 'long') })}

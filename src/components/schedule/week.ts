@@ -3,7 +3,7 @@ import type { ScheduledClass } from '@nabda/core/contract/studio/schedule'
 import { WEEK_DAYS, weekStartOf } from '@nabda/core/rules/schedule'
 import { addStudioDays, type StudioDate, studioDateOf } from '@nabda/core/rules/time'
 
-export type ScheduleDay = { date: StudioDate; classes: ScheduledClass[] }
+type ScheduleDay = { date: StudioDate; closed: boolean; classes: ScheduledClass[] }
 
 export type WeekProps = {
   days: ScheduleDay[]
@@ -11,6 +11,7 @@ export type WeekProps = {
   showRoom: boolean
   onOpen: (session: ScheduledClass) => void
   onAdd: (date: StudioDate) => void
+  onReopen: (date: StudioDate) => Promise<void>
 }
 
 export function weekOf(date: StudioDate): DateRange {

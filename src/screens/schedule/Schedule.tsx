@@ -63,9 +63,9 @@ export default function Schedule({ navigation, route }: ScreenProps<'Schedule'>)
         />
       }>
       <Loaded query={query}>
-        {({ classes }) =>
-          classes.length > 0 ? (
-            <WeekClasses from={week.from} classes={classes} today={today} onAdd={add} />
+        {(loaded) =>
+          loaded.classes.length + loaded.closedDays.length > 0 ? (
+            <WeekClasses {...loaded} from={week.from} today={today} onAdd={add} />
           ) : (
             <StateEmpty
               icon={CalendarPlus}

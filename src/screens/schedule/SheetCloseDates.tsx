@@ -24,7 +24,7 @@ export default function SheetCloseDates({ visible, from, today, onClose }: Props
 
   async function confirm(): Promise<void> {
     const { done } = await close(request).unwrap()
-    toast.show(t('schedule.cancelledCount', { count: done }))
+    toast.show(done > 0 ? t('schedule.cancelledCount', { count: done }) : t('schedule.close.done'))
     onClose()
   }
 
@@ -33,11 +33,11 @@ export default function SheetCloseDates({ visible, from, today, onClose }: Props
       danger
       visible={visible}
       title={t('schedule.close.title')}
-      message={t('schedule.cancel.message')}
+      message={t('schedule.close.message')}
       preview={preview}
       nothing={t('schedule.close.nothing')}
       confirmLabel={count > 0 ? t('schedule.close.confirm', { count }) : t('schedule.close.title')}
-      disabled={count === 0}
+
       onClose={onClose}
       onConfirm={confirm}>
       <InputRange value={range} today={today} onChange={setRange} />

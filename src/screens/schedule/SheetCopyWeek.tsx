@@ -4,14 +4,19 @@ import { addStudioDays, type StudioDate } from '@nabda/core/rules/time'
 import { skipToken } from '@reduxjs/toolkit/query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import Checkbox from '../../components/common/Checkbox'
 import Stepper from '../../components/common/Stepper'
 import BarWeek from '../../components/schedule/BarWeek'
 import { countChanged } from '../../components/schedule/impact'
 import SheetImpact from '../../components/schedule/SheetImpact'
-import { weekOf } from '../../components/schedule/week'
+import { isStanding, weekOf } from '../../components/schedule/week'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
-import { useCopyWeekMutation, usePreviewCopyWeekQuery } from '../../redux/schedule/endpoints'
+import {
+  useCopyWeekMutation,
+  usePreviewCopyWeekQuery,
+  useReadScheduleQuery,
+} from '../../redux/schedule/endpoints'
 import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = {
@@ -29,8 +34,11 @@ export default function SheetCopyWeek({ visible, source, onClose, onDone }: Prop
   const { from, to } = weekOf(source)
   const [target, setTarget] = useStateWhile(visible, addStudioDays(from, WEEK_DAYS))
   const [weeks, setWeeks] = useStateWhile(visible, 1)
-  const request = { body: { source, target, weeks } }
+  const [includeCancelled, setIncludeCancelled] = useStateWhile(visible, false)
+  const request = { body: { source, target, weeks, includeCancelled } }
   const preview = usePreviewCopyWeekQuery(visible ? request : skipToken)
+  const original = useReadScheduleQuery(visible ? { query: { from, to } } : skipToken)
+  const hasCancelled = original.currentData?.classes.every(isStanding) === false
   const [copy] = useCopyWeekMutation()
   const count = countChanged(preview.currentData)
 
@@ -59,6 +67,13 @@ export default function SheetCopyWeek({ visible, source, onClose, onDone }: Prop
         max={MAX_COPY_WEEKS}
         onChange={setWeeks}
       />
+      {hasCancelled && (
+        <Checkbox
+          label={t('schedule.copy.includeCancelled')}
+          value={includeCancelled}
+          onChange={setIncludeCancelled}
+        />
+      )}
     </SheetImpact>
   )
 }

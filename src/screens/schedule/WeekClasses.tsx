@@ -1,3 +1,4 @@
+import type { Reply } from '@nabda/core/contract'
 import type { ScheduledClass } from '@nabda/core/contract/studio/schedule'
 import { daysFrom, WEEK_DAYS } from '@nabda/core/rules/schedule'
 import { type StudioDate, studioDateOf } from '@nabda/core/rules/time'
@@ -8,21 +9,24 @@ import WeekGrid from '../../components/schedule/WeekGrid'
 import WeekList from '../../components/schedule/WeekList'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useLayout } from '../../global/hooks/useLayout'
+import { useReopenDatesMutation } from '../../redux/schedule/endpoints'
 import SheetCancelClass from './SheetCancelClass'
 
-type Props = Pick<WeekProps, 'today' | 'onAdd'> & { from: StudioDate; classes: ScheduledClass[] }
+type Props = Pick<WeekProps, 'today' | 'onAdd'> & Reply<'readSchedule'> & { from: StudioDate }
 
 const ROOM_FOR_GRID = 760
 
 /** A week's classes, and what can be done with each. */
-export default function WeekClasses({ from, classes, ...week }: Props): ReactElement {
+export default function WeekClasses({ from, classes, closedDays, ...week }: Props): ReactElement {
   const navigation = useAppNavigation()
   const { width, textScale } = useLayout()
   const [chosen, setChosen] = useState<ScheduledClass | null>(null)
   const [cancellingId, setCancellingId] = useState<string | null>(null)
+  const [reopen] = useReopenDatesMutation()
   const Week = width / textScale >= ROOM_FOR_GRID ? WeekGrid : WeekList
   const days = daysFrom(from, WEEK_DAYS).map((date) => ({
     date,
+    closed: closedDays.includes(date),
     classes: classesOn(date, classes),
   }))
 
@@ -36,7 +40,13 @@ export default function WeekClasses({ from, classes, ...week }: Props): ReactEle
 
   return (
     <>
-      <Week {...week} days={days} showRoom={spansRooms(classes)} onOpen={setChosen} />
+      <Week
+        {...week}
+        days={days}
+        showRoom={spansRooms(classes)}
+        onOpen={setChosen}
+        onReopen={(date) => reopen({ body: { from: date, to: date } }).unwrap()}
+      />
       <SheetClassMenu session={chosen} onChoose={act} onClose={() => setChosen(null)} />
       <SheetCancelClass
         classId={cancellingId}

@@ -38,7 +38,10 @@ export default function Studio(): ReactElement {
   const today = classesOn(date, classes)
   const seats = { booked: sumOf(today, 'booked'), capacity: sumOf(today, 'capacity') }
   const figures = [
-    { value: format.number(today.length), label: t('studio.figures.classes') },
+    {
+      value: format.number(today.length),
+      label: t('studio.figures.classes', { count: today.length }),
+    },
     { value: t('schedule.seats', seats), label: t('studio.figures.booked') },
     { value: format.number(sumOf(today, 'checkedIn')), label: t('studio.figures.checkedIn') },
   ]

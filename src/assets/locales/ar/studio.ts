@@ -17,7 +17,12 @@ export default {
     StudioSettings: 'الإعدادات',
   },
   figures: {
-    classes: 'حصص اليوم',
+    classes_zero: 'حصص اليوم',
+    classes_one: 'حصص اليوم',
+    classes_two: 'حصص اليوم',
+    classes_few: 'حصص اليوم',
+    classes_many: 'حصص اليوم',
+    classes_other: 'حصص اليوم',
     booked: 'الدراجات المحجوزة',
     checkedIn: 'الحضور',
   },

@@ -13,6 +13,9 @@ export default {
   checkedIn: '{{number}} checked in',
   waiting: '{{number}} waiting',
   cancelled: 'Cancelled',
+  closed: 'Closed',
+  reopen: 'Reopen',
+  reopenOn: 'Reopen {{day}}',
   add: 'Add class',
   addOn: 'Add a class on {{day}}',
   more: 'More changes',
@@ -78,6 +81,7 @@ export default {
     keep: 'Keep the class',
   },
   copy: {
+    includeCancelled: 'Include the classes that were cancelled',
     title: 'Copy week',
     message: 'Copy the classes of <b>{{from}} – {{to}}</b> to:',
     nothing: 'That week has no classes to copy.',
@@ -94,6 +98,9 @@ export default {
     done_other: '{{count}} classes have a new instructor',
   },
   close: {
+    message:
+      'Classes on these days are <b>cancelled for good</b> and refunded. Copying and repeating will skip them.',
+    done: 'Dates closed',
     title: 'Close dates',
     detail: 'Cancel every class, for a holiday or repairs',
     nothing: 'There are no classes to come on those days.',
@@ -111,10 +118,11 @@ export default {
       room_busy: 'The room has {{type}} at {{time}}.',
       instructor_busy: '{{instructor}} teaches {{type}} at {{time}}.',
       in_the_past: 'That time has already passed.',
+      closed: 'The studio is closed that day.',
       retired: 'Its room or instructor has been removed.',
     },
     outcomes: {
-      told: 'Keeps her bike',
+      told: 'Keeps her place',
       double_booked: 'Has another class at that time',
       moved: 'Moves from bike {{from}} to {{to}}',
       renumbered: 'Her bike {{from}} becomes {{to}}',

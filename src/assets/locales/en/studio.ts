@@ -14,7 +14,8 @@ export default {
     StudioSettings: 'Settings',
   },
   figures: {
-    classes: 'on today',
+    classes_one: 'class',
+    classes_other: 'classes',
     booked: 'bikes booked',
     checkedIn: 'checked in',
   },
