@@ -20,7 +20,7 @@ import {
   toIso,
 } from '@nabda/core/rules/time'
 import type { Unit } from '../../db/transact'
-import { found, Refusal } from '../../refusal'
+import { badField } from '../../refusal'
 import { logStaffAction } from '../staffLog'
 import { type Change, type Effect, tallyOf, timetableLocks } from './change'
 import { readScheduledClass, readScheduledClasses } from './queries'

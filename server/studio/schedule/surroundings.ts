@@ -7,7 +7,7 @@ import { readClosedDays, readStandingClasses } from './queries'
 
 type Obstacle = Clash<ClassSummary> | { reason: 'retired' }
 
-type Surroundings = {
+export type Surroundings = {
   /** Every class that one of the slots could overlap. */
   classes: ClassSummary[]
   closedDays: StudioDate[]

@@ -17,13 +17,13 @@ test('a bike goes out of service once staff have seen who moves, and comes back'
 }) => {
   const { page, herMap } = await openRoom(studio, openApp)
   await tap(page, /^Bike 9,/)
-  await expect(page.getByRole('dialog')).toContainText(/Noor Ali.*Moves from bike 9 to 10/)
+  await expect(page.getByRole('dialog')).toContainText(/Noor Ali.*Moves from bike 9 to 8/)
   await tap(page, 'Take out of service')
 
   await expect(page.getByText('23 of 24 in service')).toBeVisible()
-  expect((await herMap()).bikes.slice(8, 10)).toMatchObject([
-    { state: 'out_of_service' },
+  expect((await herMap()).bikes.slice(7, 9)).toMatchObject([
     { state: 'yours' },
+    { state: 'out_of_service' },
   ])
   await tap(page, /^Bike 9,.*out of service/)
   await tap(page, 'Put back in service')
