@@ -67,7 +67,7 @@ export async function readRideTotals(
   const [totals] = await rowsOf(
     db,
     sql<BookingLists['totals']>`
-      select count(*) as rides,
+      select count(*) + (select earlier_rides from users where id = ${userId}) as rides,
         coalesce(extract(epoch from sum(b.ends_at - b.starts_at)) / 60, 0)::integer as minutes
       from bookings b where b.user_id = ${userId} and b.ends_at <= ${now} and ${isActive('b')}`,
   )

@@ -1,6 +1,5 @@
 import { fieldProblems, id } from '@nabda/core/contract/fields'
 import type { Route } from '@nabda/core/contract/route'
-import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import { found, Refusal } from '../refusal'
 
@@ -24,7 +23,7 @@ function bodyOf(route: Route, body: unknown = {}): unknown {
   throw new Refusal('bad_input', `body: must be ${route.upload.mediaTypes.join(' or ')}`, 'body')
 }
 
-export function inputOf(route: Route, request: FastifyRequest): RouteInput {
+export function inputOf(route: Route, request: Record<keyof RouteInput, unknown>): RouteInput {
   return {
     params: found(pathIds.safeParse({ ...(request.params as object) }).data),
     query: route.query && parseInput(route.query, request.query),

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { expiryAfter } from '@nabda/core/rules/credits'
-import { featureOf, type Marker } from '@nabda/core/rules/room'
+import { featureOf } from '@nabda/core/rules/room'
 import { addMillis, endOf, HOUR, type Instant } from '@nabda/core/rules/time'
 import type { Insertable, Updateable } from 'kysely'
 import { ensureAccount } from '../../server/auth/accounts'
@@ -10,6 +10,7 @@ import { grantLot } from '../../server/credits/grantLot'
 import type { Tables } from '../../server/db/tables'
 import { transact } from '../../server/db/transact'
 import { createClient } from './client'
+import { gridRoom, testProfile } from './samples'
 
 type RiderOptions = Updateable<Tables['users']> & {
   credits?: number | 'unlimited'
@@ -38,12 +39,8 @@ export function createBuilders(ctx: Context, url: string) {
     const email = fields.email ?? `rider-${randomBytes(5).toString('hex')}@example.com`
     const id = await transact(ctx, {}, (unit) => ensureAccount(ctx, unit, email))
     const profile = {
-      firstName: 'Aisha',
-      lastName: 'Rahman',
+      ...testProfile,
       phone: `+97455${String(randomBytes(3).readUIntBE(0, 3) % 1e6).padStart(6, '0')}`,
-      dob: '1995-04-12',
-      emergencyContact: 'Mona Rahman, 5500 0001',
-      womanConfirmed: true,
       setUpAt: clock.now(),
       waiverVersion: 1,
       waiverAcceptedAt: clock.now(),
@@ -73,24 +70,13 @@ export function createBuilders(ctx: Context, url: string) {
     }
   }
 
-  async function addRoom({ bikes: count = 24, cols = 6, name = 'The Studio' } = {}) {
-    const rows = Math.ceil(count / cols) + 2
-    const markers: Marker[] = [
-      { kind: 'fan', x: 0, y: 0, width: 1 },
-      { kind: 'podium', x: Math.floor(cols / 2) - 1, y: 0, width: 2 },
-      { kind: 'fan', x: cols - 1, y: 0, width: 1 },
-      { kind: 'door', x: 0, y: rows - 1, width: 1 },
-    ]
+  async function addRoom(options: Parameters<typeof gridRoom>[0] = {}) {
+    const { name, cols, rows, markers, bikes: cells } = gridRoom(options)
     const room = await db
       .insertInto('rooms')
       .values({ name, cols, rows, markers: JSON.stringify(markers) })
       .returningAll()
       .executeTakeFirstOrThrow()
-    const cells = Array.from({ length: count }, (_, index) => ({
-      number: index + 1,
-      x: index % cols,
-      y: Math.floor(index / cols) + 1,
-    }))
     const bikes = await db
       .insertInto('bikes')
       .values(

@@ -16,9 +16,9 @@ import { openContext } from '../../server/start'
 import { findBreaches } from '../../server/verify/verify'
 import { createBuilders } from './builders'
 import { createClient } from './client'
+import { TEST_NOW } from './samples'
 
-/** A Thursday, 09:00 in Doha. */
-export const TEST_NOW = '2027-01-07T06:00:00.000Z'
+export { TEST_NOW }
 
 export type StudioOptions = {
   now?: Instant
