@@ -31,6 +31,7 @@ export function useOpenNotice(): (notice: Opened) => void {
       case 'friends':
         return openTab('Friends')
       case 'products':
+        return navigation.navigate('Products')
       case 'studio':
         return openTab('Studio')
     }
