@@ -2,7 +2,7 @@ import { HOUR, studioInstant } from '@nabda/core/rules/time'
 import type { Page } from '@playwright/test'
 import { expect, test } from '../support/app'
 import { holdRoute, openTab, returnToApp, savedOnPhone, setOffline, tap } from '../support/phone'
-import { bike, classCard, expectBooked, openDay, openMap, shown } from '../support/rideSteps'
+import { bike, classCard, openDay, openMap, shown } from '../support/rideSteps'
 
 function days(page: Page) {
   return page.getByRole('tablist', { name: 'Days' }).getByRole('tab')

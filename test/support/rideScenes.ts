@@ -35,7 +35,10 @@ export async function addBusyDay(studio: Studio, rider: TestRider) {
     instructorId: dana.id,
     playlistTitle: '2000s Throwbacks',
   })
-  const sunday = await studio.addClass(at('18:30', '2027-01-10'))
+  const sunday = await studio.addClass({
+    ...at('18:30', '2027-01-10'),
+    instructorId: climb.instructorId,
+  })
   await studio.db
     .updateTable('bikes')
     .set({ inService: false })

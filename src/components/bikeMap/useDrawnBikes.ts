@@ -1,12 +1,12 @@
 import type { BikeMap, MapBike } from '@nabda/core/contract/classes'
 import Check from 'lucide-react-native/icons/check'
-import Heart from 'lucide-react-native/icons/heart'
 import Wrench from 'lucide-react-native/icons/wrench'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../global/hooks/useFormat'
 import type { BikeLook } from '../room/looks'
 import type { DrawnBike } from '../room/RoomBike'
 import { useBikePlace } from '../room/useBikePlace'
+import HeartFilled from './HeartFilled'
 
 export const lookOfState: Record<MapBike['state'], BikeLook> = {
   free: 'solid',
@@ -31,7 +31,7 @@ export function useDrawnBikes(
     const selected = id === selectedId
     const favourite = favouriteIds.includes(id)
     const name = map.class.friends.find(({ bikeNumber }) => bikeNumber === number)?.firstName
-    const heart = favourite ? Heart : undefined
+    const heart = favourite ? HeartFilled : undefined
     return {
       id,
       x,

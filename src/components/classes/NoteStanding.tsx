@@ -1,12 +1,11 @@
 import type { TimetableClass } from '@nabda/core/contract/classes'
 import Clock from 'lucide-react-native/icons/clock'
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../global/hooks/useFormat'
 import DiscNumber from '../bookings/DiscNumber'
-import Divider from '../common/Divider'
 import Note from '../common/Note'
 import Row from '../common/Row'
 import type { Standing } from './standing'
@@ -14,6 +13,8 @@ import type { Standing } from './standing'
 type Props = {
   session: TimetableClass & { waitlistLength?: number }
   standing: Standing
+  /** Under her booking, if she has one. */
+  bookingAction: ReactNode
   onOpenBooking: () => void
 }
 
@@ -21,6 +22,7 @@ type Props = {
 export default function NoteStanding({
   session,
   standing,
+  bookingAction,
   onOpenBooking,
 }: Props): ReactElement | null {
   const { t } = useTranslation()
@@ -40,7 +42,7 @@ export default function NoteStanding({
             detail={t('classes.detail.manage')}
             onPress={onOpenBooking}
           />
-          <Divider />
+          {bookingAction}
         </View>
       )
     case 'waiting':

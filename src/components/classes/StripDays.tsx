@@ -26,12 +26,12 @@ type Props = {
 
 /** Part of an eighth day shows that the strip goes on. */
 const DAYS_IN_SIGHT = 7.55
-const EDGE = 8
+
 const clearGround = { calendarBackground: 'transparent' }
 
 export default function StripDays({ days, value, marked, onChange }: Props): ReactElement {
   const { t } = useTranslation()
-  const { direction, readableWidth, target } = useTheme()
+  const { direction, margin, readableWidth, target } = useTheme()
   const layout = useLayout()
   const styles = useStyles()
   const animated = !useReducedMotion()
@@ -44,14 +44,14 @@ export default function StripDays({ days, value, marked, onChange }: Props): Rea
     dates.map((date) => [date, { selected: date === value, marked: marked.includes(date) }]),
   )
   const width = Math.min(layout.width, readableWidth)
-  const share = layout.wide ? (width - 2 * EDGE) / dates.length : (width - EDGE) / DAYS_IN_SIGHT
+  const share = layout.wide ? (width - 2 * margin) / dates.length : (width - margin) / DAYS_IN_SIGHT
   const dayWidth = Math.max(share, target, 38 * layout.textScale)
 
   // Platforms disagree on scroll offsets right to left. So the scroller keeps one direction, and
   // the days are reversed inside it.
   const index = dates.indexOf(value)
   const place = direction === 'rtl' ? dates.length - 1 - index : index
-  const x = Math.max(0, EDGE + (place + 0.5) * dayWidth - width / 2)
+  const x = Math.max(0, margin + (place + 0.5) * dayWidth - width / 2)
   useEffect(() => {
     scroller.current?.scrollTo({ x, animated })
   }, [x, animated])
@@ -88,9 +88,9 @@ export default function StripDays({ days, value, marked, onChange }: Props): Rea
   )
 }
 
-const useStyles = makeStyles(({ colors, direction }) => ({
+const useStyles = makeStyles(({ colors, direction, margin }) => ({
   strip: { borderBottomColor: colors.hairline, borderBottomWidth: 1 },
-  content: { paddingHorizontal: EDGE },
+  content: { paddingHorizontal: margin },
   line: { flexDirection: direction === 'rtl' ? 'row-reverse' : 'row', overflow: 'hidden' },
   // eslint-disable-next-line no-restricted-syntax -- undoes the library's own left and right
   week: { marginBottom: 0, marginTop: 0, paddingLeft: 0, paddingRight: 0 },

@@ -33,7 +33,7 @@ export default function RoomWindow({ space, ...contents }: Props): ReactElement 
   return (
     <View style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={camera.gesture}>
-        <View testID="room-window" collapsable={false} style={[styles.window, view]}>
+        <View testID="pannable" collapsable={false} style={[styles.window, view]}>
           <Animated.View style={[floor, camera.style]}>
             <Unmirrored style={floor}>
               <RoomFloor {...contents} cell={cell} />

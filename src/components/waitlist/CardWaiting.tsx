@@ -42,6 +42,7 @@ export default function CardWaiting({
   }
 
   const step = nextStep()
+  const why = obstacle && t(`bookings.waitlist.why.${obstacle}`)
   return (
     <CardRide
       {...card}
@@ -59,12 +60,21 @@ export default function CardWaiting({
           ? t('bookings.waitlist.waitsUntil', { when: deadline(cancelBy) })
           : t('bookings.waitlist.waitsUntilStart')
       }>
-      {bikeIsFree && <Note tone="accent" icon={Bike} text={t('bookings.waitlist.bikeIsFree')} />}
-      {obstacle ? (
+      {bikeIsFree && (
+        <Note
+          tone="accent"
+          icon={Bike}
+          title={t('bookings.waitlist.bikeIsFree')}
+          text={
+            why ? t('bookings.waitlist.wasSkipped', { why }) : t('bookings.waitlist.bookYourself')
+          }
+        />
+      )}
+      {why && !bikeIsFree ? (
         <Note
           tone="warning"
           icon={TriangleAlert}
-          text={t(`bookings.waitlist.skipped.${obstacle}`)}
+          text={t('bookings.waitlist.wouldBeSkipped', { why })}
         />
       ) : null}
       <ButtonGroup>

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import Button from '../common/Button'
 import Choices from '../common/Choices'
 import Inline from '../common/Inline'
@@ -43,7 +44,7 @@ export default function TermsWaitlist(props: Props): ReactElement {
             {
               value: false,
               label: t('bookings.waitlist.untilStart'),
-              detail: t('bookings.waitlist.untilStartDetail', { when }),
+              detail: t('bookings.waitlist.untilStartDetail'),
             },
           ]}
         />
@@ -55,7 +56,7 @@ export default function TermsWaitlist(props: Props): ReactElement {
               {t('bookings.waitlist.noTrial')}
             </Text>
           )}
-          <Inline>
+          <Inline style={styles.buy}>
             <Button small variant="outlined" label={t('bookings.waitlist.buy')} onPress={onBuy} />
           </Inline>
         </Note>
@@ -63,3 +64,5 @@ export default function TermsWaitlist(props: Props): ReactElement {
     </>
   )
 }
+
+const styles = StyleSheet.create({ buy: { marginTop: 4 } })

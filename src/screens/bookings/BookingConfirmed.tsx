@@ -19,6 +19,7 @@ import { useNow } from '../../global/hooks/useNow'
 import type { ScreenProps } from '../../global/routes'
 import { useListBookingsQuery } from '../../redux/bookings/endpoints'
 import { useReadStudioInfoQuery } from '../../redux/session/endpoints'
+import ButtonCalendar from './ButtonCalendar'
 
 export default function BookingConfirmed({
   navigation,
@@ -47,6 +48,7 @@ export default function BookingConfirmed({
       <Fact icon={Clock} text={t(`bookings.deadline.${phase}`, { when: deadline(cancelBy) })} />
       {address ? <Fact icon={MapPin} text={format.join(address)} /> : null}
       <ButtonGroup>
+        <ButtonCalendar booking={booking} />
         <Button
           small
           variant="outlined"

@@ -1,4 +1,5 @@
 import type { BookingLists } from '@nabda/core/contract/bookings'
+import { endOf, isBefore } from '@nabda/core/rules/time'
 import Bike from 'lucide-react-native/icons/bike'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +9,7 @@ import StateEmpty from '../../components/common/StateEmpty'
 import { useAppNavigation, useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useNow } from '../../global/hooks/useNow'
 import type { Query } from '../../global/query'
+import BannerNotices from '../notices/BannerNotices'
 import SheetCancel from './SheetCancel'
 import { useScrollToBooking } from './useScrollToBooking'
 
@@ -20,13 +22,15 @@ export default function ListUpcoming({ query, bookingId }: Props): ReactElement 
   const now = useNow()
   // By id, so that the sheet closes by itself if the booking goes while it is open.
   const [cancellingId, setCancellingId] = useState<string>()
-  const bookings = query.data?.upcoming
+  // A list from the cache may hold classes that have ended since.
+  const bookings = query.data?.upcoming.filter((booking) => isBefore(now, endOf(booking.class)))
   const scrolling = useScrollToBooking(bookings, bookingId)
   return (
     <>
       <List
         {...scrolling}
         query={query}
+        header={<BannerNotices />}
         items={bookings}
         keyOf={({ id }) => id}
         renderItem={(booking) => (

@@ -45,7 +45,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
         body={scrolls || !map ? 'flush' : 'fixed'}>
         {map ? (
           <PaneMap
-            key={params.classId}
+            key={[params.classId, params.nearFriendId].join()}
             map={map}
             purpose={purpose}
             wish={params}

@@ -16,8 +16,10 @@ import { useFormat } from '../../global/hooks/useFormat'
 import { useLayout } from '../../global/hooks/useLayout'
 import { useNow } from '../../global/hooks/useNow'
 import type { ScreenProps } from '../../global/routes'
+import { useListBookingsQuery } from '../../redux/bookings/endpoints'
 import { useReadClassQuery } from '../../redux/classes/endpoints'
 import { useListedClass } from '../../redux/classes/useTimetable'
+import ButtonCalendar from '../bookings/ButtonCalendar'
 import SheetJoinWaitlist from '../waitlist/SheetJoinWaitlist'
 import { useClassAction } from './useClassAction'
 
@@ -34,6 +36,7 @@ export default function ClassDetail({
   const { act, joinSheet } = useClassAction(moveBookingId)
   const query = useReadClassQuery({ params: { id: classId } })
   const session = useListedClass(classId, query)
+  const booking = useListBookingsQuery().data?.upcoming.find((hers) => hers.classId === classId)
   if (!session || errorCode(query.error) === 'not_found') {
     return (
       <Screen query={query}>
@@ -84,6 +87,7 @@ export default function ClassDetail({
       <NoteStanding
         session={{ ...query.data, ...session }}
         standing={standing}
+        bookingAction={booking && <ButtonCalendar booking={booking} />}
         onOpenBooking={() => openTab('Bookings', { bookingId: myBooking?.id })}
       />
       <AboutClass session={session} detail={query.data} />

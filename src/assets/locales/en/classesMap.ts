@@ -49,6 +49,6 @@ export default {
   favourite: {
     add: 'Add bike {{number}} to favourites',
     remove: 'Remove bike {{number}} from favourites',
-    added: 'Bike {{number}} is now your first choice whenever it is free',
+    added: 'Bike {{number}} will be picked for you when it is free',
   },
 }

@@ -1,8 +1,8 @@
 import type { MapBike } from '@nabda/core/contract/classes'
-import Heart from 'lucide-react-native/icons/heart'
 import HeartPlus from 'lucide-react-native/icons/heart-plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import HeartFilled from '../../../components/bikeMap/HeartFilled'
 import ButtonIcon from '../../../components/common/ButtonIcon'
 import { useToast } from '../../../global/hooks/useToast'
 import { useUpdateMeMutation } from '../../../redux/session/endpoints'
@@ -31,7 +31,7 @@ export default function ButtonFavourite({ bike: { id, number } }: Props): ReactE
   return (
     <ButtonIcon
       needsNetwork
-      icon={marked ? Heart : HeartPlus}
+      icon={marked ? HeartFilled : HeartPlus}
       color={marked ? 'accent' : 'quiet'}
       label={t(`classes.map.favourite.${marked ? 'remove' : 'add'}`, { number })}
       onPress={toggle}

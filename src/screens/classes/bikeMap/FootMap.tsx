@@ -73,7 +73,7 @@ export default function FootMap(props: Props): ReactElement {
       )
     const isNew = purpose.kind === 'book'
     // Back from the Shop, the map needs a moment to hear of her new credit.
-    const mayHavePaid = isNew && !map.payment && refreshing
+    const mayHavePaid = isNew && !map.payment && !map.trialAvailable && refreshing
     return (
       <ButtonsConfirm
         trial={isNew && map.trialAvailable}
