@@ -54,7 +54,7 @@ test('with no credit she is warned, skipped, and books the bike herself', async 
   await tap(page, 'Join waitlist')
   await openTab(page, 'Bookings')
   await openTab(page, 'Waitlist')
-  await expect(shown(page, 'You would be skipped: you have no credit')).toBeVisible()
+  await expect(shown(page, 'You would be skipped, because you have no credit')).toBeVisible()
 
   await session.freeABike()
   await returnToApp(page)

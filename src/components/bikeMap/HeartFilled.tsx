@@ -2,8 +2,6 @@ import type { LucideIcon } from 'lucide-react-native'
 import Heart from 'lucide-react-native/icons/heart'
 import { forwardRef } from 'react'
 
-const HeartFilled: LucideIcon = forwardRef((props, ref) => (
-  <Heart {...props} ref={ref} fill={props.color} />
-))
+const HeartFilled: LucideIcon = forwardRef((props, _ref) => <Heart {...props} fill={props.color} />)
 
 export default HeartFilled

@@ -9,7 +9,7 @@ import Button from '../common/Button'
 import StateEmpty from '../common/StateEmpty'
 
 type Props = {
-  /** What is empty: the whole timetable, this day, or this day once filtered. */
+  /** What is empty: the whole timetable, the rest of today, this day, or this day once filtered. */
   cause: keyof typeof advice
   /** The first class on a later day that passes the filters. */
   next: ClassSummary | undefined
@@ -17,7 +17,12 @@ type Props = {
   onClearFilters: () => void
 }
 
-const advice = { timetable: 'comeBack', day: 'tryEarlier', filtered: 'tryFewer' } as const
+const advice = {
+  timetable: 'comeBack',
+  today: 'comeBack',
+  day: 'tryEarlier',
+  filtered: 'tryFewer',
+} as const
 
 export default function StateNoClasses({
   cause,
@@ -27,6 +32,10 @@ export default function StateNoClasses({
 }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const clearAction =
+    cause === 'filtered'
+      ? { label: t('classes.filters.clear'), onPress: onClearFilters }
+      : undefined
   return (
     <StateEmpty
       icon={cause === 'filtered' ? SlidersHorizontal : CalendarDays}
@@ -40,18 +49,14 @@ export default function StateNoClasses({
           : t(`classes.empty.${advice[cause]}`)
       }
       action={
-        next && {
-          label: t('classes.empty.goTo', { day: format.day(next.startsAt, 'long') }),
-          onPress: () => onGoTo(studioDateOf(next.startsAt)),
-        }
+        next
+          ? {
+              label: t('classes.empty.goTo', { day: format.day(next.startsAt, 'long') }),
+              onPress: () => onGoTo(studioDateOf(next.startsAt)),
+            }
+          : clearAction
       }>
-      {cause === 'filtered' && (
-        <Button
-          variant={next ? 'plain' : 'outlined'}
-          label={t('classes.filters.clear')}
-          onPress={onClearFilters}
-        />
-      )}
+      {next && clearAction && <Button variant="plain" {...clearAction} />}
     </StateEmpty>
   )
 }

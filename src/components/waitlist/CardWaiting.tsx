@@ -42,7 +42,7 @@ export default function CardWaiting({
   }
 
   const step = nextStep()
-  const why = obstacle && t(`bookings.waitlist.why.${obstacle}`)
+  const reason = obstacle && t(`bookings.waitlist.skipReason.${obstacle}`)
   return (
     <CardRide
       {...card}
@@ -66,15 +66,17 @@ export default function CardWaiting({
           icon={Bike}
           title={t('bookings.waitlist.bikeIsFree')}
           text={
-            why ? t('bookings.waitlist.wasSkipped', { why }) : t('bookings.waitlist.bookYourself')
+            reason
+              ? t('bookings.waitlist.wasSkipped', { reason })
+              : t('bookings.waitlist.bookYourself')
           }
         />
       )}
-      {why && !bikeIsFree ? (
+      {reason && !bikeIsFree ? (
         <Note
           tone="warning"
           icon={TriangleAlert}
-          text={t('bookings.waitlist.wouldBeSkipped', { why })}
+          text={t('bookings.waitlist.wouldBeSkipped', { reason })}
         />
       ) : null}
       <ButtonGroup>

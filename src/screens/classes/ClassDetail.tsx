@@ -36,7 +36,7 @@ export default function ClassDetail({
   const { act, joinSheet } = useClassAction(moveBookingId)
   const query = useReadClassQuery({ params: { id: classId } })
   const session = useListedClass(classId, query)
-  const booking = useListBookingsQuery().data?.upcoming.find((hers) => hers.classId === classId)
+  const booking = useListBookingsQuery().data?.upcoming.find((item) => item.classId === classId)
   if (!session || errorCode(query.error) === 'not_found') {
     return (
       <Screen query={query}>

@@ -33,15 +33,13 @@ export default function PaneTimetable({ days, query, moveBookingId }: Props): Re
   const [filters, setFilters] = useState(noFilters)
   const [filtering, setFiltering] = useState(false)
 
-  const classes = query.data?.classes ?? []
+  const classes = query.data?.classes.filter((session) => isBefore(now, endOf(session))) ?? []
   const passing = classes.filter((session) => passes(session, filters))
   // Once today's last class is over, it opens on the next day that has one.
-  const soonest = classes.find(
-    (session) => dayOf(session) >= days.from && isBefore(now, endOf(session)),
-  )
-  const openingDay = soonest ? dayOf(soonest) : days.from
+  const openingDay = classes.map(dayOf).find((other) => other >= days.from) ?? days.from
   const day = picked && picked >= days.from && picked <= days.to ? picked : openingDay
-  const emptyDay = countOf(filters) > 0 ? 'filtered' : 'day'
+  const unfilteredCause = day === days.from ? 'today' : 'day'
+  const emptyCause = countOf(filters) > 0 ? 'filtered' : unfilteredCause
   const bar = (
     <BarDay day={day} filterCount={countOf(filters)} onFilter={() => setFiltering(true)} />
   )
@@ -82,7 +80,7 @@ export default function PaneTimetable({ days, query, moveBookingId }: Props): Re
         renderItem={renderClass}
         empty={
           <StateNoClasses
-            cause={classes.length === 0 ? 'timetable' : emptyDay}
+            cause={classes.length === 0 ? 'timetable' : emptyCause}
             next={passing.find((session) => dayOf(session) > day)}
             onGoTo={setPicked}
             onClearFilters={() => setFilters(noFilters)}

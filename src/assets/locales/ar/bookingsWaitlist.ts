@@ -16,9 +16,9 @@ export default {
   inLine: 'دوركِ',
   waitsUntil: 'تنتظرين حتى {{when}}',
   waitsUntilStart: 'تنتظرين حتى بدء الحصة',
-  wouldBeSkipped: 'سيتخطّاكِ الدور: {{why}}',
-  wasSkipped: 'لم نحجزها لكِ: {{why}}',
-  why: {
+  wouldBeSkipped: 'سيتخطّاكِ الدور: {{reason}}',
+  wasSkipped: 'لم نحجزها لكِ: {{reason}}',
+  skipReason: {
     no_credit: 'ليس لديكِ رصيد لهذه الحصة.',
     booking_limit: 'بلغتِ الحد الأقصى للحجوزات.',
     overlapping_booking: 'لديكِ حصة أخرى في هذا الوقت.',

@@ -38,10 +38,11 @@ export default {
     confirm: 'Cancel ride',
     free: {
       credit:
-        'You give up bike {{number}} in {{name}}, {{when}}, and <b>your credit comes back</b>.',
+        '<b>{{name}} · {{when}}</b>\nYou give up bike {{number}}, and <b>your credit comes back</b>.',
       trial:
-        'You give up bike {{number}} in {{name}}, {{when}}, and <b>your free ride comes back</b>.',
-      membership: 'You give up bike {{number}} in {{name}}, {{when}}. <b>It costs you nothing.</b>',
+        '<b>{{name}} · {{when}}</b>\nYou give up bike {{number}}, and <b>your free ride comes back</b>.',
+      membership:
+        '<b>{{name}} · {{when}}</b>\nYou give up bike {{number}}. <b>It costs you nothing.</b>',
     },
     late: {
       credit:

@@ -16,9 +16,9 @@ export default {
   inLine: 'In line',
   waitsUntil: 'Waiting until {{when}}',
   waitsUntilStart: 'Waiting until the class starts',
-  wouldBeSkipped: 'You would be skipped, because {{why}}',
-  wasSkipped: 'It was not booked for you, because {{why}}',
-  why: {
+  wouldBeSkipped: 'You would be skipped, because {{reason}}',
+  wasSkipped: 'It was not booked for you, because {{reason}}',
+  skipReason: {
     no_credit: 'you have no credit for this class.',
     booking_limit: 'you have as many bookings as the studio allows.',
     overlapping_booking: 'you have another class at this time.',

@@ -39,6 +39,7 @@ export default {
     show: 'Show classes',
   },
   empty: {
+    today: 'No more classes today',
     day: 'No classes on this day',
     filtered: 'No classes match your filters',
     next: 'Next up: {{name}}, {{when}}.',
