@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { addDesk, setMinutesToStart } from '../support/desk'
 import { sharedStudio } from '../support/sharedStudio'
+import { addProducts, buy, refund } from '../support/shop'
 
 const studio = sharedStudio()
 
@@ -153,4 +154,32 @@ test('a late cancel is returned in one step and once, and a standing booking not
   expect(await desk.does('returnForfeit', booking)).toBe('ok')
   expect(await desk.does('returnForfeit', booking)).toBe('forfeit_already_returned')
   expect(await rider.balance()).toBe(3)
+})
+
+test('a no-show cannot be undone after its order is refunded', async () => {
+  const [desk, rider, session] = [
+    await addDesk(studio),
+    await studio.addRider(),
+    await studio.addClass(),
+  ]
+  const order = await buy(rider, (await addProducts(studio)).single)
+  const booking = await rider.book(session)
+  setMinutesToStart(studio, session, 4)
+  await desk.mark(booking, 'no_show')
+  await refund(desk, order)
+  expect(await desk.mark(booking, 'attended')).toBe('booking_not_active')
+})
+
+test("a deleted rider's no-show stays on the roster, anonymised", async () => {
+  const { desk, session, rider } = await noShow()
+  await rider.call('deleteMe')
+  expect((await desk.roster(session)).entries).toMatchObject([
+    { rider: { firstName: null, phone: null } },
+  ])
+})
+
+test("a deleted rider's no-show cannot be undone", async () => {
+  const { desk, rider, booking } = await noShow()
+  await rider.call('deleteMe')
+  expect(await desk.mark(booking, 'booked')).toBe('booking_not_active')
 })

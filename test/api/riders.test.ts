@@ -143,3 +143,15 @@ test('a role takes effect at once, and the last working staff account keeps it',
   expect(await desk.does('deactivateRider', desk, { reason: 'Leaving' })).toBe('last_staff')
   expect(await desk.does('setRole', desk, { role: 'staff' })).toBe('ok')
 })
+
+test("a deleted rider's credits cannot be adjusted", async () => {
+  const [desk, rider] = [await addDesk(studio), await studio.addRider()]
+  await rider.call('deleteMe')
+  expect(await desk.does('adjustCredits', rider, { amount: 1, reason: 'Sorry' })).toBe('not_found')
+})
+
+test('the search excludes deleted riders', async () => {
+  const [desk, rider] = [await addDesk(studio), await studio.addRider()]
+  await rider.call('deleteMe')
+  expect((await desk.call('searchRiders', { query: { q: rider.email } })).riders).toEqual([])
+})

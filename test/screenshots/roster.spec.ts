@@ -101,7 +101,11 @@ test('booking a walk-in', async ({ studio, openApp }) => {
 
 test("an instructor's classes", async ({ studio, openApp }) => {
   const { dana, session } = await addBusyClass(studio)
-  await studio.addClass({ inHours: 33, instructorId: session.instructorId, playlistTitle: '' })
+  await studio.addClass({
+    startsAt: '2027-01-09T15:30:00Z',
+    instructorId: session.instructorId,
+    playlistTitle: '',
+  })
   const page = await openApp(dana)
   await openTab(page, 'My classes')
   await expect(shown(page, '7 riders')).toBeVisible()

@@ -12,7 +12,7 @@ export default function FactsAccount({ rider }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const now = useNow()
-  const { email, dob, waiverAcceptedAt, waiverCurrent, createdAt } = rider
+  const { email, dob, waiverAcceptedAt, waiverCurrent } = rider
   const waiver = waiverAcceptedAt
     ? t(`riders.waiver.${waiverCurrent ? 'current' : 'outdated'}`, {
         date: format.date(waiverAcceptedAt),
@@ -26,7 +26,6 @@ export default function FactsAccount({ rider }: Props): ReactElement {
         value={dob && format.join(format.date(dob), isMinor(dob, now) && t('roster.underEighteen'))}
       />
       <Fact label={t('signIn.waiver.title')} value={waiver} />
-      <Fact label={t('riders.joined')} value={format.date(createdAt)} />
     </>
   )
 }

@@ -1,6 +1,9 @@
 import type { Roster } from '@nabda/core/contract/studio/roster'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useRiderName } from '../riders/useRiderName'
+import RoomLegend from '../room/RoomLegend'
 import FloorClass, { type Dressing } from './FloorClass'
 import { type FloorBike, holderOf } from './seats'
 
@@ -13,6 +16,7 @@ type Props = {
 }
 
 export default function FloorPicker({ roster, value, onChange, ownBikeId }: Props): ReactElement {
+  const { t } = useTranslation()
   const nameOf = useRiderName()
 
   function dress({ id }: FloorBike): Dressing {
@@ -23,5 +27,17 @@ export default function FloorPicker({ roster, value, onChange, ownBikeId }: Prop
     return held ? { ...held, disabled: !ownBikeId } : { look: 'solid' }
   }
 
-  return <FloorClass floor={roster} dress={dress} height="content" onPressBike={onChange} />
+  return (
+    <View style={styles.picker}>
+      <FloorClass floor={roster} dress={dress} height="content" onPressBike={onChange} />
+      <RoomLegend
+        entries={[
+          { look: 'solid', label: t('roster.room.free') },
+          { look: 'muted', label: t('roster.status.booked') },
+        ]}
+      />
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({ picker: { gap: 8 } })

@@ -32,4 +32,4 @@ export default function FieldsDocument({ control }: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ long: { minHeight: 200 } })
+const styles = StyleSheet.create({ long: { lineHeight: 26, minHeight: 224 } })

@@ -11,20 +11,23 @@ import Screen from '../common/Screen'
 type Props<Typed extends FieldValues, Clean> = {
   title: string
   form: ZodForm<Typed, Clean>
-  onSave: (values: Clean) => Promise<unknown>
+  /** Receives only the dirty fields, so that a concurrent edit of another field is preserved. */
+  onSave: (changes: Partial<Clean>) => Promise<unknown>
   children: ReactNode
 }
 
 /** A screen that is one form, and closes once it is saved. */
-export default function ScreenForm<Typed extends FieldValues, Clean>(
+export default function ScreenForm<Typed extends FieldValues, Clean extends FieldValues>(
   props: Props<Typed, Clean>,
 ): ReactElement {
   const { title, form, onSave, children } = props
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const toast = useToast()
+  const { dirtyFields } = form.formState
   const save = form.submit(async (values) => {
-    await onSave(values)
+    const dirtyEntries = Object.entries(values).filter(([name]) => name in dirtyFields)
+    await onSave(Object.fromEntries(dirtyEntries) as Partial<Clean>)
     toast.show(t('common.saved'))
     navigation.goBack()
   })

@@ -42,9 +42,8 @@ export default function PaneBookings({ rider }: Props): ReactElement {
   )
   return (
     <Loaded query={lists}>
-      {({ upcoming, waitlist, totals }) => {
+      {({ upcoming, waitlist }) => {
         const coming = [...upcoming, ...waitlist]
-        const rides = t('riders.bookings.rides', { count: totals.rides })
         return (
           <List
             query={pages}
@@ -57,9 +56,7 @@ export default function PaneBookings({ rider }: Props): ReactElement {
                   <SectionTitle inset title={format.zoned(t('riders.bookings.upcoming'))} />
                 )}
                 {coming.map(rowFor)}
-                {past.length > 0 && (
-                  <SectionTitle inset title={format.join(t('riders.bookings.past'), rides)} />
-                )}
+                {past.length > 0 && <SectionTitle inset title={t('riders.bookings.past')} />}
               </>
             }
             empty={

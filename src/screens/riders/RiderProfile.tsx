@@ -1,17 +1,21 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import ButtonIcon from '../../components/common/ButtonIcon'
 import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
 import TabStrip from '../../components/common/TabStrip'
+import Text from '../../components/common/Text'
 import { useRiderName } from '../../components/riders/useRiderName'
+import { useFormat } from '../../global/hooks/useFormat'
 import { dataToShow } from '../../global/query'
 import type { ScreenProps } from '../../global/routes'
 import { useReadRiderQuery } from '../../redux/riders/endpoints'
 import PaneBookings from './PaneBookings'
 import PaneCredits from './PaneCredits'
 import PaneProfile from './PaneProfile'
+import { useRiderFigures } from './useRiderFigures'
 
 const panes = { profile: PaneProfile, bookings: PaneBookings, credits: PaneCredits }
 const ORDER = ['profile', 'bookings', 'credits'] as const
@@ -21,8 +25,10 @@ export default function RiderProfile({
   route,
 }: ScreenProps<'RiderProfile'>): ReactElement {
   const { t } = useTranslation()
+  const format = useFormat()
   const nameOf = useRiderName()
   const query = useReadRiderQuery({ params: { id: route.params.riderId } })
+  const figures = useRiderFigures(route.params.riderId)
   const [pane, setPane] = useState<keyof typeof panes>('profile')
   const rider = dataToShow(query)
   const Pane = panes[pane]
@@ -32,6 +38,15 @@ export default function RiderProfile({
       body={pane === 'profile' ? 'padded' : 'fixed'}
       title={rider ? nameOf(rider) : t('riders.roles.rider.name')}
       query={query}
+      figures={rider && pane === 'profile' ? figures : undefined}
+      hero={
+        rider &&
+        pane === 'profile' && (
+          <Text variant="small" color="quiet" align="center" style={styles.since}>
+            {t('riders.joined', { date: format.date(rider.createdAt) })}
+          </Text>
+        )
+      }
       actions={
         rider && (
           <ButtonIcon
@@ -46,3 +61,5 @@ export default function RiderProfile({
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ since: { paddingTop: 16 } })

@@ -1,16 +1,16 @@
 import { HOUR, isBefore } from '@nabda/core/rules/time'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import Checkbox from '../../components/common/Checkbox'
 import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
-import StateEmpty from '../../components/common/StateEmpty'
 import RowRider from '../../components/riders/RowRider'
 import { useRiderName } from '../../components/riders/useRiderName'
 import ButtonsWalkIn from '../../components/roster/ButtonsWalkIn'
 import FloorPicker from '../../components/roster/FloorPicker'
 import { freeBikesIn, takesWalkIns } from '../../components/roster/seats'
+import StateBlocked from '../../components/roster/StateBlocked'
 import StateNoWalkIns from '../../components/roster/StateNoWalkIns'
 import { useClassLine } from '../../components/roster/useClassLine'
 import { useNow } from '../../global/hooks/useNow'
@@ -54,24 +54,11 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
   function choice(): ReactElement | undefined {
     if (!roster) return undefined
     if (!bike) return <StateNoWalkIns session={roster.class} now={now} onBack={toRoster} />
-    if (check?.obstacle) {
-      return (
-        <StateEmpty
-          icon={CircleAlert}
-          title={t('roster.walkIn.blocked')}
-          message={t(`roster.obstacles.${check.obstacle}`)}
-          action={{
-            label: t('roster.walkIn.checkAgain'),
-            variant: 'outlined',
-            onPress: query.refetch,
-          }}
-        />
-      )
-    }
+    if (check?.obstacle) return <StateBlocked obstacle={check.obstacle} onRetry={query.refetch} />
     return (
       <>
-        <FloorPicker roster={roster} value={bike.id} onChange={setBikeId} />
         <Checkbox label={t('roster.walkIn.checkIn')} value={checkIn} onChange={setIsHere} />
+        <FloorPicker roster={roster} value={bike.id} onChange={setBikeId} />
       </>
     )
   }
@@ -94,16 +81,18 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
       }>
       <Loaded query={query}>
         {({ rider }) => (
-          <>
+          <View style={styles.steps}>
             <RowRider
               bare
               rider={rider}
               onPress={() => navigation.navigate('RiderProfile', { riderId })}
             />
             {choice()}
-          </>
+          </View>
         )}
       </Loaded>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ steps: { flexGrow: 1, marginVertical: -16 } })

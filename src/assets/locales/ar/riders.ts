@@ -20,7 +20,8 @@ export default {
   call: 'الاتصال بها',
   cannotCall: 'لا يمكن إجراء مكالمات من هذا الجهاز.',
   notGiven: 'غير مذكور',
-  joined: 'تاريخ الانضمام',
+  joined: 'انضمت في {{date}}',
+  figures: { credits: 'الأرصدة', member: 'نهاية العضوية', upcoming: 'القادمة', rides: 'الجولات' },
   waiver: {
     current: 'قبلته في {{date}}',
     outdated: 'قبلت نسخة أقدم في {{date}}',
@@ -36,12 +37,6 @@ export default {
   bookings: {
     upcoming: 'القادمة',
     past: 'السابقة',
-    rides_zero: 'لا جولات',
-    rides_one: 'جولة واحدة',
-    rides_two: 'جولتان',
-    rides_few: '{{count}} جولات',
-    rides_many: '{{count}} جولة',
-    rides_other: '{{count}} جولة',
     none: 'لم تحجز بعد',
     how: 'للحجز لها، افتحي كشف حضور الحصة واختاري «حجز من الاستقبال».',
   },

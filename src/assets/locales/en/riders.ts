@@ -20,7 +20,13 @@ export default {
   call: 'Call her',
   cannotCall: 'This device cannot make calls.',
   notGiven: 'Not given',
-  joined: 'Joined',
+  joined: 'Joined {{date}}',
+  figures: {
+    credits: 'credit balance',
+    member: 'member until',
+    upcoming: 'coming up',
+    rides: 'ridden so far',
+  },
   waiver: {
     current: 'Accepted on {{date}}',
     outdated: 'An older one, accepted on {{date}}',
@@ -36,8 +42,6 @@ export default {
   bookings: {
     upcoming: 'Coming up',
     past: 'Past',
-    rides_one: '{{count}} ride',
-    rides_other: '{{count}} rides',
     none: 'She has not booked yet',
     how: "To book for her, open a class's roster and add her as a walk-in.",
   },

@@ -33,7 +33,7 @@ export default {
   milestone: '{{number}}th ride',
   underEighteen: 'Under 18',
   latePromotion: 'Late off waitlist',
-  latePromotionNote: 'The waitlist booked her on {{time}}, too late to cancel for free.',
+  latePromotionNote: 'The waitlist booked her too late to cancel for free ({{time}}).',
   forfeitReturned: 'Ride returned',
   checkIn: 'Check in',
   checkInFor: 'Check in {{name}}',
@@ -111,7 +111,7 @@ export default {
     full: {
       title: 'Every bike is taken',
       message:
-        'From {{time}} you can mark a no-show, and give her bike to someone who is here until the class starts.',
+        'Between {{time}} and the start, you can mark a no-show and give her bike to someone who is here.',
     },
     started: {
       title: 'Booking has closed',
