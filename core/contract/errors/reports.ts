@@ -1,1 +1,3 @@
-export const reportErrors = {} as const
+export const reportErrors = {
+  export_busy: [429, 'Too many exports are in progress. Retry when one has finished'],
+} as const

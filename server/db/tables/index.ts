@@ -4,7 +4,6 @@ import type { BookingTables } from './bookings'
 import type { FriendTables } from './friends'
 import type { NoticeTables } from './notices'
 import type { PasskeyTables } from './passkeys'
-import type { ReportTables } from './reports'
 import type { ScheduleTables } from './schedule'
 import type { ShopTables } from './shop'
 import type { StudioTables } from './studio'
@@ -14,7 +13,6 @@ export type Tables = AccountTables &
   FriendTables &
   NoticeTables &
   PasskeyTables &
-  ReportTables &
   ScheduleTables &
   ShopTables &
   StudioTables

@@ -1,3 +1,3 @@
 export default {
-  errors: {},
+  errors: { export_busy: 'Other exports are still downloading. Try again in a minute.' },
 }
