@@ -1,6 +1,11 @@
 export type PurchaseResult =
   | { receipt: string }
-  | { error: 'pending' | 'cancelled' | 'declined' | 'unavailable'; message: string }
+  | {
+      error: 'pending' | 'cancelled' | 'declined' | 'unavailable'
+      message: string
+      /** Of a pending payment, if the store issues one. The server polls it while the app is closed. */
+      pendingReceipt?: string
+    }
 
 export type UnfinishedPurchase = { productId: string; receipt: string }
 

@@ -47,7 +47,8 @@ function settle(productId: string, result: PurchaseResult): AppThunk<Promise<Out
       if ('receipt' in result)
         return outcomeOf(await dispatch(sendReceipt({ ...result, productId })))
       const message = result.message.slice(0, STORE_MESSAGE_LENGTH)
-      return outcomeOf(await dispatch(report({ ...result, productId, message })))
+      const { error, pendingReceipt: receipt } = result
+      return outcomeOf(await dispatch(report({ productId, error, message, receipt })))
     } catch (error) {
       if (isReceiptRefusal(error)) return { kind: 'refused', error }
       if ('receipt' in result) return { kind: 'processing', waitingFor: 'studio', productId }
