@@ -92,6 +92,7 @@ export async function refund(unit: Unit, order: Order, cause: Cause): Promise<Or
     status: 'refunded',
     refundedAt: unit.now,
     refundedBy: cause.actorId,
-    deliveryUnreported: false,
+    // After a staff refund the purchase must still be consumed, or Google Play refunds it again.
+    ...(cause.actorId === null && { deliveryUnreported: false }),
   })
 }

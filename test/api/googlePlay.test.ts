@@ -2,7 +2,15 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest'
 import { createGooglePlayCheck } from '../../server/adapters/stores/googlePlay'
 import { startPlayServer } from '../support/playServer'
 import { sharedStudio } from '../support/sharedStudio'
-import { addProducts, refusalOf, report, send, tagOf, type TestProducts } from '../support/shop'
+import {
+  addProducts,
+  refund,
+  refusalOf,
+  report,
+  send,
+  tagOf,
+  type TestProducts,
+} from '../support/shop'
 
 const play = await startPlayServer()
 const studio = sharedStudio({
@@ -129,6 +137,26 @@ test('consuming is retried until it has worked, even if its answer was lost', as
   expect(failed.purchase.consumptionState).toBe(1)
   const due = studio.db.selectFrom('orders').select('id').where('deliveryUnreported', '=', true)
   expect(await due.execute()).toEqual([])
+})
+
+test('a purchase refunded by staff is still consumed, so Google does not refund it again', async () => {
+  const { rider, token, purchase } = await sell()
+  const order = await send(rider, shop.five, token)
+  await refund(await studio.addRider({ role: 'staff' }), order)
+  await studio.runJob('reportDeliveries')
+  expect(purchase.consumptionState).toBe(1)
+})
+
+test('a pending report with its token settles with no further request from the app', async () => {
+  const { rider, token, purchase } = await sell({ purchaseState: 2 })
+  const body = { productId: shop.five.id, error: 'pending', message: '', receipt: token }
+  const { id } = await rider.call('createOrder', { body })
+  purchase.purchaseState = 0
+  await studio.runJob('settleHeldReceipts')
+  expect(await rider.call('readWallet')).toMatchObject({
+    balance: 5,
+    orders: [{ id, status: 'paid' }],
+  })
 })
 
 test('the sweep follows every page of refunds, also of tokens never seen', async () => {
