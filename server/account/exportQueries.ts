@@ -17,10 +17,9 @@ function statementsFor(id: string): Record<string, RawBuilder<object>> {
       from waitlist_entries w join classes c on c.id = w.class_id
       where w.user_id = ${id} order by c.starts_at`,
     orders: sql`
-      select p.name as product, o.amount_qar, o.status, o.provider, o.created_at, o.paid_at,
-        o.refunded_at
-      from orders o join products p on p.id = o.product_id
-      where o.user_id = ${id} order by o.created_at`,
+      select number, product_name as product, amount_qar, charged_amount, charged_currency, status,
+        provider, created_at, paid_at, refunded_at
+      from orders where user_id = ${id} order by number`,
     creditLots: sql`
       select id, reason, unlimited, total, remaining, created_at, expires_at, voided_at
       from credit_lots where user_id = ${id} order by created_at`,

@@ -5,15 +5,8 @@ import { appendToLedger, readMeans } from '../credits/queries'
 import type { Unit } from '../db/transact'
 import { queueMail } from '../mail/queue'
 import { closureOf, productOf, tellStaff } from './orderNotices'
-import { type OrderRow, readOrder, updateOrder } from './orderQueries'
-import type { ProductTerms } from './productQueries'
+import { readOrder, updateOrder } from './orderQueries'
 import { receiptLetter } from './receiptLetter'
-
-type SoldTerms = Pick<OrderRow, 'productId' | 'credits' | 'validityDays' | 'amountQar'>
-
-export function soldWith({ productId, credits, validityDays, priceQar }: ProductTerms): SoldTerms {
-  return { productId, credits, validityDays, amountQar: priceQar }
-}
 
 /** The store is not told of a delivery, so one that refunds undelivered purchases refunds this. */
 async function writeOff(unit: Unit, order: Order, lotId: string): Promise<Order> {

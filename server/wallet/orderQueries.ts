@@ -4,6 +4,7 @@ import { isoOf, rowsOf } from '../db/fragments'
 import type { Db, Tables } from '../db/tables'
 import type { Unit } from '../db/transact'
 import { found } from '../refusal'
+import type { ProductTerms } from './productQueries'
 
 const PAGE_SIZE = 20
 
@@ -12,16 +13,15 @@ function readOrders(db: Db, clauses: RawBuilder<unknown>): Promise<Order[]> {
   return rowsOf(
     db,
     sql<Order>`
-      select o.id, o.number, o.user_id, o.product_id, p.name, p.name_ar, o.credits,
-        o.validity_days, o.amount_qar, o.provider, o.provider_payment_id, o.sandbox, o.status,
-        o.failure, o.message,
+      select o.id, o.number, o.user_id, o.product_id, o.product_name as name,
+        o.product_name_ar as name_ar, o.credits, o.validity_days, o.amount_qar, o.provider,
+        o.provider_payment_id, o.sandbox, o.status, o.failure, o.message,
         case when o.charged_amount is not null then json_build_object(
           'amount', o.charged_amount::text, 'currency', o.charged_currency) end as charged,
         ${sql.raw(isoOf('o.created_at'))} as created_at, ${sql.raw(isoOf('o.paid_at'))} as paid_at,
         ${sql.raw(isoOf('o.refunded_at'))} as refunded_at,
         ${sql.raw(isoOf('l.expires_at'))} as expires_at
       from orders o
-      join products p on p.id = o.product_id
       left join credit_lots l on l.order_id = o.id
       where ${clauses}`,
   )
@@ -80,6 +80,19 @@ export async function updateOrder(
 }
 
 export type OrderRow = Omit<Insertable<Tables['orders']>, 'createdAt'>
+
+/** The product columns that an order stores, so that later product edits do not change it. */
+export function snapshotTerms(terms: ProductTerms): Omit<OrderRow, 'userId' | 'status'> {
+  const { productId, name, nameAr, credits, validityDays, priceQar } = terms
+  return {
+    productId,
+    productName: name,
+    productNameAr: nameAr,
+    credits,
+    validityDays,
+    amountQar: priceQar,
+  }
+}
 
 export async function insertOrder({ db, now }: Unit, row: OrderRow): Promise<Order> {
   const { id } = await db

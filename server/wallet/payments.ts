@@ -5,7 +5,7 @@ import type { Context } from '../context'
 import type { Unit } from '../db/transact'
 import { enqueueJob } from '../jobs/enqueue'
 import { Refusal } from '../refusal'
-import { deliver, soldWith } from './delivery'
+import { deliver } from './delivery'
 import { productOf, tellStaff } from './orderNotices'
 import {
   findAwaitingReceipt,
@@ -13,6 +13,7 @@ import {
   findByReceipt,
   insertOrder,
   type OrderRow,
+  snapshotTerms,
   updateOrder,
 } from './orderQueries'
 import { findTermsWhenPaid, type ProductTerms } from './productQueries'
@@ -49,21 +50,37 @@ export async function claimPayment(
   return { userId: owner.id, provider, payment, reportsDelivery }
 }
 
-/** The order that was waiting for this payment, if any, and the terms that she was sold. */
+/**
+ * A pending order keeps its terms across a product edit. A store does not report a refused pending
+ * payment, so a payment charged at the edited price is a new purchase and gets the edited terms.
+ */
+function selectTerms(
+  listedTerms: ProductTerms,
+  pendingOrder: Order | undefined,
+  { charged, paidAt }: { charged: Payment['charged']; paidAt: Date },
+): ProductTerms {
+  if (pendingOrder?.productId !== listedTerms.productId) return listedTerms
+  if (new Date(pendingOrder.createdAt) > paidAt) return listedTerms
+  const isChargedEditedPrice =
+    charged &&
+    isShopPrice(charged, listedTerms.priceQar) &&
+    !isShopPrice(charged, pendingOrder.amountQar)
+  return isChargedEditedPrice ? listedTerms : { ...pendingOrder, priceQar: pendingOrder.amountQar }
+}
+
+/** The order that this payment settles, if any, and the terms for the payment's whole quantity. */
 async function readSale(
   { db, now }: Unit,
   { userId, payment, receiptHash }: Claim,
-): Promise<{ waiting?: Order; terms: ProductTerms }> {
+): Promise<{ pendingOrder?: Order; terms: ProductTerms }> {
   const paidAt = payment.paidAt ?? now
-  const listed = await findTermsWhenPaid(db, payment.storeId, paidAt)
-  if (!listed) throw new Refusal('product_unknown')
-  const { productId } = listed
-  const waiting =
+  const listedTerms = await findTermsWhenPaid(db, payment.storeId, paidAt)
+  if (!listedTerms) throw new Refusal('product_unknown')
+  const pendingOrder =
     (receiptHash && (await findByReceipt(db, userId, receiptHash))) ??
-    (await findAwaitingReceipt(db, userId, productId))
-  const orderedFirst = waiting?.productId === productId && new Date(waiting.createdAt) <= paidAt
-  const each = orderedFirst ? { ...waiting, priceQar: waiting.amountQar } : listed
-  return { waiting, terms: { productId, ...termsFor(each, payment.quantity) } }
+    (await findAwaitingReceipt(db, userId, listedTerms.productId))
+  const unitTerms = selectTerms(listedTerms, pendingOrder, { charged: payment.charged, paidAt })
+  return { pendingOrder, terms: { ...unitTerms, ...termsFor(unitTerms, payment.quantity) } }
 }
 
 /** Makes one order and one lot of a payment, however often it is reported. Lock its rider first. */
@@ -72,11 +89,11 @@ export async function recordPayment(unit: Unit, claim: Claim): Promise<Order> {
   const recorded = await findByPayment(unit.db, provider, payment.id)
   if (recorded) return recorded
 
-  const { waiting, terms } = await readSale(unit, claim)
+  const { pendingOrder, terms } = await readSale(unit, claim)
   const refunded = await isRefundedByStore(unit.db, provider, payment.id)
   const { charged, sandbox } = payment
   const row: OrderRow = {
-    ...soldWith(terms),
+    ...snapshotTerms(terms),
     ...(charged?.currency === 'QAR' && { amountQar: charged.amount }),
     chargedAmount: charged?.amount,
     chargedCurrency: charged?.currency,
@@ -90,8 +107,8 @@ export async function recordPayment(unit: Unit, claim: Claim): Promise<Order> {
     paidAt: unit.now,
     refundedAt: refunded ? unit.now : null,
   }
-  const order = waiting
-    ? await updateOrder(unit.db, waiting.id, { ...row, heldReceipt: null, failure: null })
+  const order = pendingOrder
+    ? await updateOrder(unit.db, pendingOrder.id, { ...row, heldReceipt: null, failure: null })
     : await insertOrder(unit, row)
   if (refunded) return order
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely'
 import { rowsOf } from '../db/fragments'
 import type { Db } from '../db/tables'
 
-export type ProductTerms = Terms & { productId: string }
+export type ProductTerms = Terms & Pick<Product, 'name' | 'nameAr'> & { productId: string }
 
 /** From the fewest rides to the most, with memberships last. */
 export function readProducts(db: Db): Promise<Product[]> {
@@ -20,7 +20,7 @@ export async function findTerms(db: Db, anyId: string): Promise<ProductTerms | u
   const [terms] = await rowsOf(
     db,
     sql<ProductTerms>`
-      select id as product_id, credits, validity_days, price_qar from products
+      select id as product_id, name, name_ar, credits, validity_days, price_qar from products
       where lower(${anyId}) in (id::text, store_id)`,
   )
   return terms
@@ -35,10 +35,10 @@ export async function findTermsWhenPaid(
   const versions = await rowsOf(
     db,
     sql<ProductTerms & { endedAt: Date | null }>`
-      select product_id, credits, validity_days, price_qar, ended_at, id as edit
+      select product_id, name, name_ar, credits, validity_days, price_qar, ended_at, id as edit
       from former_terms where store_id = ${storeId}
       union all
-      select id, credits, validity_days, price_qar, null, null
+      select id, name, name_ar, credits, validity_days, price_qar, null, null
       from products where store_id = ${storeId}
       order by edit nulls last`,
   )

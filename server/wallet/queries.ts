@@ -8,8 +8,8 @@ const ENDED_LOTS_SHOWN = 30
 
 /** Over `credit_lots l`. */
 const lotSource = sql`l.reason, l.unlimited,
-  (select json_build_object('name', p.name, 'nameAr', p.name_ar)
-    from orders o join products p on p.id = o.product_id where o.id = l.order_id) as product`
+  (select json_build_object('name', o.product_name, 'nameAr', o.product_name_ar)
+    from orders o where o.id = l.order_id) as product`
 
 /** The expiry job may not have been round yet, so what an expired lot still holds has lapsed too. */
 export function readLots(db: Db, userId: string, now: Date): Promise<CreditLot[]> {

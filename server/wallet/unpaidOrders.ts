@@ -6,8 +6,13 @@ import {
 } from '@nabda/core/contract/orders'
 import type { Unit } from '../db/transact'
 import { found } from '../refusal'
-import { soldWith } from './delivery'
-import { findAwaitingReceipt, insertOrder, readOrder, updateOrder } from './orderQueries'
+import {
+  findAwaitingReceipt,
+  insertOrder,
+  readOrder,
+  snapshotTerms,
+  updateOrder,
+} from './orderQueries'
 import { findTerms } from './productQueries'
 
 type Attempt = PurchaseReport & { userId: string }
@@ -16,12 +21,12 @@ type Attempt = PurchaseReport & { userId: string }
 export async function openPendingOrder(unit: Unit, { userId, productId }: Attempt): Promise<Order> {
   const terms = found(await findTerms(unit.db, productId))
   const open = await findAwaitingReceipt(unit.db, userId, terms.productId)
-  return open ?? insertOrder(unit, { ...soldWith(terms), userId, status: 'pending' })
+  return open ?? insertOrder(unit, { ...snapshotTerms(terms), userId, status: 'pending' })
 }
 
 export async function recordFailure(unit: Unit, attempt: Attempt): Promise<Order> {
   return insertOrder(unit, {
-    ...soldWith(found(await findTerms(unit.db, attempt.productId))),
+    ...snapshotTerms(found(await findTerms(unit.db, attempt.productId))),
     userId: attempt.userId,
     status: 'failed',
     failure: orderFailure.catch('declined').parse(attempt.error),

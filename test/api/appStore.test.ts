@@ -127,6 +127,21 @@ describe('a receipt', () => {
     expect(notices).toEqual(told.map((amount) => expect.stringContaining(amount)))
   })
 
+  test.each([
+    { storeId: 'old_price', price: 450_000, expectedCredits: 5 },
+    { storeId: 'new_price', price: 540_000, expectedCredits: 6 },
+  ])(
+    'for a pending order of an edited product, charged the $storeId, gives $expectedCredits credits',
+    async ({ storeId, price, expectedCredits }) => {
+      const staff = await studio.addRider({ role: 'staff' })
+      const product = await staff.call('createProduct', { body: { ...products.five, storeId } })
+      const { rider, sold } = await sell({ productId: storeId, price })
+      await shop.report(rider, product, 'pending')
+      await staff.call('updateProduct', { params: product, body: { credits: 6, priceQar: '540' } })
+      expect((await send(rider, sold)).credits).toBe(expectedCredits)
+    },
+  )
+
   test('that arrives after the product has changed gets the terms of when she paid', async () => {
     const { rider, sold } = await sell({ productId: 'pack_10', price: 850_000 })
     studio.clock.advance(HOUR)

@@ -71,6 +71,20 @@ test('paid and pending orders keep the terms that they were sold with', async ()
   })
 })
 
+test('renaming a product leaves its name on earlier orders, lots and statement entries', async () => {
+  const [rider, product] = [await studio.addRider(), await create()]
+  await buy(rider, product)
+  await edit(product, { name: '8-pack', nameAr: 'باقة 8 جولات', credits: 8 })
+  const { orders, lots } = await rider.call('readWallet')
+  const { entries } = await rider.call('readStatement', { query: {} })
+  const expected = { name: product.name, nameAr: product.nameAr }
+  expect([orders[0], lots[0].product, entries[0].product]).toMatchObject([
+    expected,
+    expected,
+    expected,
+  ])
+})
+
 test('a payment still counts after its product is retired or given another store id', async () => {
   const [rider, product] = [await studio.addRider(), await create()]
   const receipt = await receiptFor(rider, product)

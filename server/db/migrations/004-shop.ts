@@ -17,6 +17,8 @@ create table former_terms (
   id integer primary key generated always as identity,
   product_id uuid not null references products,
   store_id text not null,
+  name text not null,
+  name_ar text not null,
   credits integer not null,
   price_qar numeric(10, 2) not null,
   validity_days integer not null,
@@ -29,6 +31,8 @@ create table orders (
   user_id uuid not null references users,
   product_id uuid not null references products,
   -- The terms that it was sold with, whatever becomes of the product.
+  product_name text not null,
+  product_name_ar text not null default '',
   credits integer not null,
   validity_days integer not null,
   amount_qar numeric(12, 2) not null check (amount_qar >= 0),

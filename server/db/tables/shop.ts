@@ -16,6 +16,8 @@ export type ShopTables = {
     id: GeneratedAlways<number>
     productId: string
     storeId: string
+    name: string
+    nameAr: string
     endedAt: Date
   }
   orders: {
@@ -23,6 +25,8 @@ export type ShopTables = {
     number: GeneratedAlways<number>
     userId: string
     productId: string
+    productName: string
+    productNameAr: Generated<string>
     credits: number
     validityDays: number
     amountQar: string

@@ -4,9 +4,9 @@ import type { Call, Context } from '../../context'
 import { answerOnce } from '../../db/answerOnce'
 import type { Unit } from '../../db/transact'
 import { found, Refusal } from '../../refusal'
-import { deliver, soldWith } from '../../wallet/delivery'
+import { deliver } from '../../wallet/delivery'
 import { closureOf } from '../../wallet/orderNotices'
-import { insertOrder } from '../../wallet/orderQueries'
+import { insertOrder, snapshotTerms } from '../../wallet/orderQueries'
 import { listOrders, readStanding } from '../../wallet/wallet'
 import { logStaffAction } from '../staffLog'
 
@@ -26,7 +26,7 @@ export async function recordDeskSale(
   if (!product.active) throw new Refusal('product_retired')
 
   const order = await insertOrder(unit, {
-    ...soldWith({ ...product, productId, priceQar: amountQar ?? product.priceQar }),
+    ...snapshotTerms({ ...product, productId, priceQar: amountQar ?? product.priceQar }),
     userId: riderId,
     provider: method,
     status: 'paid',

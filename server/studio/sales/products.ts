@@ -49,11 +49,11 @@ export function createProducts(
 }
 
 async function keepFormerTerms({ db, now }: Unit, product: Product): Promise<void> {
-  const { id: productId, storeId, credits, priceQar, validityDays } = product
+  const { id: productId, storeId, name, nameAr, credits, priceQar, validityDays } = product
   if (!storeId) return
   await db
     .insertInto('formerTerms')
-    .values({ productId, storeId, credits, priceQar, validityDays, endedAt: now })
+    .values({ productId, storeId, name, nameAr, credits, priceQar, validityDays, endedAt: now })
     .execute()
 }
 
