@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream'
-import { clearTimeout, setTimeout } from 'node:timers'
 import type { Pool } from 'pg'
 import { Refusal } from '../../../refusal'
 
@@ -20,13 +19,14 @@ export function openExportStream(
   const openStreams = openStreamsByPool.get(pool) ?? new Set()
   if (openStreams.size >= MAX_CONCURRENT_EXPORTS) throw new Refusal('export_busy')
 
-  const idleTimer = setTimeout(
-    () => stream.destroy(new Error(`Export made no progress for ${idleTimeoutMs} ms`)),
-    idleTimeoutMs,
-  )
+  function abortIdleStream(): void {
+    stream.destroy(new Error(`Export made no progress for ${idleTimeoutMs} ms`))
+  }
+  let idleTimer = setTimeout(abortIdleStream, idleTimeoutMs)
   async function* trackProgress(): AsyncGenerator<string> {
     for await (const chunk of chunks) {
-      idleTimer.refresh()
+      clearTimeout(idleTimer)
+      idleTimer = setTimeout(abortIdleStream, idleTimeoutMs)
       yield chunk
     }
   }
