@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app'
+import { crashPrivacyScreen } from '../support/brokenScreen'
 import { failRoute, holdRoute, returnToApp, setOffline, tap } from '../support/phone'
 import { shoot } from '../support/shoot'
 import { askForCode, fillProfile, typeCode } from '../support/signInSteps'
@@ -62,4 +63,10 @@ test('signed out by the server', async ({ studio, openApp }) => {
   await returnToApp(page)
   await expect(page.getByText('You were signed out.')).toBeVisible()
   await shoot(page, 'signin-expired')
+})
+
+test('render error fallback', async ({ openApp }) => {
+  const page = await openApp(null)
+  await crashPrivacyScreen(page)
+  await shoot(page, 'screen-failed')
 })
