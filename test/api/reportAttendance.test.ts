@@ -146,6 +146,7 @@ describe('repeat absentees', () => {
     await fixture.runClass('2027-01-04 18:30', [{ rider, status: 'no_show' }])
     await rider.call('deleteMe')
     expect((await fixture.readReport()).attendance).toMatchObject({
+      repeatAbsenteeCount: 0,
       repeatAbsentees: [],
       totals: { noShows: 2 },
     })

@@ -1,6 +1,9 @@
 import { z } from 'zod'
 import { id, timestamp } from '../fields'
 
+/** The maximum length of each follow-up list of riders in a report. */
+export const RIDER_LIST_LIMIT = 20
+
 const dateSpan = z.object({ from: z.iso.date(), to: z.iso.date() })
 const signedAmount = z.string().regex(/^-?\d+\.\d{2}$/)
 const namedEntity = z.object({ id, name: z.string(), nameAr: z.string() })
@@ -29,6 +32,7 @@ const attendanceReport = z.object({
     }),
   ),
   byInstructor: z.array(namedEntity.extend(attendanceTotals.shape)).describe('Fullest first'),
+  repeatAbsenteeCount: z.int().describe('Riders with two or more no-shows or late cancels'),
   repeatAbsentees: z.array(listedRider.extend({ noShows: z.int(), lateCancels: z.int() })),
 })
 export type AttendanceReport = z.infer<typeof attendanceReport>

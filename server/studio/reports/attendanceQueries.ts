@@ -1,5 +1,9 @@
 import type { DateRange } from '@nabda/core/contract/classes'
-import type { AttendanceReport, AttendanceTotals } from '@nabda/core/contract/studio/reportFigures'
+import {
+  type AttendanceReport,
+  type AttendanceTotals,
+  RIDER_LIST_LIMIT,
+} from '@nabda/core/contract/studio/reportFigures'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
 import { isActive } from '../../db/fragments'
@@ -8,7 +12,6 @@ import {
   formatUserName,
   isInRange,
   readSingleRow,
-  RIDER_LIST_LIMIT,
   type TimeRange,
   toBucketTable,
   toStudioTime,
@@ -37,6 +40,20 @@ function selectClassCounts(range: TimeRange): RawBuilder<unknown> {
     where c.status = 'completed' and ${isInRange('c.starts_at', range)}`
 }
 
+/** Riders with repeated no-shows or late cancels. Requires a `class_counts` table in scope. */
+function selectAbsentees(range: TimeRange): RawBuilder<unknown> {
+  return sql`
+    select u.id, ${formatUserName('u')} as name, "noShows", "lateCancels"
+    from (
+      select b.user_id, count(*) filter (where b.status = 'no_show') as "noShows",
+        count(*) filter (where b.status = 'late_cancelled') as "lateCancels"
+      from bookings b
+      where b.status in ('no_show', 'late_cancelled') and ${isInRange('b.starts_at', range)}
+        and b.class_id in (select class_id from class_counts)
+      group by b.user_id having count(*) >= ${MIN_REPEAT_ABSENCES}) absences
+    join users u on u.id = absences.user_id and u.deleted_at is null`
+}
+
 export function readAttendanceTotals(db: Db, range: TimeRange): Promise<AttendanceTotals> {
   return readSingleRow(db, sql`select ${TOTAL_COLUMNS} from (${selectClassCounts(range)}) counts`)
 }
@@ -61,22 +78,15 @@ export function readAttendance(
     from class_counts join instructors i on i.id = instructor_id
     group by i.id order by sum(rides) / nullif(sum(capacity), 0) desc nulls last, i.name)`
   const repeatAbsentees = sql`(
-    select u.id, ${formatUserName('u')} as name, "noShows", "lateCancels"
-    from (
-      select b.user_id, count(*) filter (where b.status = 'no_show') as "noShows",
-        count(*) filter (where b.status = 'late_cancelled') as "lateCancels"
-      from bookings b
-      where b.status in ('no_show', 'late_cancelled') and ${isInRange('b.starts_at', range)}
-        and b.class_id in (select class_id from class_counts)
-      group by b.user_id having count(*) >= ${MIN_REPEAT_ABSENCES}) absences
-    join users u on u.id = absences.user_id and u.deleted_at is null
+    select * from absentees
     order by "noShows" + "lateCancels" desc, "noShows" desc, name limit ${RIDER_LIST_LIMIT})`
   return readSingleRow(
     db,
     sql`
-      with class_counts as (${selectClassCounts(range)})
+      with class_counts as (${selectClassCounts(range)}), absentees as (${selectAbsentees(range)})
       select ${jsonObjectFrom(totals)} as totals, ${jsonArrayFrom(series)} as series,
         ${jsonArrayFrom(byTime)} as by_time, ${jsonArrayFrom(byInstructor)} as by_instructor,
-        ${jsonArrayFrom(repeatAbsentees)} as repeat_absentees`,
+        ${jsonArrayFrom(repeatAbsentees)} as repeat_absentees,
+        (select count(*) from absentees) as repeat_absentee_count`,
   )
 }

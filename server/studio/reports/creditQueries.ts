@@ -1,10 +1,10 @@
-import type { CreditReport } from '@nabda/core/contract/studio/reportFigures'
+import { type CreditReport, RIDER_LIST_LIMIT } from '@nabda/core/contract/studio/reportFigures'
 import { expiryAfter } from '@nabda/core/rules/credits'
 import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { isoOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
-import { formatUserName, readSingleRow, RIDER_LIST_LIMIT } from './fragments'
+import { formatUserName, readSingleRow } from './fragments'
 
 /** Filters on `expires_at`, because a lot keeps its `remaining` until the expiry job has run. */
 export function readOutstandingCredits(db: Db, now: Date): Promise<CreditReport> {

@@ -4,9 +4,6 @@ import { type RawBuilder, sql } from 'kysely'
 import { rowsOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
 
-/** The length of each follow-up list of riders in a report. */
-export const RIDER_LIST_LIMIT = 20
-
 /** Half-open: `start` is included and `end` is not. */
 export type TimeRange = { start: Date; end: Date }
 

@@ -1,15 +1,9 @@
-import type { TrialReport } from '@nabda/core/contract/studio/reportFigures'
+import { type TrialReport, RIDER_LIST_LIMIT } from '@nabda/core/contract/studio/reportFigures'
 import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { isActive, isoOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
-import {
-  formatUserName,
-  isInRange,
-  readSingleRow,
-  RIDER_LIST_LIMIT,
-  type TimeRange,
-} from './fragments'
+import { formatUserName, isInRange, readSingleRow, type TimeRange } from './fragments'
 
 /** The cohort is the riders whose trial class started in `range`. A purchase counts at any date. */
 export function readTrials(db: Db, range: TimeRange): Promise<TrialReport> {

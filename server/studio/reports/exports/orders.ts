@@ -23,12 +23,11 @@ export function generateOrdersCsv(
   const query = db
     .selectFrom('orders as o')
     .innerJoin('users as u', 'u.id', 'o.userId')
-    .innerJoin('products as p', 'p.id', 'o.productId')
     .select(['o.number', 'o.status', 'o.credits', 'o.amountQar', 'o.sandbox', 'o.userId'])
     .select(['o.provider', 'o.providerPaymentId', 'o.chargedAmount', 'o.chargedCurrency'])
     .select([
       'u.email',
-      'p.name as productName',
+      'o.productName',
       netSales.as('netQar'),
       formatUserName('u').as('riderName'),
       formatStudioDateTime('o.created_at').as('createdAt'),
