@@ -16,8 +16,11 @@ export function parsePhone(typed: string): string | null {
   return parsed?.isValid() ? parsed.number : null
 }
 
+/** Most Gulf family names start with this prefix, so an initial skips it. Valid in PostgreSQL too. */
+export const ARABIC_ARTICLE = /^ال(?=\S\S)/
+
 export function initialOf(name: string): string {
-  const [first = ''] = name.trim()
+  const [first = ''] = name.trim().replace(ARABIC_ARTICLE, '')
   return first.toUpperCase()
 }
 

@@ -1,11 +1,13 @@
 import type { FriendLookup, RiderName } from '@nabda/core/contract/friends'
+import { ARABIC_ARTICLE } from '@nabda/core/rules/typing'
 import { type RawBuilder, type Selectable, sql } from 'kysely'
 import { isAnyOf } from '../db/fragments'
 import type { Db, Tables } from '../db/tables'
 
 /** A `RiderName`, over `users u`. */
 export const riderNameJson = sql.raw<RiderName>(
-  `json_build_object('id', u.id, 'firstName', u.first_name, 'lastInitial', upper(left(u.last_name, 1)))`,
+  `json_build_object('id', u.id, 'firstName', u.first_name,
+    'lastInitial', upper(left(regexp_replace(u.last_name, '${ARABIC_ARTICLE.source}', ''), 1)))`,
 )
 
 /** Her friendships of any status as `f`, each with the other rider as `u`. */

@@ -25,6 +25,26 @@ test('a phone number or a code, however it is typed, finds a first name and last
 })
 
 test.each([
+  ['الكواري', 'ك'],
+  ['آل ثاني', 'آ'],
+  ['كمال', 'ك'],
+])('the initial of %s is %s, in the friend list and on the map', async (lastName, expected) => {
+  const viewer = await studio.addRider()
+  const friend = await studio.addRider({
+    firstName: 'نور',
+    lastName,
+    credits: 1,
+    shareBookings: true,
+  })
+  const session = await studio.addClass()
+  await studio.befriend(viewer, friend)
+  await friend.book(session, 1)
+  const { friends } = await viewer.call('listFriends')
+  const { bikes } = await viewer.call('readBikeMap', { params: session })
+  expect([friends[0].lastInitial, bikes[0].initials]).toEqual([expected, `ن${expected}`])
+})
+
+test.each([
   {},
   { phone: '6612' },
   { friendCode: 'NK23%' },
