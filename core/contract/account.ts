@@ -100,9 +100,11 @@ export type RoomWithBikes = z.infer<typeof roomWithBikes>
 
 const deletionCost = z.object({
   credits: z.int().describe('Her balance once her future bookings are refunded'),
+  returnedCredits: z.int().describe('The part of `credits` that those bookings return'),
   membershipEndsAt: timestamp.nullable(),
   bookings: z.int(),
   waitlists: z.int(),
+  hasPendingOrder: z.boolean().describe('A store may still charge her after the deletion'),
   isLastStaff: z.boolean(),
 })
 export type DeletionCost = z.infer<typeof deletionCost>

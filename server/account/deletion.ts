@@ -12,6 +12,7 @@ import { type FindLocks, transact, type Unit } from '../db/transact'
 import { readCircleIds } from '../friends/circleQueries'
 import { eraseNotices } from '../notices/riderData'
 import { readQueue, removeFromQueue } from '../waitlist/queries'
+import { findPendingOrder } from '../wallet/orderQueries'
 import { eraseRider, rememberAddress } from './eraseQueries'
 import { isLastStaff, refuseLastStaff, withFellowStaff } from './lastStaff'
 import { readUser } from './queries'
@@ -19,22 +20,25 @@ import { readUser } from './queries'
 export async function readDeletionCost(ctx: Context, userId: string): Promise<DeletionCost> {
   const { db } = ctx
   const now = ctx.clock.now()
-  const [{ lots }, future, waitlists, isLast] = await Promise.all([
+  const [{ lots }, future, waitlists, pendingOrder, isLast] = await Promise.all([
     readMeans(db, userId, now),
     readBookings(
       db,
       sql`b.user_id = ${userId} and b.ends_at > ${now} and b.starts_at > ${now} and ${isActive('b')}`,
     ),
     readQueue(db, { userId }),
+    findPendingOrder(db, userId),
     isLastStaff(db, userId),
   ])
   const refunds = future.filter((booking) => booking.paidWith === 'credit')
   const membershipEnds = lots.filter((lot) => lot.unlimited).map((lot) => lot.expiresAt)
   return {
     credits: balanceOf(lots, now) + refunds.length,
+    returnedCredits: refunds.length,
     membershipEndsAt: membershipEnds.sort().at(-1) ?? null,
     bookings: future.length,
     waitlists: waitlists.length,
+    hasPendingOrder: pendingOrder !== undefined,
     isLastStaff: isLast,
   }
 }

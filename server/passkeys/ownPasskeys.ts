@@ -9,6 +9,7 @@ import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
 import type { Db, Tables } from '../db/tables'
 import { found, Refusal } from '../refusal'
+import { queuePasskeyAddedMail } from './addedMail'
 import { CHALLENGE_LIFETIME, saveChallenge, verifyOnce } from './challenges'
 import { relyingParty } from './relyingParty'
 
@@ -107,6 +108,7 @@ export function addPasskey(call: Call, made: Attestation): Promise<Passkey> {
       })
       .returningAll()
       .executeTakeFirstOrThrow()
+    await queuePasskeyAddedMail(unit, userId)
     return toPasskey(row)
   })
 }

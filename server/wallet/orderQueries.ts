@@ -57,6 +57,10 @@ export function findByReceipt(db: Db, userId: string, hash: Buffer): Promise<Ord
   return findOrder(db, sql`o.user_id = ${userId} and o.receipt_hash = ${hash}`)
 }
 
+export function findPendingOrder(db: Db, userId: string): Promise<Order | undefined> {
+  return findOrder(db, sql`o.user_id = ${userId} and o.status = 'pending'`)
+}
+
 /** Her pending order for a product that no receipt has come for yet. */
 export function findAwaitingReceipt(
   db: Db,

@@ -29,9 +29,11 @@ describe('a rider who deletes her account', () => {
     await rider.call('joinWaitlist', { ...byId(later), body: {} })
     expect(await rider.call('readDeletionCost')).toEqual({
       credits: 3,
+      returnedCredits: 1,
       membershipEndsAt: '2027-02-06T20:59:59.999Z',
       bookings: 1,
       waitlists: 1,
+      hasPendingOrder: false,
       isLastStaff: false,
     })
 

@@ -4,6 +4,7 @@ import { readEnvironment } from '../../server/environment'
 import { createAuthenticator } from '../support/authenticator'
 import { createClient } from '../support/client'
 import { byId } from '../support/friends'
+import { mailsTo } from '../support/notices'
 import { sharedStudio } from '../support/sharedStudio'
 
 const FINGERPRINT = Array(32).fill('FB').join(':')
@@ -36,6 +37,17 @@ test('a passkey signs her in with no address, from the site or the Android app',
   }
   expect((await rider.call('listPasskeys')).passkeys).toEqual([
     { ...passkey, lastUsedAt: passkey.createdAt },
+  ])
+})
+
+test('adding a passkey sends an e-mail to the account', async () => {
+  const { rider } = await addHolder()
+  await studio.runQueuedJobs()
+  expect(mailsTo(studio, rider)).toMatchObject([
+    {
+      subject: 'A passkey was added to your Nabda account',
+      text: expect.stringContaining('7 Jan'),
+    },
   ])
 })
 

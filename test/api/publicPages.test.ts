@@ -1,6 +1,7 @@
 import { MINUTE } from '@nabda/core/rules/time'
 import { expect, test } from 'vitest'
 import { sharedStudio } from '../support/sharedStudio'
+import { addProducts, report } from '../support/shop'
 
 const studio = sharedStudio()
 
@@ -41,6 +42,19 @@ test('deleting on the web takes a code, shows the loss, and waits for her word',
   for (const _press of [1, 2])
     expect((await post({ proof })).html).toContain('Your account is deleted')
   expect(await rider.refusal('readMe')).toBe('401 signed_out')
+})
+
+test('the confirmation page warns of a pending order', async () => {
+  const rider = await studio.addRider()
+  await report(rider, (await addProducts(studio)).five, 'pending')
+  expect((await reachConfirmation(rider.email)).html).toContain('A payment is still processing')
+})
+
+test('"Keep my account" deletes nothing', async () => {
+  const rider = await studio.addRider()
+  const { proof } = await reachConfirmation(rider.email)
+  expect((await post({ proof, cancel: '' })).html).toContain('Nothing was deleted')
+  expect((await rider.call('readMe')).id).toBe(rider.id)
 })
 
 test('until the code is given, a known address and an unknown one get the same page', async () => {

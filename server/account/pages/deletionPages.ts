@@ -39,26 +39,34 @@ export function codePage({ t, language }: Visit, email: string): Page {
 }
 
 export function confirmPage({ t, language }: Visit, cost: DeletionCost, proof: string): Page {
-  const { membershipEndsAt: ends } = cost
-  const counted = (['credits', 'bookings', 'waitlists'] as const)
+  const { membershipEndsAt, hasPendingOrder } = cost
+  const points = (['credits', 'bookings', 'waitlists'] as const)
     .filter((loss) => cost[loss] > 0)
     .map((loss) => t(`account.deletion.${loss}`, { count: cost[loss] }))
-  const membership = ends && t('account.deletion.membership', { date: formatDate(ends, language) })
+  if (membershipEndsAt) {
+    points.unshift(
+      t('account.deletion.membership', { date: formatDate(membershipEndsAt, language) }),
+    )
+  }
+  if (hasPendingOrder) points.push(t('account.deletion.pendingOrder'))
   return {
     heading: t('account.deletion.sure'),
-    points: membership ? [membership, ...counted] : counted,
+    points,
     paragraphs: [t('account.deletion.final')],
     form: {
       action,
       kept: { name: 'proof', value: proof },
       button: t('account.deletion.confirm'),
+      cancelButton: t('account.deletion.keep'),
       danger: true,
     },
-    wayBack: t('account.deletion.keep'),
   }
 }
 
-export function endPage({ t }: Visit, end: 'deleted' | 'noAccount' | 'lastStaff'): Page {
+export function endPage(
+  { t }: Visit,
+  end: 'deleted' | 'cancelled' | 'noAccount' | 'lastStaff',
+): Page {
   return {
     heading: t(`account.deletion.${end}.heading`),
     paragraphs: [t(`account.deletion.${end}.text`)],

@@ -16,6 +16,7 @@ const postedForm = z
     email: z.string().default(''),
     code: z.string().optional(),
     proof: z.string().optional(),
+    cancel: z.string().optional(),
   })
   .catch({ email: '' })
 
@@ -57,6 +58,7 @@ async function checkCode(visit: Visit, address: string, typedCode: string): Prom
 }
 
 async function takeStep(visit: Visit, form: z.output<typeof postedForm>): Promise<Page> {
+  if (form.cancel !== undefined) return endPage(visit, 'cancelled')
   if (form.proof !== undefined) return confirm(visit, form.proof)
   const address = email.safeParse(form.email).data
   if (!address) throw new Refusal('bad_input')

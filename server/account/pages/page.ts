@@ -23,6 +23,8 @@ export type Page = {
     kept?: Field
     field?: Field & { label: string; inputMode: string; autoComplete: string }
     button: string
+    /** Submits the form with a `cancel` field. */
+    cancelButton?: string
     danger?: boolean
   }
   problem?: string

@@ -28,7 +28,7 @@ input { padding: 0 14px; background: var(--raised); border: 1px solid var(--quie
 input[aria-invalid] { border-color: var(--danger) }
 button { margin: 20px 0 8px; background: var(--ink); color: var(--surface); font-weight: 700;
   border: 1px solid var(--ink); border-radius: 3px; cursor: pointer }
-button.danger { background: none; color: var(--danger); border-color: var(--danger) }
+button.danger { margin-top: 4px; background: none; color: var(--danger); border-color: var(--danger) }
 .problem { margin: 8px 0 0; color: var(--danger); font-weight: 500 }
 footer { color: var(--quiet); font-size: .875rem }
 footer nav { display: flex; flex-wrap: wrap; gap: 0 24px; border-top: 1px solid var(--hairline) }
@@ -70,6 +70,7 @@ export const pageTemplate = `<!doctype html>
     <input id="field" name="{{name}}" value="{{value}}" inputmode="{{inputMode}}" autocomplete="{{autoComplete}}" autocapitalize="none" spellcheck="false" dir="ltr" required{{#problem}} aria-invalid="true" aria-describedby="problem" autofocus{{/problem}}>
     {{/field}}
     {{#problem}}<p id="problem" class="problem" role="alert">{{problem}}</p>{{/problem}}
+    {{#cancelButton}}<button name="cancel">{{cancelButton}}</button>{{/cancelButton}}
     <button{{#danger}} class="danger"{{/danger}}>{{button}}</button>
   </form>
   {{/form}}

@@ -20,12 +20,17 @@ export default {
     bookings_other: 'Your {{count}} upcoming bookings are cancelled.',
     waitlists_one: 'You leave 1 waitlist.',
     waitlists_other: 'You leave {{count}} waitlists.',
+    pendingOrder: 'A payment is still processing, and the store may yet charge you for it.',
     final: 'Your personal details are removed, and this cannot be undone. No money is paid back.',
     confirm: 'Delete my account',
     keep: 'Keep my account',
     deleted: {
       heading: 'Your account is deleted',
       text: 'Your personal details are gone, and you are signed out on every phone. Thank you for riding with us.',
+    },
+    cancelled: {
+      heading: 'Nothing was deleted',
+      text: 'Your account is as it was. You can close this page.',
     },
     noAccount: {
       heading: 'No account uses this address',
@@ -35,6 +40,13 @@ export default {
       heading: 'This is the studio’s only staff account',
       text: 'Give someone else the staff role in the app, then come back.',
     },
+  },
+  passkeyAdded: {
+    subject: 'A passkey was added to your Nabda account',
+    heading: 'New passkey',
+    lead: 'A passkey was added on {{time}}, Doha time. It signs in to your account without a code.',
+    advice:
+      'If that was not you, remove it in the app under Account, then Passkeys, and sign out everywhere.',
   },
   problems: {
     bad_input: 'Enter an e-mail address, such as you@example.com.',

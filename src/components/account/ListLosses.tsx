@@ -1,5 +1,6 @@
 import type { DeletionCost } from '@nabda/core/contract/account'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
+import Clock from 'lucide-react-native/icons/clock'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Ticket from 'lucide-react-native/icons/ticket'
 import UserX from 'lucide-react-native/icons/user-x'
@@ -15,7 +16,7 @@ type Props = { cost: DeletionCost }
 export default function ListLosses({ cost }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { credits, membershipEndsAt, bookings, waitlists } = cost
+  const { credits, returnedCredits, membershipEndsAt, bookings, waitlists, hasPendingOrder } = cost
   const noMoney = t('account.deletion.noMoney')
   return (
     <View>
@@ -25,7 +26,9 @@ export default function ListLosses({ cost }: Props): ReactElement {
           danger
           icon={Wallet}
           title={t('account.deletion.credits', { count: credits })}
-          detail={noMoney}
+          detail={
+            returnedCredits > 0 ? `${t('account.deletion.includesBooked')} ${noMoney}` : noMoney
+          }
         />
       )}
       {membershipEndsAt ? (
@@ -37,6 +40,15 @@ export default function ListLosses({ cost }: Props): ReactElement {
           detail={noMoney}
         />
       ) : null}
+      {hasPendingOrder && (
+        <Row
+          bare
+          danger
+          icon={Clock}
+          title={t('account.deletion.pendingOrder')}
+          detail={t('account.deletion.pendingOrderDetail')}
+        />
+      )}
       {bookings > 0 && (
         <Row bare icon={CalendarX} title={t('account.deletion.bookings', { count: bookings })} />
       )}

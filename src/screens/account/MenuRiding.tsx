@@ -19,9 +19,16 @@ export default function MenuRiding(): ReactElement {
   const format = useFormat()
   const { ownShoes, shoeSize, saddleHeight } = useUser()
   const { data: wallet } = useReadWalletQuery()
-  const means = wallet?.membershipEndsAt
-    ? t('account.memberUntil', { date: format.dayMonth(wallet.membershipEndsAt) })
-    : wallet && t('common.credits', { count: wallet.balance })
+
+  function formatBalance(): string | undefined {
+    if (!wallet) return undefined
+    const { membershipEndsAt, balance, trialAvailable } = wallet
+    if (membershipEndsAt)
+      return t('account.memberUntil', { date: format.dayMonth(membershipEndsAt) })
+    if (balance === 0 && trialAvailable) return t('account.trialAvailable')
+    return t('common.credits', { count: balance })
+  }
+
   const fit = format.join(
     ownShoes
       ? t('account.fit.ownShoesShort')
@@ -34,7 +41,7 @@ export default function MenuRiding(): ReactElement {
       <Row
         icon={Wallet}
         title={t('account.wallet')}
-        value={means}
+        value={formatBalance()}
         onPress={() => navigation.navigate('Wallet')}
       />
       <Row

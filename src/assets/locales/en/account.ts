@@ -7,6 +7,7 @@ export default {
   },
   wallet: 'Wallet',
   memberUntil: 'Member until {{date}}',
+  trialAvailable: 'First ride free',
   shop: 'Shop',
   profile: 'Profile',
   language: 'Language',
@@ -77,6 +78,10 @@ export default {
     credits_one: 'You lose {{count}} credit',
     credits_other: 'You lose {{count}} credits',
     membership: 'You lose your membership, which runs until {{date}}',
+    includesBooked: 'That includes what your upcoming bookings return.',
+    pendingOrder: 'A payment is still processing',
+    pendingOrderDetail:
+      'The store may yet charge you for it. It is safer to wait until it has settled.',
     noMoney: 'No money is paid back.',
     bookings_one: 'Your upcoming booking is cancelled',
     bookings_other: 'Your {{count}} upcoming bookings are cancelled',
