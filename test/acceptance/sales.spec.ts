@@ -1,7 +1,7 @@
 import { expect, test } from '../support/app'
 import { tap } from '../support/phone'
 import { shown } from '../support/rideSteps'
-import { addProducts } from '../support/shop'
+import { addProducts, report } from '../support/shop'
 import { openCreditsOf, openProducts } from '../support/shopSteps'
 
 test('staff price the starter products, then add, edit and retire', async ({ studio, openApp }) => {
@@ -76,4 +76,16 @@ test('the desk sells a pack, then refunds it after seeing what that cancels', as
   expect([await rider.balance(), (await rider.call('listBookings')).upcoming]).toEqual([0, []])
   const { entries } = await rider.call('readStatement', { query: {} })
   expect(entries[0]).toMatchObject({ kind: 'voided', note: 'Wrong pack' })
+})
+
+test('the desk is warned of a pending store payment before selling', async ({
+  studio,
+  openApp,
+}) => {
+  const rider = await studio.addRider({ firstName: 'Hessa' })
+  await report(rider, (await addProducts(studio)).five, 'pending')
+  const page = await openApp(await studio.addRider({ role: 'staff' }))
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, 'Sell rides')
+  await expect(shown(page, 'Her payment in the app for 5-pack is still processing')).toBeVisible()
 })

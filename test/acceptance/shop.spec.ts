@@ -150,6 +150,31 @@ test('a payment whose answer is lost counts once', async ({ studio, openApp }) =
   expect(await rider.call('readWallet')).toMatchObject({ balance: 5, orders: [{}] })
 })
 
+for (const screen of ['Wallet', 'Shop'] as const) {
+  test(`the ${screen} links a rider with the trial to the timetable`, async ({
+    studio,
+    openApp,
+  }) => {
+    await addProducts(studio)
+    const page = await openApp(await studio.addRider())
+    await openFromAccount(page, screen)
+    await tap(page, 'Find a class')
+    await expect(page.getByRole('tab', { name: /^Classes/, selected: true })).toBeVisible()
+  })
+}
+
+test('the statement says why a spent credit did not return', async ({ studio, openApp }) => {
+  const rider = await studio.addRider({ credits: 2 })
+  await rider.cancel(await rider.book(await studio.addClass({ inHours: 2 })), true)
+  const booking = await rider.book(await studio.addClass({ inHours: 24 }))
+  await rider.call('moveBooking', { params: booking, body: (await studio.addClass()).seat(1) })
+  const page = await openApp(rider)
+  await openFromAccount(page, 'Wallet')
+  await tap(page, /^Statement/)
+  await expect(page.getByText(/Thu, 7 Jan.*Cancelled late/)).toBeVisible()
+  await expect(page.getByText(/Fri, 8 Jan.*Moved to another class/)).toBeVisible()
+})
+
 test('nothing else can be bought while a purchase is in hand', async ({ studio, openApp }) => {
   await addProducts(studio)
   const page = await openApp(await studio.addRider())

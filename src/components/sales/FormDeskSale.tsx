@@ -49,7 +49,6 @@ export default function FormDeskSale({ products, buyer, onSell }: Props): ReactE
 
   return (
     <>
-      {buyer.trialAvailable && <Note tone="warning" text={t('sales.desk.trial')} />}
       <InputSelect
         look="radios"
         label={t('sales.desk.product')}
@@ -62,6 +61,11 @@ export default function FormDeskSale({ products, buyer, onSell }: Props): ReactE
         error={choice.error}
         onChange={choose}
       />
+      {product?.kind === 'membership' && buyer.membershipEndsAt ? (
+        <Note
+          text={t('sales.desk.afterMembership', { date: format.date(buyer.membershipEndsAt) })}
+        />
+      ) : null}
       <FieldSelect
         control={control}
         name="method"

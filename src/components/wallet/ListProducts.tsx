@@ -1,8 +1,6 @@
 import type { Product } from '@nabda/core/contract/products'
 import type { Wallet } from '@nabda/core/contract/wallet'
 import { savingPercent } from '@nabda/core/rules/orders'
-import Gift from 'lucide-react-native/icons/gift'
-import Store from 'lucide-react-native/icons/store'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,7 +9,6 @@ import { useNow } from '../../global/hooks/useNow'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Button from '../common/Button'
 import Divider from '../common/Divider'
-import Note from '../common/Note'
 import SectionTitle from '../common/SectionTitle'
 import Tag from '../common/Tag'
 import Text from '../common/Text'
@@ -60,25 +57,6 @@ export default function ListProducts(props: Props): ReactElement {
 
   return (
     <>
-      {(!canPay || wallet?.trialAvailable) && (
-        <View style={styles.notes}>
-          {!canPay && (
-            <Note
-              icon={Store}
-              title={t('wallet.shop.deskTitle')}
-              text={t('wallet.shop.deskText')}
-            />
-          )}
-          {wallet?.trialAvailable && (
-            <Note
-              tone="accent"
-              icon={Gift}
-              title={t('wallet.shop.trialTitle')}
-              text={t('wallet.shop.trialText')}
-            />
-          )}
-        </View>
-      )}
       {sections.map(({ title, items }) => (
         <View key={title}>
           <SectionTitle inset title={title} />
@@ -95,7 +73,7 @@ export default function ListProducts(props: Props): ReactElement {
         </View>
       ))}
       <Divider />
-      <Text variant="caption" color="quiet" style={styles.notes}>
+      <Text variant="caption" color="quiet" style={styles.footnote}>
         {t('wallet.shop.onlyHere')}
       </Text>
     </>
@@ -103,5 +81,5 @@ export default function ListProducts(props: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ margin }) => ({
-  notes: { gap: 8, paddingHorizontal: margin, paddingTop: 16 },
+  footnote: { paddingHorizontal: margin, paddingTop: 16 },
 }))

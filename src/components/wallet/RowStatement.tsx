@@ -10,6 +10,8 @@ import { lotName } from './wording'
 
 type Props = { entry: StatementEntry }
 
+const EXPLAINED_STATUSES = ['late_cancelled', 'no_show', 'moved'] as const
+
 export default function RowStatement({ entry }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
@@ -24,6 +26,12 @@ export default function RowStatement({ entry }: Props): ReactElement {
     if (kind !== 'returned') return t(`wallet.statement.${kind}`, { name, type })
     const cause = (booking?.status === 'cancelled' && booking.cancelReason) || 'forfeit'
     return t(`wallet.statement.returned.${cause}`, { type })
+  }
+
+  /** Why a spent credit did not return, or belongs to another class than the one named. */
+  function describeBookingStatus(): string | undefined {
+    const status = EXPLAINED_STATUSES.find((each) => each === booking?.status)
+    return kind === 'spent' && status ? t(`wallet.statement.bookingStatus.${status}`) : undefined
   }
 
   const namesLot = ['added', 'voided', 'reinstated'].includes(kind)
@@ -41,7 +49,11 @@ export default function RowStatement({ entry }: Props): ReactElement {
   return (
     <Row
       title={explanation()}
-      detail={booking ? format.dayTime(booking.startsAt) : (note ?? undefined)}
+      detail={
+        booking
+          ? format.join(format.dayTime(booking.startsAt), describeBookingStatus())
+          : (note ?? undefined)
+      }
       trailing={figures}>
       <Text variant="caption" color="quiet">
         {format.join(format.date(entry.createdAt), !namesLot && name)}

@@ -10,6 +10,7 @@ import Screen from '../../components/common/Screen'
 import SectionTitle from '../../components/common/SectionTitle'
 import StateEmpty from '../../components/common/StateEmpty'
 import RowJoinClass from '../../components/friends/RowJoinClass'
+import { useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import type { ScreenProps } from '../../global/routes'
 import PaneParting from './PaneParting'
@@ -21,6 +22,7 @@ export default function FriendRides({
 }: ScreenProps<'FriendRides'>): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const openTab = useOpenTab()
   const { query, circle } = useCircle()
   const { friendId } = route.params
   const friend = circle?.friends.find(({ id }) => id === friendId)
@@ -63,6 +65,7 @@ export default function FriendRides({
             icon={friend.sharesBookings ? CalendarDays : EyeOff}
             title={t(`friends.${why}`)}
             message={t('friends.rides.inviteHer', { name })}
+            action={{ label: t('wallet.findClass'), onPress: () => openTab('Classes') }}
           />
         }
       />

@@ -5,6 +5,7 @@ import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
 import StateEmpty from '../../components/common/StateEmpty'
 import ListProducts from '../../components/wallet/ListProducts'
+import NotesShop from '../../components/wallet/NotesShop'
 import SheetOutcome from '../../components/wallet/SheetOutcome'
 import { failureText } from '../../components/wallet/wording'
 import { useOpenTab } from '../../global/hooks/useAppNavigation'
@@ -27,6 +28,7 @@ export default function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactE
   const { billing } = useServices()
   const query = useListProductsQuery()
   const { data: wallet, isError: walletFailed } = useReadWalletQuery()
+  const canPay = query.data?.providers.includes(billing.provider) ?? false
   const buyingId = useAppSelector(selectBuyingId)
   const { outcome, newBalance, dismiss } = usePurchaseOutcome(wallet)
   const standing = wallet?.membershipEndsAt
@@ -52,7 +54,7 @@ export default function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactE
   return (
     <Screen title={t('wallet.shop.title')} subtitle={standing} query={query} body="flush">
       <Loaded query={query}>
-        {({ products, providers }) =>
+        {({ products }) =>
           products.length === 0 ? (
             <StateEmpty
               icon={ShoppingBag}
@@ -60,13 +62,20 @@ export default function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactE
               message={t('wallet.shop.emptyHint')}
             />
           ) : (
-            <ListProducts
-              products={products}
-              wallet={wallet}
-              canPay={providers.includes(billing.provider)}
-              buyingId={buyingId}
-              onBuy={(productId, storeId) => dispatch(buyProduct(productId, storeId))}
-            />
+            <>
+              <NotesShop
+                canPay={canPay}
+                hasTrial={wallet?.trialAvailable ?? false}
+                onFindClass={() => openTab('Classes')}
+              />
+              <ListProducts
+                products={products}
+                wallet={wallet}
+                canPay={canPay}
+                buyingId={buyingId}
+                onBuy={(productId, storeId) => dispatch(buyProduct(productId, storeId))}
+              />
+            </>
           )
         }
       </Loaded>

@@ -45,6 +45,9 @@ export default {
     amount: 'Amount paid (QAR)',
     amountHint: 'The Shop price is {{price}}.',
     trial: 'She still has her free trial, and this sale ends it. Book her trial ride first.',
+    pendingOrder:
+      'Her payment in the app for {{name}} is still processing. If she buys now, she may pay twice.',
+    afterMembership: 'This membership starts after her present one ends on {{date}}.',
     record: 'Record sale',
     confirmTitle: 'Record this sale?',
     confirmText: '<b>{{product}}</b> for {{name}}. She gets it at once, with a receipt by e-mail.',

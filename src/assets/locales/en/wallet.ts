@@ -1,6 +1,7 @@
 export default {
   title: 'Wallet',
   buyRides: 'Buy rides',
+  findClass: 'Find a class',
   creditsLabel_one: 'credit',
   creditsLabel_other: 'credits',
   nextExpiry: 'next expiry',
@@ -70,6 +71,11 @@ export default {
     import: 'Carried over from the earlier booking system',
     complimentary: 'Given in place of the free trial',
     spent: 'Booked {{type}}',
+    bookingStatus: {
+      late_cancelled: 'Cancelled late',
+      no_show: 'Missed',
+      moved: 'Moved to another class',
+    },
     returned: {
       rider: '{{type}} cancelled in time',
       staff: '{{type}} booking cancelled by the studio',
@@ -115,8 +121,7 @@ export default {
     paid: 'Thank you',
     added: '{{name}} is in your wallet.',
     newBalance: 'Your new balance',
-    details: 'Valid until {{date}}. Your receipt is on its way by e-mail.',
-    findClass: 'Find a class',
+    details: 'Valid until {{date}}.\nYour receipt is on its way by e-mail.',
     processing: 'Processing',
     noNeedToWait: 'There is no need to wait here or to pay again.',
     unsent: 'Your payment is safe. Your rides are added as soon as the app reaches the studio.',
