@@ -2,7 +2,7 @@ import type { Context } from '../context'
 import { enqueueJob } from '../jobs/enqueue'
 import { layOutLetter } from './letter'
 import type { Mailer } from './mailer'
-import { type DueMail, takeDueMail } from './queries'
+import { type DueMail, markMailRejected, takeDueMail } from './queries'
 
 // Few enough that a shutdown can wait for them.
 const MAILS_PER_JOB = 10
@@ -21,8 +21,8 @@ async function post({ env, mailer }: Context, mail: DueMail): Promise<void> {
   })
 }
 
-/** Resolves to whether more may be waiting. */
-async function postSome(ctx: Context): Promise<boolean> {
+/** Resolves to true if more mail may be due. */
+async function sendBatch(ctx: Context): Promise<boolean> {
   for (let count = 0; count < MAILS_PER_JOB; count++) {
     const mail = await takeDueMail(ctx.db, ctx.clock.now())
     if (!mail) return false
@@ -31,8 +31,9 @@ async function postSome(ctx: Context): Promise<boolean> {
     } catch (error) {
       ctx.log.warn({ err: error, tries: mail.tries }, 'an e-mail could not be sent')
       const { command, responseCode } = error as SmtpError
-      // No answer at all is an outage, and the rest would only wait for the same silence.
+      // Without a responseCode the server is unreachable, and the rest of the batch would time out too.
       if (!responseCode) return false
+      if (command === 'DATA') await markMailRejected(ctx.db, mail.id)
       const isRefused = command === 'RCPT TO' && responseCode >= 500
       if (!isRefused || mail.tries < TRIES_FOR_A_REFUSED_ADDRESS) continue
     }
@@ -47,6 +48,6 @@ const busyMailers = new WeakSet<Mailer>()
 export async function sendMail(ctx: Context): Promise<void> {
   if (busyMailers.has(ctx.mailer)) return
   busyMailers.add(ctx.mailer)
-  const hasMore = await postSome(ctx).finally(() => busyMailers.delete(ctx.mailer))
+  const hasMore = await sendBatch(ctx).finally(() => busyMailers.delete(ctx.mailer))
   if (hasMore) await enqueueJob(ctx.db, 'sendMail')
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { HOUR, MINUTE } from '@nabda/core/rules/time'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { transact } from '../../server/db/transact'
 import { sendMail } from '../../server/mail/send'
 import { deliverNotices } from '../../server/notices/deliver'
@@ -45,6 +45,32 @@ describe('under faults', () => {
     }
     expect(mailsTo(studio, rider)).toHaveLength(1)
     expect(studio.logs.join()).not.toContain(rider.email)
+  })
+
+  test("an SMTP outage preserves the order of a rider's mail", async () => {
+    const rider = await studio.addRider()
+    await studio.mail.stop()
+    await queueFor(studio, rider, [sampleEvent('waitlist_booked')])
+    await studio.runQueuedJobs()
+    await studio.mail.resume()
+    await queueFor(studio, rider, [sampleEvent('class_cancelled')])
+    await studio.runQueuedJobs()
+    studio.clock.advance(MINUTE)
+    await studio.runJob('sendMail')
+    expect(mailsTo(studio, rider).map(({ subject }) => subject)).toEqual([
+      'You’re in: Climb, bike 7 · Fri, 8 Jan',
+      'Climb is cancelled · Fri, 8 Jan',
+    ])
+  })
+
+  test("a message rejected for its content does not block the rider's next mail", async () => {
+    const rider = await studio.addRider()
+    await queueFor(studio, rider, [sampleEvent('class_message'), sampleEvent('class_cancelled')])
+    await deliverNotices(studio.ctx)
+    const rejection = Object.assign(new Error(), { command: 'DATA', responseCode: 554 })
+    const send = vi.fn(studio.ctx.mailer.send).mockRejectedValueOnce(rejection)
+    await sendMail({ ...studio.ctx, mailer: { send } })
+    expect(mailsTo(studio, rider)).toMatchObject([{ subject: 'Climb is cancelled · Fri, 8 Jan' }])
   })
 
   test('a refused address holds up no other mail', async () => {

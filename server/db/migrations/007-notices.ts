@@ -50,8 +50,11 @@ create table mail_outbox (
   language text not null,
   letter jsonb not null,
   tries integer not null default 0,
+  -- The SMTP server rejected its content, so the rider's later mail does not wait for it.
+  is_rejected boolean not null default false,
   created_at timestamptz not null,
   next_try_at timestamptz not null
 );
 create index mail_outbox_due on mail_outbox (next_try_at, serial);
+create index mail_outbox_rider on mail_outbox (user_id, serial);
 `

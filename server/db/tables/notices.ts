@@ -35,6 +35,7 @@ export type NoticeTables = {
     language: Language
     letter: JSONColumnType<Letter>
     tries: Generated<number>
+    isRejected: Generated<boolean>
     createdAt: Date
     nextTryAt: Date
   }
