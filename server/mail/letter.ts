@@ -1,4 +1,5 @@
 import type { Language } from '@nabda/core/contract/account'
+import { embed } from '@nabda/core/format/text'
 import Mustache from 'mustache'
 import { textIn } from '../text/translate'
 import type { MailContent } from './mailer'
@@ -26,6 +27,7 @@ export function layOutLetter(letter: Letter, language: Language): MailContent {
     ...letter,
     ...layouts[language],
     language,
+    facts: letter.facts?.map(({ label, value }) => ({ label, value: embed(value, language) })),
     brand: t('mail.brand'),
     footer: t('mail.footer'),
   }

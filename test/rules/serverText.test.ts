@@ -102,3 +102,9 @@ test.each(languages)('a code mail in %s leads with its code and runs the right w
     expect(html).toContain(`<html lang="${language}" dir="${language === 'ar' ? 'rtl' : 'ltr'}">`)
   }
 })
+
+test('a Latin fact value is bidi-isolated in an Arabic mail', () => {
+  const facts = [{ label: 'المنتج', value: '5-pack' }]
+  const { html } = layOutLetter({ subject: '', heading: '', paragraphs: [], facts }, 'ar')
+  expect(html).toContain('>\u20685-pack\u2069<')
+})
