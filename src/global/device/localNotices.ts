@@ -11,7 +11,10 @@ import notifee, {
 } from '@notifee/react-native'
 import { Linking, Platform } from 'react-native'
 import type { LocalNotice, LocalNotices } from '../services/phone'
+import { escapeNotificationText } from './escapeNotificationText'
 import { createTapRelay } from './tapRelay'
+
+const CHANNEL_ID = 'notices'
 
 /** Call it while the bundle loads: Android reports a tap to a closed app before anything renders. */
 export function createLocalNotices(): LocalNotices {
@@ -33,8 +36,8 @@ export function createLocalNotices(): LocalNotices {
   }
 
   return {
-    isAllowed: async () => allows(await notifee.getNotificationSettings()),
-    requestPermission: async () => allows(await notifee.requestPermission()),
+    isAllowed: async () => canDisplayNotifications(await notifee.getNotificationSettings()),
+    requestPermission: async () => canDisplayNotifications(await notifee.requestPermission()),
     openSettings: () =>
       Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
     async show(notice, channelName) {
@@ -55,26 +58,32 @@ export function createLocalNotices(): LocalNotices {
   }
 }
 
-function allows({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+/** On Android the user can block the channel while the app itself stays authorized. */
+async function canDisplayNotifications(settings: NotificationSettings): Promise<boolean> {
+  const isAuthorized = settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED
+  return isAuthorized && !(await notifee.isChannelBlocked(CHANNEL_ID))
 }
 
 async function toNotification(notice: LocalNotice, channelName: string): Promise<Notification> {
   // Creating a channel again only renames it, so its name follows her language.
   const channelId = await notifee.createChannel({
-    id: 'notices',
+    id: CHANNEL_ID,
     name: channelName,
     importance: AndroidImportance.HIGH,
     sound: 'default',
   })
+  const encodeText = Platform.OS === 'android' ? escapeNotificationText : String
+  const body = encodeText(notice.body)
   return {
     ...notice,
+    title: encodeText(notice.title),
+    body,
     android: {
       channelId,
       smallIcon: 'ic_notice',
       // Without it a tap does not open the app.
       pressAction: { id: 'default' },
-      ...(notice.body && { style: { type: AndroidStyle.BIGTEXT, text: notice.body } }),
+      ...(body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
     },
     ios: { sound: 'default' },
   }
