@@ -30,7 +30,7 @@ export type NoticeKind = z.infer<typeof noticeKind>
 
 /** What a tap on a notice opens. */
 export const noticeLink = z.discriminatedUnion('to', [
-  z.object({ to: z.literal('booking'), classId: id, bookingId: id }),
+  z.object({ to: z.literal('booking'), classId: id, bookingId: id, startsAt: timestamp }),
   z.object({ to: z.literal('invite'), classId: id, friendId: id }),
   z.object({ to: z.literal('class'), classId: id }),
   z.object({ to: z.enum(['timetable', 'waitlist', 'wallet', 'friends', 'products', 'studio']) }),
@@ -84,8 +84,11 @@ export const noticeRoutes = {
     method: 'POST',
     path: '/notifications/read',
     access: 'rider',
-    summary: 'Mark notices as read',
-    body: z.object({ ids: z.array(id).max(100).optional().describe('Left out, all of them') }),
+    summary: 'Mark notices as read: all of them, unless the body filters them',
+    body: z.object({
+      ids: z.array(id).max(100).optional().describe('Only these notices'),
+      upToId: id.optional().describe('Only this notice and older ones'),
+    }),
   }),
   readNoticeSettings: route({
     method: 'GET',

@@ -18,7 +18,7 @@ export async function exportData(call: Call): Promise<Download> {
     requestsReceived: incoming.map((request) => shortName(request.rider)),
     requestsSent: outgoing.map((request) => shortName(request.rider)),
     blocked: blocked.map(shortName),
-    ...(await exportNotices(db, actor.id)),
+    ...(await exportNotices(db, actor.id, call.clock.now())),
   }
   return { content: Buffer.from(JSON.stringify(copy, null, 2)), filename: 'nabda-my-data.json' }
 }

@@ -3,6 +3,7 @@ import type { BikeService } from '@nabda/core/rules/room'
 import { sql } from 'kysely'
 import { isActive, rowsOf } from '../db/fragments'
 import type { Db } from '../db/tables'
+import { isNoticeUnread } from '../notices/fragments'
 
 export type Occupancy = {
   id: string
@@ -72,7 +73,8 @@ export function readSessionViews(
           from friends f join users friend on friend.id = f.friend_id
           where f.rider_id = u.id and friend.share_bookings) as friends_mark,
         case when s.push_token is not null then (
-          select count(*) || ' ' || count(read_at) from notifications where user_id = u.id
+          select count(*) || ' ' || count(*) filter (where ${isNoticeUnread(now)})
+          from notifications where user_id = u.id
         ) end as inbox_mark
       from sessions s join users u on u.id = s.user_id
       where s.id = any(${sessionIds}::uuid[]) and s.expires_at > ${now}

@@ -32,14 +32,19 @@ export const channels: Record<NoticeKind, Channel> = {
   invite: { byMail: false, setting: 'friends' },
 }
 
-export function linkOf(event: NoticeEvent): NoticeLink {
+export function getNoticeLink(event: NoticeEvent): NoticeLink {
   switch (event.kind) {
     case 'waitlist_booked':
     case 'reminder':
     case 'booked_by_staff':
     case 'class_changed':
     case 'bike_changed':
-      return { to: 'booking', classId: event.class.id, bookingId: event.bookingId }
+      return {
+        to: 'booking',
+        classId: event.class.id,
+        bookingId: event.bookingId,
+        startsAt: event.class.startsAt,
+      }
     case 'invite':
       return { to: 'invite', classId: event.class.id, friendId: event.friendId }
     case 'waitlist_ended':

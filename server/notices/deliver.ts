@@ -1,31 +1,20 @@
 import { defaultNoticeSettings } from '@nabda/core/contract/notices'
 import type { Context } from '../context'
 import { enqueueJob } from '../jobs/enqueue'
-import { channels, linkOf } from './channels'
+import { channels, getNoticeLink } from './channels'
 import { noticeLetter } from './letter'
 import { takeWaitingNotices, type WaitingNotice } from './queries'
 import { wordNotice } from './wording'
 
 const NOTICES_PER_JOB = 100
 
-/** A reminder that was held up may be for a ride since cancelled, moved, retimed or begun. */
-async function isWanted({ db, clock }: Context, notice: WaitingNotice): Promise<boolean> {
-  const { event, settings } = notice
+function shouldDeliver({ event, settings, isOutdated }: WaitingNotice): boolean {
   const { setting } = channels[event.kind]
-  if (setting && !(settings ?? defaultNoticeSettings)[setting]) return false
-  if (event.kind !== 'reminder') return true
-  const standing = await db
-    .selectFrom('bookings')
-    .select('id')
-    .where('id', '=', event.bookingId)
-    .where('status', '=', 'booked')
-    .where('startsAt', '=', new Date(event.class.startsAt))
-    .where('startsAt', '>', clock.now())
-    .execute()
-  return standing.length > 0
+  const isEnabled = !setting || (settings ?? defaultNoticeSettings)[setting]
+  return isEnabled && !isOutdated
 }
 
-function push(ctx: Context, notice: WaitingNotice): Promise<void> {
+function sendNotice(ctx: Context, notice: WaitingNotice): Promise<void> {
   const { id, serial, userId, aboutUserId, createdAt, event } = notice
   const texts = { en: wordNotice(event, 'en', createdAt), ar: wordNotice(event, 'ar', createdAt) }
   const { title, body } = texts[notice.language]
@@ -36,7 +25,7 @@ function push(ctx: Context, notice: WaitingNotice): Promise<void> {
     createdAt,
     texts,
     kind: event.kind,
-    link: linkOf(event),
+    link: getNoticeLink(event),
     writeLetter: channels[event.kind].byMail
       ? (language) => noticeLetter(event, language, createdAt)
       : null,
@@ -48,7 +37,7 @@ export async function deliverNotices(ctx: Context): Promise<void> {
   const waiting = await takeWaitingNotices(ctx.db, ctx.clock.now(), NOTICES_PER_JOB)
   for (const notice of waiting) {
     try {
-      if (await isWanted(ctx, notice)) await push(ctx, notice)
+      if (shouldDeliver(notice)) await sendNotice(ctx, notice)
       await ctx.db.deleteFrom('noticeOutbox').where('id', '=', notice.id).execute()
     } catch (error) {
       ctx.log.error({ err: error, kind: notice.event.kind }, 'a notice could not be sent')

@@ -4,6 +4,7 @@ import { sql } from 'kysely'
 import { isoOf, rowsOf } from '../db/fragments'
 import type { Db } from '../db/tables'
 import type { NoticeEvent } from './events'
+import { isNoticeUnread, isReminderCurrent } from './fragments'
 import type { QueuedNotice } from './queue'
 
 /** One parameter however many there are: every imported rider's credits may end on one day. */
@@ -23,10 +24,17 @@ export type WaitingNotice = {
   createdAt: Date
   language: Language
   settings: NoticeSettings | null
+  /** A reminder whose booking was cancelled, moved, rescheduled or started while it was queued. */
+  isOutdated: boolean
 }
 
 /** Takes the oldest notices for half a minute. If this process dies, another then takes them. */
 export function takeWaitingNotices(db: Db, now: Date, limit: number): Promise<WaitingNotice[]> {
+  const isCurrent = isReminderCurrent(
+    sql`event ->> 'bookingId'`,
+    sql`event -> 'class' ->> 'startsAt'`,
+    now,
+  )
   return rowsOf(
     db,
     sql<WaitingNotice>`
@@ -37,7 +45,8 @@ export function takeWaitingNotices(db: Db, now: Date, limit: number): Promise<Wa
           order by serial limit ${limit} for update skip locked))
         returning id, serial, user_id, about_user_id, event, created_at
       )
-      select taken.*, u.language, to_jsonb(s) as settings
+      select taken.*, u.language, to_jsonb(s) as settings,
+        event ->> 'kind' = 'reminder' and not ${isCurrent} as is_outdated
       from taken
       join users u on u.id = taken.user_id
       left join notice_settings s on s.user_id = u.id
@@ -48,7 +57,7 @@ export function takeWaitingNotices(db: Db, now: Date, limit: number): Promise<Wa
 export function readNotices(
   db: Db,
   userId: string,
-  { after, limit }: { after?: string; limit?: number },
+  { after, limit, now }: { after?: string; limit?: number; now: Date },
 ): Promise<Notice[]> {
   const beyondCursor = after
     ? sql`and serial < (select serial from notifications where id = ${after} and user_id = ${userId})`
@@ -56,7 +65,7 @@ export function readNotices(
   return rowsOf(
     db,
     sql<Notice>`
-      select id, kind, title, body, link, read_at is not null as read,
+      select id, kind, title, body, link, not ${isNoticeUnread(now)} as read,
         ${sql.raw(isoOf('created_at'))} as created_at
       from notifications,
         jsonb_to_record(texts -> (select language from users where id = ${userId}))
@@ -66,12 +75,12 @@ export function readNotices(
   )
 }
 
-export async function countUnread(db: Db, userId: string): Promise<number> {
+export async function countUnreadNotices(db: Db, userId: string, now: Date): Promise<number> {
   const { unread } = await db
     .selectFrom('notifications')
     .select(db.fn.countAll<number>().as('unread'))
     .where('userId', '=', userId)
-    .where('readAt', 'is', null)
+    .where(isNoticeUnread(now))
     .executeTakeFirstOrThrow()
   return unread
 }

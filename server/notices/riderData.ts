@@ -9,8 +9,8 @@ type NoticeExport = {
   noticeSettings: NoticeSettings
 }
 
-export async function exportNotices(db: Db, userId: string): Promise<NoticeExport> {
-  const notices = await readNotices(db, userId, {})
+export async function exportNotices(db: Db, userId: string, now: Date): Promise<NoticeExport> {
+  const notices = await readNotices(db, userId, { now })
   return {
     notices: notices.map(({ title, body, createdAt }) => ({ title, body, createdAt })),
     noticeSettings: await readNoticeSettings(db, userId),

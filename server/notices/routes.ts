@@ -13,7 +13,7 @@ const HOURLY_BY_DAY = '0 6-17 * * *'
 export const noticeArea: Area<typeof noticeRoutes> = {
   handlers: {
     listNotices: (call, { query }) => listNotices(call, query.after),
-    markNoticesRead: (call, { body }) => markNoticesRead(call, body.ids),
+    markNoticesRead,
     readNoticeSettings: ({ db, actor }) => readNoticeSettings(db, actor.id),
     updateNoticeSettings: (call, { body }) => updateNoticeSettings(call, body),
   },

@@ -40,6 +40,13 @@ describe('the inbox', () => {
     expect((await other.call('listNotices', { query: {} })).unread).toBe(1)
   })
 
+  test('upToId marks that notice and older ones as read', async () => {
+    const rider = await riderWithNotices(3)
+    const [, second] = await inboxOf(rider)
+    await rider.call('markNoticesRead', { body: { upToId: second.id } })
+    expect((await inboxOf(rider)).map(({ read }) => read)).toEqual([false, true, true])
+  })
+
   test('a notice goes after 90 days', async () => {
     const rider = await riderWithNotices(1)
     studio.clock.advance(89 * DAY)

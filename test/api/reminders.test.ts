@@ -74,6 +74,34 @@ describe('the reminder', () => {
     expect(await titlesOf(rider)).toEqual(['Climb starts at 9:00 PM', 'Climb starts at 6:00 PM'])
   })
 
+  describe('once in the inbox', () => {
+    async function deliverReminder() {
+      const fixture = await bookedRider()
+      await sweepAt(-2 * HOUR)
+      return fixture
+    }
+
+    test('is unread while the booking is upcoming', async () => {
+      const { rider } = await deliverReminder()
+      const inbox = await rider.call('listNotices', { query: {} })
+      expect(inbox).toMatchObject({ unread: 1, notifications: [{ read: false }] })
+    })
+
+    test.each([
+      ['the booking is cancelled', ({ rider, booking }) => rider.cancel(booking, true)],
+      [
+        'the class is rescheduled',
+        ({ session }) => retime(studio, session, addMillis(START, HOUR)),
+      ],
+      ['the class starts', () => studio.clock.set(START)],
+    ])('counts as read after %s', async (_, invalidateReminder) => {
+      const fixture = await deliverReminder()
+      await invalidateReminder(fixture)
+      const inbox = await fixture.rider.call('listNotices', { query: {} })
+      expect(inbox).toMatchObject({ unread: 0, notifications: [{ read: true }] })
+    })
+  })
+
   test('she can turn it off', async () => {
     const { rider } = await bookedRider()
     await rider.call('updateNoticeSettings', { body: { reminders: false } })

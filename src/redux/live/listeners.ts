@@ -1,9 +1,11 @@
 import type { ClassState, LiveMessage, StaleTopic } from '@nabda/core/contract/live'
 import { createAction } from '@reduxjs/toolkit'
 import { api, type TagType } from '../api/api'
+import { bookingsApi } from '../bookings/endpoints'
 import { classesApi } from '../classes/endpoints'
 import type { Listen } from '../types'
 import { patchClasses } from './patch'
+import { listenForBookingWrites } from './patchBookings'
 
 export const liveMessageHeard = createAction<LiveMessage>('live/heard')
 
@@ -78,7 +80,24 @@ function followClasses(listen: Listen): void {
   }
 }
 
+/** Another rider's booking can change an entry's `position` and `bikeIsFree` without a `mine` topic. */
+function listenForWaitlistChanges(listen: Listen): void {
+  listen({
+    actionCreator: liveMessageHeard,
+    effect: ({ payload }, { dispatch, getState }) => {
+      if (payload.type !== 'classes') return
+      const changedIds = payload.classes.map(({ id }) => id)
+      const entries = bookingsApi.endpoints.listBookings.select()(getState()).data?.waitlist
+      if (entries?.some(({ classId }) => changedIds.includes(classId))) {
+        dispatch(api.util.invalidateTags(['Bookings']))
+      }
+    },
+  })
+}
+
 export function listenForLive(listen: Listen): void {
   refetchStale(listen)
   followClasses(listen)
+  listenForWaitlistChanges(listen)
+  listenForBookingWrites(listen)
 }

@@ -4,7 +4,7 @@ import type { CalendarEntry } from '../../global/services/phone'
 import { selectClockOffset } from '../connection/slice'
 import { selectUser } from '../session/slice'
 import type { AppThunk } from '../types'
-import { inTurn } from './inTurn'
+import { runSerially } from './runSerially'
 import { type CalendarLink, calendarLinked, calendarUnlinked } from './slice'
 
 export type EntryWriter = (booking: Booking) => CalendarEntry
@@ -38,7 +38,7 @@ function saveEntry(
 /** Adding a booking again rewrites its entry. Resolves to false if she does not allow it. */
 export function addToCalendar(booking: Booking, write: EntryWriter): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { services: { calendar } }) =>
-    inTurn(calendar, async () => {
+    runSerially(calendar, async () => {
       if (!(await calendar.requestPermission())) return false
       const old = getState().notices.calendarLinks.find(({ bookingId }) =>
         [booking.id, booking.movedFromId].includes(bookingId),
@@ -51,7 +51,7 @@ export function addToCalendar(booking: Booking, write: EntryWriter): AppThunk<Pr
 /** Brings the entries that she added into line with her bookings, wherever those were changed. */
 export function followBookings(lists: BookingLists, write: EntryWriter): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { calendar } }) =>
-    inTurn(calendar, async () => {
+    runSerially(calendar, async () => {
       const now = Date.now() + selectClockOffset(getState())
       for (const link of getState().notices.calendarLinks) {
         const booking = followMoves([...lists.upcoming, ...lists.past], link.bookingId)

@@ -1,7 +1,7 @@
 import { listenForLive } from '../live/listeners'
 import { signedOut } from '../session/slice'
 import type { Listen } from '../types'
-import { inTurn } from './inTurn'
+import { runSerially } from './runSerially'
 
 export function listenForNotices(listen: Listen): void {
   listenForLive(listen)
@@ -9,7 +9,7 @@ export function listenForNotices(listen: Listen): void {
     actionCreator: signedOut,
     effect: (_, { extra }) => {
       const { localNotices } = extra.services
-      return inTurn(localNotices, () => localNotices.cancelAll())
+      return runSerially(localNotices, () => localNotices.cancelAll())
     },
   })
 }

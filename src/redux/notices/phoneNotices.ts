@@ -4,53 +4,60 @@ import { REMINDER_LEAD } from '@nabda/core/rules/reminders'
 import { addMillis, isBefore } from '@nabda/core/rules/time'
 import { selectClockOffset } from '../connection/slice'
 import type { AppThunk } from '../types'
-import { inTurn } from './inTurn'
+import { runSerially } from './runSerially'
 
-// A phone holds 50 scheduled notices. Later rides get theirs as the earlier ones pass.
-const MOST_REMINDERS = 40
-// Scheduling for a moment that has passed by the time the phone hears of it throws.
-const SOONEST_MS = 1000
+// Notifee allows 50 triggers. Later bookings get theirs as the earlier ones pass.
+const MAX_REMINDER_COUNT = 40
+// Notifee throws if a trigger's timestamp has passed by the time it is created.
+const MIN_TRIGGER_DELAY_MS = 1000
 
-type Wording = (booking: Booking) => { title: string; body: string }
+type BookingLink = Extract<NoticeLink, { to: 'booking' }>
+type FormatReminder = (booking: Booking) => { title: string; body: string }
 
-/** A new start time makes a new id, so the old reminder goes even if the new one is already due. */
-function reminderId(booking: Booking): string {
-  return `${booking.id} ${booking.class.startsAt}`
+function getBookingLink({ id, classId, class: { startsAt } }: Booking): BookingLink {
+  return { to: 'booking', classId, bookingId: id, startsAt }
 }
 
-/** Makes the phone's scheduled reminders those of these bookings, and no others. */
+/** Includes `startsAt`, so that a rescheduled class has a different reminder. */
+function getReminderId({ bookingId, startsAt }: BookingLink): string {
+  return `${bookingId} ${startsAt}`
+}
+
+/** Replaces the device's scheduled reminders with those of `bookings`. */
 export function scheduleReminders(
   bookings: Booking[],
-  word: Wording,
+  formatReminder: FormatReminder,
   channelName: string,
 ): AppThunk<Promise<void>> {
   return (_, getState, { services: { localNotices } }) =>
-    inTurn(localNotices, async () => {
-      const rides = bookings.filter(({ status }) => status === 'booked').slice(0, MOST_REMINDERS)
-      const wanted = rides.map(reminderId)
+    runSerially(localNotices, async () => {
+      const rides = bookings
+        .filter(({ status }) => status === 'booked')
+        .slice(0, MAX_REMINDER_COUNT)
+      const expectedIds = rides.map(getBookingLink).map(getReminderId)
       for (const id of await localNotices.scheduledIds()) {
-        if (!wanted.includes(id)) await localNotices.cancel(id)
+        if (!expectedIds.includes(id)) await localNotices.cancel(id)
       }
       for (const ride of rides) {
-        const at = addMillis(ride.class.startsAt, -REMINDER_LEAD - selectClockOffset(getState()))
-        if (isBefore(at, Date.now() + SOONEST_MS)) continue
-        const data: NoticeLink = { to: 'booking', classId: ride.classId, bookingId: ride.id }
-        await localNotices.schedule({ id: reminderId(ride), ...word(ride), data }, at, channelName)
+        const data = getBookingLink(ride)
+        const dueAt = addMillis(data.startsAt, -REMINDER_LEAD - selectClockOffset(getState()))
+        if (isBefore(dueAt, Date.now() + MIN_TRIGGER_DELAY_MS)) continue
+        const reminder = { id: getReminderId(data), ...formatReminder(ride), data }
+        await localNotices.schedule(reminder, dueAt, channelName)
       }
     })
 }
 
-/** The server's reminder shows only in place of the phone's own, when that has yet to go off. */
+/** A server reminder is shown only as a replacement for a local reminder that has not fired yet. */
 export function showNotice(notice: Notice, channelName: string): AppThunk<Promise<void>> {
   const { id, kind, title, body, link } = notice
   return (_, getState, { services: { localNotices } }) =>
-    inTurn(localNotices, async () => {
+    runSerially(localNotices, async () => {
       if (!getState().notices.isAllowed) return
       if (kind === 'reminder' && link.to === 'booking') {
-        const scheduled = await localNotices.scheduledIds()
-        const late = scheduled.find((scheduledId) => scheduledId.startsWith(link.bookingId))
-        if (!late) return
-        await localNotices.cancel(late)
+        const reminderId = getReminderId(link)
+        if (!(await localNotices.scheduledIds()).includes(reminderId)) return
+        await localNotices.cancel(reminderId)
       }
       await localNotices.show({ id, title, body, data: { ...link, noticeId: id } }, channelName)
     })

@@ -9,6 +9,7 @@ import {
   useMarkNoticesReadMutation,
 } from '../../redux/notices/endpoints'
 import { bannerDismissed } from '../../redux/notices/slice'
+import { useNoticeBody } from './useNoticeBody'
 import { useTurnOnNotices } from './useNoticePermission'
 import { useOpenNotice } from './useOpenNotice'
 
@@ -18,6 +19,7 @@ const MOST_SHOWN = 3
 export default function BannerNotices(): ReactElement | null {
   const dispatch = useAppDispatch()
   const now = useNow()
+  const formatBody = useNoticeBody()
   const open = useOpenNotice()
   const turnOn = useTurnOnNotices()
   const [markRead] = useMarkNoticesReadMutation()
@@ -35,7 +37,13 @@ export default function BannerNotices(): ReactElement | null {
   return (
     <CardNoticesOff hasMissed={missed.length > 0} onTurnOn={turnOn} onDismiss={dismiss}>
       {missed.map((notice) => (
-        <RowNotice key={notice.id} compact notice={notice} now={now} onPress={() => open(notice)} />
+        <RowNotice
+          key={notice.id}
+          compact
+          notice={{ ...notice, body: formatBody(notice) }}
+          now={now}
+          onPress={() => open(notice)}
+        />
       ))}
     </CardNoticesOff>
   )

@@ -31,13 +31,15 @@ export default function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactElemen
   const notices =
     paged.data?.pages.flatMap((page) => page.notifications) ?? latest.data?.notifications
 
-  // Marked as she leaves, so that what is new stands out for as long as she is reading.
+  // Runs on blur, so that unread rows stay highlighted while the screen is focused. `upToId`
+  // excludes notices that reached the server after this list was fetched.
   const [markRead] = useMarkNoticesReadMutation()
-  const focused = useIsFocused()
-  const markAllRead = useEffectEvent(() => {
-    if (latest.data?.unread) void markRead({ body: {} })
+  const isFocused = useIsFocused()
+  const markListedNoticesRead = useEffectEvent(() => {
+    const upToId = notices?.[0]?.id
+    if (upToId && latest.data?.unread) void markRead({ body: { upToId } })
   })
-  useEffect(() => (focused ? () => markAllRead() : undefined), [focused])
+  useEffect(() => (isFocused ? () => markListedNoticesRead() : undefined), [isFocused])
 
   return (
     <Screen

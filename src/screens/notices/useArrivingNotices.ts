@@ -6,6 +6,7 @@ import type { LocalNotice } from '../../global/services/phone'
 import { useAppDispatch } from '../../redux/hooks'
 import { FIRST_PAGE, useLatestNoticesQuery } from '../../redux/notices/endpoints'
 import { showNotice } from '../../redux/notices/phoneNotices'
+import { useNoticeBody } from './useNoticeBody'
 import { useOpenNotice } from './useOpenNotice'
 
 const MOST_AT_ONCE = 3
@@ -14,6 +15,7 @@ const MOST_AT_ONCE = 3
 export function useArrivingNotices(): void {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const formatBody = useNoticeBody()
   const { localNotices, crashReports } = useServices()
   const notices = useLatestNoticesQuery(FIRST_PAGE).data?.notifications
   // The first inbox that this phone holds is what she had already.
@@ -25,11 +27,11 @@ export function useArrivingNotices(): void {
     knownIds.current = notices.map((notice) => notice.id)
     const arrivals = notices.filter((notice) => !notice.read && known && !known.includes(notice.id))
     for (const notice of arrivals.slice(0, MOST_AT_ONCE).reverse()) {
-      dispatch(showNotice(notice, t('notices.channel'))).catch((error: unknown) =>
-        crashReports.record(error),
+      dispatch(showNotice({ ...notice, body: formatBody(notice) }, t('notices.channel'))).catch(
+        (error: unknown) => crashReports.record(error),
       )
     }
-  }, [notices, t, dispatch, crashReports])
+  }, [notices, t, formatBody, dispatch, crashReports])
 
   const open = useOpenNotice()
   const openTapped = useEffectEvent((data: LocalNotice['data']) => {

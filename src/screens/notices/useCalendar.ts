@@ -16,7 +16,10 @@ function useEntryWriter(): EntryWriter {
   const { data: studio } = useReadStudioInfoQuery(undefined, { refetchOnMountOrArgChange: false })
   return ({ bikeNumber: bike, class: session }) => ({
     title: t('notices.calendar.title', { type: format.pick(session, 'type'), bike }),
-    notes: t('notices.calendar.notes', { instructor: format.pick(session.instructor, 'name') }),
+    notes: t('notices.calendar.notes', {
+      instructor: format.pick(session.instructor, 'name'),
+      time: format.time(session.startsAt),
+    }),
     location: studio ? format.pick(studio, 'address') || format.pick(studio, 'name') : '',
     startsAt: session.startsAt,
     endsAt: toIso(endOf(session)),

@@ -14,7 +14,7 @@ export function useOpenNotice(): (notice: Opened) => void {
     if (id && !read) void markRead({ body: { ids: [id] } })
     switch (link.to) {
       case 'booking':
-        return openTab('Bookings', { list: 'upcoming', bookingId: link.bookingId })
+        return openTab('Bookings', { bookingId: link.bookingId })
       case 'waitlist':
         return openTab('Bookings', { list: 'waitlist' })
       case 'invite':

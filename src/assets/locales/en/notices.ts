@@ -31,7 +31,8 @@ export default {
   },
   calendar: {
     title: '{{type}} at Nabda, bike {{bike}}',
-    notes: 'With {{instructor}}. To cancel or move this ride, open the Nabda app.',
+    notes:
+      'With {{instructor}} at {{time}} Doha time. To cancel or move this ride, open the Nabda app.',
     added: 'Added to your calendar',
     denied: "Allow calendar access in your phone's settings, then try again.",
     failed: 'This ride could not be added. Check that your phone has a calendar set up.',
