@@ -65,7 +65,8 @@ export function aboutClass(event: ClassEvent, phrases: Phrases, happenedAt: Date
     case 'bike_changed':
       return [title, t('notices.bike_changed.body', { ...values, was: event.previousBikeNumber })]
     case 'class_message':
-      return [title, embed(event.text, language)]
+      // A line break terminates a bidi isolate, so each line is embedded separately.
+      return [title, event.text.replace(/.+/g, (line) => embed(line, language))]
     case 'cancelled_by_staff':
     case 'bike_lost':
     case 'forfeit_returned':

@@ -70,7 +70,7 @@ test('a promotion reaches her inbox and her mailbox, in her language and studio 
   const [promoted] = (await waiting.call('listBookings')).upcoming
   expect(await inboxOf(waiting)).toMatchObject([
     {
-      title: 'تم حجزكِ: صعود، الدراجة 1',
+      title: 'تم تأكيد حجزكِ: صعود، الدراجة 1',
       body: expect.stringContaining('السبت، 9 يناير الساعة 6:00 م'),
       link: { to: 'booking', bookingId: promoted.id },
     },

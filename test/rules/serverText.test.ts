@@ -108,3 +108,8 @@ test('a Latin fact value is bidi-isolated in an Arabic mail', () => {
   const { html } = layOutLetter({ subject: '', heading: '', paragraphs: [], facts }, 'ar')
   expect(html).toContain('>\u20685-pack\u2069<')
 })
+
+test('each line of an English class message is bidi-isolated in Arabic', () => {
+  const event = sampleEvent('class_message', { text: 'Use door B.\nSee you!' })
+  expect(wordNotice(event, 'ar', NOW).body).toBe('\u2068Use door B.\u2069\n\u2068See you!\u2069')
+})
