@@ -67,9 +67,11 @@ export async function readRideTotals(
   const [totals] = await rowsOf(
     db,
     sql<BookingLists['totals']>`
-      select count(*) + (select earlier_rides from users where id = ${userId}) as rides,
+      select count(b.id) + u.earlier_rides as rides,
         coalesce(extract(epoch from sum(b.ends_at - b.starts_at)) / 60, 0)::integer as minutes
-      from bookings b where b.user_id = ${userId} and b.ends_at <= ${now} and ${isActive('b')}`,
+      from users u
+      left join bookings b on b.user_id = u.id and b.ends_at <= ${now} and ${isActive('b')}
+      where u.id = ${userId} group by u.id`,
   )
   return found(totals)
 }

@@ -29,13 +29,8 @@ export async function returnForfeit(
   booking: Booking,
   actorId: string,
 ): Promise<Returned> {
-  const { deletedAt } = await unit.db
-    .selectFrom('users')
-    .select('deletedAt')
-    .where('id', '=', booking.userId)
-    .executeTakeFirstOrThrow()
   await updateBooking(unit.db, booking.id, { forfeitReturned: true })
-  return deletedAt ? 'nothing' : returnPayment(unit, booking, { by: 'studio', actorId })
+  return returnPayment(unit, booking, { by: 'studio', actorId })
 }
 
 /** Locks a rider with every class that she is booked into or waiting for. */

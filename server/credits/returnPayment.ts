@@ -32,11 +32,16 @@ async function returnTrial(unit: Unit, booking: Booking, { actorId }: Cause): Pr
   return 'complimentary'
 }
 
-/** Gives back whatever paid for the booking. Its rider must be locked. */
+/** Returns the credit or trial that paid for `booking`. Its rider must be locked. */
 export async function returnPayment(unit: Unit, booking: Booking, cause: Cause): Promise<Returned> {
   const { db, now } = unit
   const { userId, creditLotId: lotId } = booking
-  if (!lotId) return returnTrial(unit, booking, cause)
+  const { deletedAt } = await db
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  if (!lotId) return deletedAt ? 'nothing' : returnTrial(unit, booking, cause)
 
   const lot = await db
     .selectFrom('creditLots')
@@ -47,9 +52,10 @@ export async function returnPayment(unit: Unit, booking: Booking, cause: Cause):
 
   const row = { userId, lotId, actorId: cause.actorId, bookingId: booking.id }
   const returned: LedgerRow = { ...row, kind: 'returned', delta: 1 }
-  if (lot.voidedAt) {
-    // She has had the money back for this credit already.
-    await appendToLedger(unit, [returned, { ...row, kind: 'voided', delta: -1 }])
+  if (deletedAt ?? lot.voidedAt) {
+    // A deleted account or a refunded lot holds no balance, so a second row offsets the return.
+    const kind = deletedAt ? 'written_off' : 'voided'
+    await appendToLedger(unit, [returned, { ...row, kind, delta: -1 }])
     return 'nothing'
   }
 
