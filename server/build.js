@@ -10,6 +10,8 @@ await build({
   bundle: true,
   // The core is TypeScript source, so it goes into the bundle. Libraries stay in node_modules.
   external: Object.keys(dependencies).filter((name) => name !== '@nabda/core'),
+  // The root tsconfig extends a React Native package, which a server-only install lacks.
+  tsconfig: 'tsconfig.json',
   format: 'esm',
   platform: 'node',
   target: 'node20',

@@ -56,6 +56,11 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     reply.header('x-server-time', ctx.clock.now().toISOString())
     done()
   })
+  // Without this, a keep-alive connection that is busy at shutdown blocks it for 72 seconds.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1
+    done()
+  })
   await app.register(helmet)
   observeRequests(app, ctx)
 
