@@ -12,6 +12,7 @@ import staff from './migrations/008-staff'
 import passkeys from './migrations/009-passkeys'
 import desk from './migrations/010-desk'
 import reports from './migrations/011-reports'
+import imports from './migrations/012-imports'
 
 function script(statements: string): Migration {
   return { up: async (db) => void (await sql.raw(statements).execute(db)) }
@@ -30,6 +31,7 @@ const migrations = {
   '009-passkeys': script(passkeys),
   '010-desk': script(desk),
   '011-reports': script(reports),
+  '012-imports': script(imports),
 }
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

@@ -1,0 +1,3 @@
+export type ImportTables = {
+  importRuns: { id: string; processedCount: number; totalCount: number; updatedAt: Date }
+}

@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto'
+import { MAX_IMPORT_ROWS } from '@nabda/core/contract/studio/imports'
+import { normalizeCell } from '@nabda/core/rules/imports/cells'
+import { extractValues, type SourceRow } from '@nabda/core/rules/imports/rows'
+import { Refusal } from '../../refusal'
+import { createMalformedRefusal, readRecords } from './csv'
+import type { Header } from './header'
+
+// Excel saves every row that was ever formatted, up to this many.
+const MAX_SPREADSHEET_ROW = 1_048_576
+
+const FOOTER_LABEL =
+  /^((grand |sub-?)?totals?\b|sum\b|count\b|(generated|exported|printed)\b|page \d|(ال)?(مجموع|[إا]جمالي))/i
+
+/** A totals row, a report's footer, a rule of dashes, or the header again after a page break. */
+function isLayoutRow(cells: string[], header: Header): boolean {
+  const text = cells.map(normalizeCell).join(' ').trim()
+  return (
+    !/[\p{L}\p{N}]/u.test(text) || FOOTER_LABEL.test(text) || text === header.names.join(' ').trim()
+  )
+}
+
+/** A stray quotation mark makes one cell of all the rows up to the next one. */
+function containsEmbeddedRow(cell: string, { delimiter, names }: Header): boolean {
+  if (!cell.includes('@')) return false
+  const [, ...laterLines] = cell.split(/[\r\n]/)
+  return laterLines.some(
+    (line) => line.includes('@') && line.split(delimiter).length >= names.length,
+  )
+}
+
+/** Keeps only the imported columns of each row, so memory does not grow with the file's width. */
+export async function readSourceRows(bytes: Buffer, header: Header): Promise<SourceRow[]> {
+  const rows: SourceRow[] = []
+  for await (const { row, cells } of readRecords(bytes, header.delimiter)) {
+    if (row > MAX_SPREADSHEET_ROW) throw new Refusal('import_too_many_rows')
+    if (row <= header.row || cells.every((cell) => cell === '')) continue
+    if (cells.some((cell) => containsEmbeddedRow(cell, header))) throw createMalformedRefusal(row)
+
+    const values = extractValues(cells, header.columns)
+    if (!values.email?.includes('@') && isLayoutRow(cells, header)) continue
+    if (rows.length === MAX_IMPORT_ROWS) throw new Refusal('import_too_many_rows')
+    const content = cells.join('\0').replace(/\s/g, '').toLowerCase()
+    rows.push({
+      row,
+      values,
+      fingerprint: createHash('sha256').update(content).digest('base64'),
+      extraCell: cells.slice(header.names.length).map(normalizeCell).find(Boolean),
+    })
+  }
+  return rows
+}
