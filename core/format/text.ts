@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js'
 import type { Language } from '../contract/account'
+import { cleanTyped } from '../rules/typing'
 
 export type Bilingual<Field extends string> = Record<Field | `${Field}Ar`, string>
 
@@ -36,4 +37,11 @@ export function scriptDirection(text: string): 'ltr' | 'rtl' | null {
 /** "+974 5512 3456", from E.164. */
 export function formatPhone(phone: string, language: Language): string {
   return embed(parsePhoneNumberFromString(phone)?.formatInternational() ?? phone, language)
+}
+
+const GROUPED_DIGITS = /\+?\d[\d -]{5,}\d/g
+
+/** Isolates each phone number in free text. After Arabic words, its digit groups would be reversed. */
+export function isolatePhoneNumbers(text: string): string {
+  return cleanTyped(text).replace(GROUPED_DIGITS, isolate)
 }

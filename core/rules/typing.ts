@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js'
+import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js'
 
 /** Trims, drops the direction marks that copying from Arabic text adds, and reads Arabic digits. */
 export function cleanTyped(typed: string): string {
@@ -16,6 +16,11 @@ export function parsePhone(typed: string): string | null {
   return parsed?.isValid() ? parsed.number : null
 }
 
+/** Returns the first valid phone number in `text` in E.164, or null. The default country is Qatar. */
+export function findPhoneInText(text: string): string | null {
+  const [match] = findPhoneNumbersInText(cleanTyped(text), 'QA')
+  return match?.number.number ?? null
+}
 /** Most Gulf family names start with this prefix, so an initial skips it. Valid in PostgreSQL too. */
 export const ARABIC_ARTICLE = /^ال(?=\S\S)/
 

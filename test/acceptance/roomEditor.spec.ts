@@ -61,3 +61,13 @@ test("what staff move, number, add and remove is on the rider's map", async ({
     { number: 30, x: 3, y: 6, feature: 'fan', state: 'yours' },
   ])
 })
+
+test('bikes per row sets the bike count of a new room', async ({ studio, openApp }) => {
+  const page = await openApp(await studio.addRider({ role: 'staff' }))
+  await openTab(page, 'Studio')
+  await tap(page, 'Lay out the room')
+
+  await tap(page, 'More: Bikes in a row')
+
+  await expect(page.getByText('28 bikes')).toBeVisible()
+})

@@ -2,7 +2,7 @@ import { expect, test } from '../support/app'
 import { addDesk } from '../support/desk'
 import { openEntry, openRoster, shown, tapRow } from '../support/deskScreens'
 import { newsFor } from '../support/manager'
-import { failRoute, holdRoute, tap } from '../support/phone'
+import { failRoute, holdRoute, openTab, tap } from '../support/phone'
 import { createRosterFixture } from '../support/rosterFixture'
 
 async function openRosterFixture(studio, openApp, options = {}) {
@@ -98,12 +98,13 @@ test('one tap returns a forfeited credit', async ({ studio, openApp }) => {
   expect(await aisha.balance()).toBe(1)
 })
 
-test("a rider's sheet shows her emergency contact", async ({ studio, openApp }) => {
+test("a rider's sheet offers to call her emergency contact", async ({ studio, openApp }) => {
   const { page } = await openRosterFixture(studio, openApp)
 
   await openEntry(page, 'Aisha')
 
-  await expect(page.getByRole('dialog')).toContainText('Mona Rahman, 5500 0001')
+  await expect(page.getByRole('dialog')).toContainText(/Mona Rahman.*5500 0001/)
+  await expect(page.getByRole('button', { name: 'Call her emergency contact' })).toBeVisible()
 })
 
 test('staff swap the bikes of two riders', async ({ studio, openApp }) => {
@@ -141,4 +142,53 @@ test("staff cancel a rider's booking with a refund", async ({ studio, openApp })
 
   await expect(shown(page, 'Nobody is booked')).toBeVisible()
   expect(await aisha.balance()).toBe(1)
+})
+
+test('a tap in the room view checks a rider in', async ({ studio, openApp }) => {
+  const { page, readEntries } = await openRosterFixture(studio, openApp)
+
+  await openTab(page, 'Room')
+  await tap(page, /^Bike 1, Aisha/)
+
+  await expect.poll(readEntries).toEqual(['Aisha 1 attended'])
+})
+
+test('three hours before the start, a tap in the room view opens her sheet', async ({
+  studio,
+  openApp,
+}) => {
+  const { page } = await openRosterFixture(studio, openApp, { minutesToStart: 180 })
+
+  await openTab(page, 'Room')
+  await tap(page, /^Bike 1, Aisha/)
+
+  await expect(page.getByRole('dialog')).toContainText('Bike 1 · 1 credit · Booked')
+})
+
+test('a bike taken out of service from the roster reseats its rider', async ({
+  studio,
+  openApp,
+}) => {
+  await studio.addRoom({ name: 'Annex' })
+  const { page } = await openRosterFixture(studio, openApp)
+
+  await tap(page, 'More for this class')
+  await tap(page, 'Take a bike out of service')
+  await tap(page, /^Bike 1,/)
+  await tap(page, 'Take out of service')
+  await tap(page, 'Back')
+
+  await expect(page.getByRole('button', { name: /^Bike 2 Aisha/ })).toBeVisible()
+})
+
+test('the roster of a cancelled class offers no actions', async ({ studio, openApp }) => {
+  const { page } = await openRosterFixture(studio, openApp)
+
+  await tap(page, 'More for this class')
+  await tap(page, 'Edit or cancel the class')
+  await tap(page, 'Cancel class')
+  await tap(page, 'Cancel class and refund')
+
+  await expect(shown(page, 'This class is cancelled')).toBeVisible()
+  await expect(page.getByRole('button', { name: /walk-in|More for this class/ })).toHaveCount(0)
 })

@@ -122,3 +122,31 @@ test('a day is closed and reopened', async ({ studio, openApp }) => {
   await tap(page, 'Reopen Friday, 8 Jan')
   await expect(page.getByRole('button', { name: 'Add a class on Friday, 8 Jan' })).toBeVisible()
 })
+
+test('the class form warns when its date is closed', async ({ studio, openApp }) => {
+  const staff = await studio.addRider({ role: 'staff' })
+  await studio.addClass()
+  await staff.call('closeDates', { body: { from: '2027-01-12', to: '2027-01-12' } })
+  const page = await openSchedule(openApp, staff)
+
+  await tap(page, 'Add class')
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-12')
+
+  await expect(page.getByText('The studio is closed that day.')).toBeVisible()
+})
+
+test("a swap assigns an instructor's classes to a substitute", async ({ studio, openApp }) => {
+  await studio.addClass()
+  await studio.addInstructor({ name: 'Dana' })
+  const page = await openSchedule(openApp, await studio.addRider({ role: 'staff' }))
+
+  await tap(page, 'More changes')
+  await tap(page, /^Swap instructor/)
+  await tap(page, /^Who is away/)
+  await page.getByRole('radio', { name: 'Maya' }).click()
+  await tap(page, /^Who covers/)
+  await page.getByRole('radio', { name: 'Dana' }).click()
+  await tap(page, 'Swap 1 class')
+
+  await expect(page.getByRole('button', { name: /Climb Dana/ })).toBeVisible()
+})

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/app'
-import { findRider, openRoster, shown } from '../support/deskScreens'
+import { addDesk } from '../support/desk'
+import { findRider, openFromStudio, openRoster, shown, tapRow } from '../support/deskScreens'
 import { openTab, tap } from '../support/phone'
 import { createRosterFixture } from '../support/rosterFixture'
 import { addProducts } from '../support/shop'
@@ -71,4 +72,39 @@ test('a walk-in without credits pays at the desk', async ({ studio, openApp }) =
   await tap(page, 'Book her')
 
   await expect.poll(readEntries).toEqual(['Aisha 1 booked', 'Noor 2 attended'])
+})
+
+async function openClassPicker(openApp, desk) {
+  const page = await openApp(desk)
+  await openFromStudio(page, 'Riders')
+  await tapRow(page, 'Noor Rahman')
+  await tap(page, 'Book a class')
+  return page
+}
+
+test("staff book a later class from the rider's profile", async ({ studio, openApp }) => {
+  const desk = await addDesk(studio)
+  const session = await studio.addClass()
+  const noor = await studio.addRider({ firstName: 'Noor', credits: 1 })
+  const page = await openClassPicker(openApp, desk)
+
+  await tapRow(page, 'Climb')
+  await tap(page, /^Bike 7,/)
+  await tap(page, 'Book her')
+
+  await expect(page.getByRole('heading', { name: 'Noor Rahman' })).toBeVisible()
+  const { entries } = await desk.roster(session)
+  expect(entries).toMatchObject([{ userId: noor.id, bikeNumber: 7, status: 'booked' }])
+})
+
+test('the class picker lists only classes open for booking', async ({ studio, openApp }) => {
+  await studio.addRider({ firstName: 'Noor' })
+  await studio.addClass({ type: 'Bookable' })
+  await studio.addClass({ type: 'Started', inHours: -0.25 })
+  await studio.addClass({ type: 'Cancelled', status: 'cancelled' })
+  await studio.addClass({ type: 'Unopened', inHours: 14 * 24 + 1 })
+
+  const page = await openClassPicker(openApp, await addDesk(studio))
+
+  await expect(page.getByRole('button', { name: '45 min' })).toHaveText([/Bookable/])
 })

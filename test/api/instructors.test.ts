@@ -37,6 +37,16 @@ describe('her account', () => {
     )
   })
 
+  test('is unlinked when its role is set to rider', async () => {
+    const account = await studio.addRider()
+    const dana = await add({ email: account.email })
+
+    await staff.call('setRole', on(account, { role: 'rider' }))
+
+    const { instructors } = await staff.call('listInstructors')
+    expect(instructors.find(({ id }) => id === dana.id).email).toBeNull()
+  })
+
   test('stays staff, linked or unlinked', async () => {
     const dana = await add({ email: staff.email })
     expect(await roleOf(staff.email)).toBe('staff')

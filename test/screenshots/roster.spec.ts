@@ -60,7 +60,7 @@ test('a full class in its last minutes', async ({ studio, openApp }) => {
   await openRoster(page)
   await tap(page, 'Book a walk-in')
   await shoot(page, 'walk-in-full')
-  await tap(page, 'Back to the roster')
+  await tap(page, 'Go back')
   await tap(page, 'Mark Noor Rahman as a no-show')
   await expect(page.getByRole('button', { name: 'Undo for Noor' })).toBeEnabled()
   await shoot(page, 'roster-waitlist')
@@ -120,4 +120,22 @@ test("an instructor's classes", async ({ studio, openApp }) => {
   await openTab(unlinked, 'My classes')
   await expect(shown(unlinked, 'Almost there')).toBeVisible()
   await shoot(unlinked, 'teaching-unlinked')
+})
+
+test('an instructor with no classes', async ({ studio, openApp }) => {
+  const account = await studio.addRider({ role: 'instructor' })
+  await studio.addInstructor({ userId: account.id })
+  const page = await openApp(account)
+  await openTab(page, 'My classes')
+  await expect(shown(page, 'No classes coming up')).toBeVisible()
+  await shoot(page, 'teaching-empty')
+})
+
+test('the roster of a cancelled class', async ({ studio, openApp }) => {
+  const { desk, session } = await addBusyClass(studio)
+  const page = await openApp(desk)
+  await openRoster(page, 'Rhythm')
+  await desk.does('cancelClass', session, { returnForfeits: false })
+  await expect(shown(page, 'This class is cancelled')).toBeVisible()
+  await shoot(page, 'roster-cancelled')
 })

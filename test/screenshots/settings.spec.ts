@@ -1,7 +1,7 @@
 import { expect, test } from '../support/app'
 import { addDesk } from '../support/desk'
 import { openFromStudio, shown, tapRow } from '../support/deskScreens'
-import { tap } from '../support/phone'
+import { setOffline, tap } from '../support/phone'
 import { shoot } from '../support/shoot'
 
 test('settings', async ({ studio, openApp }) => {
@@ -25,4 +25,6 @@ test('settings', async ({ studio, openApp }) => {
   await shoot(page, 'settings-waiver')
   await tap(page, 'Publish a new version')
   await shoot(page, 'settings-waiver-publish')
+  await setOffline(page, true)
+  await shoot(page, 'settings-offline')
 })

@@ -7,7 +7,7 @@ export async function createRosterFixture(
   { bikeCount = 2, minutesToStart = 4 } = {},
 ) {
   const desk = await addDesk(studio)
-  const session = await studio.addClass({ inHours: 2, bikes: bikeCount })
+  const session = await studio.addClass({ inHours: 4, bikes: bikeCount })
   const aisha = await studio.addRider({ credits: 1 })
   const booking = await aisha.book(session)
   setMinutesToStart(studio, session, minutesToStart)

@@ -115,7 +115,7 @@ const cancelClass = route({
   summary: 'Cancel a class, refunding and telling its riders',
   body: forfeitChoice,
   reply: scheduledClass,
-  errors: ['class_cancelled', 'class_over'],
+  errors: ['class_cancelled', 'class_is_over'],
 })
 
 const publishSeries = route({

@@ -65,6 +65,14 @@ export function setRole(
     if (before.role === role) return before
     await refuseLastStaff(unit, riderId)
     await unit.db.updateTable('users').set({ role }).where('id', '=', riderId).execute()
+    if (role === 'rider') {
+      // A remaining link would make saving the same e-mail address on the instructor a no-op.
+      await unit.db
+        .updateTable('instructors')
+        .set({ userId: null })
+        .where('userId', '=', riderId)
+        .execute()
+    }
     await logStaffAction(unit, call.actor.id, 'role_set', { riderId, subject: role })
     return { ...before, role }
   })

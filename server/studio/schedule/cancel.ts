@@ -64,7 +64,7 @@ export function cancelClass(
       const scheduled = classSummary.parse(await readScheduledClass(unit.db, params.id))
       if (scheduled.status === 'cancelled') throw new Refusal('class_cancelled')
       if (scheduled.status === 'completed' || !isBefore(unit.now, endOf(scheduled))) {
-        throw new Refusal('class_over')
+        throw new Refusal('class_is_over')
       }
       effects.push(await callOff(unit, scheduled, { ...body, actorId }))
       await logStaffAction(unit, actorId, 'class_cancelled', { classId: params.id })

@@ -7,7 +7,6 @@ import { useFormat } from '../../global/hooks/useFormat'
 import { useNow } from '../../global/hooks/useNow'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Button from '../common/Button'
-import ButtonGroup from '../common/ButtonGroup'
 import Divider from '../common/Divider'
 import Inline from '../common/Inline'
 import Row from '../common/Row'
@@ -15,23 +14,19 @@ import Tag from '../common/Tag'
 import Text from '../common/Text'
 import RowLot from '../wallet/RowLot'
 
-type Props = { wallet: Wallet; onAdjust: () => void; onSell: () => void; onOpenOrders: () => void }
+type Props = { wallet: Wallet; onAdjust: () => void; onOpenOrders: () => void }
 
 /** Enough finished lots to answer "where did my credits go?". The ledger has the rest. */
 const FINISHED_LOTS_SHOWN = 2
 
-export default function SummaryCredits({
-  wallet,
-  onAdjust,
-  onSell,
-  onOpenOrders,
-}: Props): ReactElement {
+export default function SummaryCredits({ wallet, onAdjust, onOpenOrders }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
   const now = useNow()
   const { balance, membershipEndsAt, trialAvailable, lots } = wallet
-  const shown = lots.filter(({ state }) => state === 'active').length + FINISHED_LOTS_SHOWN
+  const visibleLotCount =
+    lots.filter(({ state }) => state === 'active').length + FINISHED_LOTS_SHOWN
   return (
     <>
       <View style={styles.summary}>
@@ -42,12 +37,9 @@ export default function SummaryCredits({
           ) : null}
           {trialAvailable && <Tag label={t('riders.trialUnused')} />}
         </Inline>
-        <ButtonGroup>
-          <Button small variant="outlined" label={t('riders.adjust.title')} onPress={onAdjust} />
-          <Button small label={t('riders.sell')} onPress={onSell} />
-        </ButtonGroup>
+        <Button small variant="outlined" label={t('riders.adjust.title')} onPress={onAdjust} />
       </View>
-      {lots.slice(0, shown).map((lot) => (
+      {lots.slice(0, visibleLotCount).map((lot) => (
         <RowLot key={lot.id} lot={lot} now={now} />
       ))}
       <Divider />

@@ -55,7 +55,7 @@ export default function DetailsEntry({ entry, session, now, desk }: Props): Reac
             needsNetwork
             variant="outlined"
             disabled={!noShowsOpen}
-            label={noShowsOpen ? t('roster.status.no_show') : t('roster.noShowFrom', { time })}
+            label={noShowsOpen ? t('roster.markNoShow') : t('roster.noShowFrom', { time })}
             onPress={() => desk.mark(entry, 'no_show')}
           />
           <Button

@@ -33,7 +33,7 @@ export default function FloorPicker({ roster, value, onChange, ownBikeId }: Prop
       <RoomLegend
         entries={[
           { look: 'solid', label: t('roster.room.free') },
-          { look: 'muted', label: t('roster.status.booked') },
+          { look: 'muted', label: t('roster.room.booked') },
         ]}
       />
     </View>

@@ -1,4 +1,5 @@
 import type { Roster } from '@nabda/core/contract/studio/roster'
+import { HOUR, isBefore } from '@nabda/core/rules/time'
 import Check from 'lucide-react-native/icons/check'
 import Star from 'lucide-react-native/icons/star'
 import type { ReactElement } from 'react'
@@ -14,12 +15,16 @@ import { type FloorBike, holderOf, takesWalkIns } from './seats'
 
 type Props = { roster: Roster; now: number; desk: DeskActions }
 
+/** Earlier than this before the start, a tap on a rider opens her details and marks nothing. */
+const TAP_CHECK_IN_LEAD_MS = 2 * HOUR
+
 export default function FloorRoster({ roster, now, desk }: Props): ReactElement {
   const { t } = useTranslation()
   const { cramped } = useLayout()
   const nameOf = useRiderName()
   const online = useOnline()
   const bookable = takesWalkIns(roster, now)
+  const tapChecksIn = online && isBefore(roster.class.startsAt, now + TAP_CHECK_IN_LEAD_MS)
 
   function dress(bike: FloorBike): Dressing {
     const entry = holderOf(roster, bike.id)
@@ -38,10 +43,10 @@ export default function FloorRoster({ roster, now, desk }: Props): ReactElement 
     return first ? { ...rider, look: 'tinted', badge: Star } : { ...rider, look: 'outlined' }
   }
 
-  function press(bikeId: string): void {
+  function handleBikePress(bikeId: string): void {
     const entry = holderOf(roster, bikeId)
     if (!entry) desk.bookWalkIn({ bikeId })
-    else if (entry.status === 'booked' && online) desk.mark(entry, 'attended')
+    else if (entry.status === 'booked' && tapChecksIn) desk.mark(entry, 'attended')
     else desk.open('details', entry)
   }
 
@@ -49,16 +54,16 @@ export default function FloorRoster({ roster, now, desk }: Props): ReactElement 
     <>
       <RoomLegend
         entries={[
-          { look: 'outlined', label: t('roster.status.booked') },
+          { look: 'outlined', label: t('roster.room.booked') },
           { look: 'solid', label: t('roster.status.attended') },
           { look: 'tinted', label: t('roster.firstRide') },
           { look: 'muted', label: t('roster.room.free') },
         ]}
       />
-      <FloorClass floor={roster} dress={dress} onPressBike={press} />
+      <FloorClass floor={roster} dress={dress} onPressBike={handleBikePress} />
       {!cramped && (
         <Text variant="caption" color="quiet" align="center">
-          {t('roster.room.hint')}
+          {t(tapChecksIn ? 'roster.room.checkInHint' : 'roster.room.detailsHint')}
         </Text>
       )}
     </>

@@ -1,17 +1,16 @@
 import type { Roster, RosterEntry } from '@nabda/core/contract/studio/roster'
 import { canMarkNoShow } from '@nabda/core/rules/attendance'
-import Bike from 'lucide-react-native/icons/bike'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Query } from '../../global/query'
 import List from '../common/List'
 import SectionTitle from '../common/SectionTitle'
-import StateEmpty from '../common/StateEmpty'
 import { useRiderName } from '../riders/useRiderName'
 import type { DeskActions } from './deskActions'
 import RowEntry from './RowEntry'
 import RowWaiting from './RowWaiting'
 import { takesWalkIns } from './seats'
+import StateEmptyRoster from './StateEmptyRoster'
 
 type Props = { query: Query; roster: Roster; now: number; desk: DeskActions; header?: ReactNode }
 
@@ -42,16 +41,7 @@ export default function ListRoster({ query, roster, now, desk, header }: Props):
       keyOf={({ id }) => id}
       renderItem={rowFor}
       empty={
-        bookable ? (
-          <StateEmpty
-            icon={Bike}
-            title={t('roster.empty.title')}
-            message={t('roster.empty.message')}
-            action={{ label: t('roster.walkIn.start'), onPress: () => desk.bookWalkIn({}) }}
-          />
-        ) : (
-          <StateEmpty icon={Bike} title={t('roster.empty.title')} />
-        )
+        <StateEmptyRoster roster={roster} now={now} onBookWalkIn={() => desk.bookWalkIn({})} />
       }
       footer={
         <>

@@ -1,6 +1,5 @@
-import type { ClassSummary } from '@nabda/core/contract/classes'
+import type { AffectedClass } from '@nabda/core/contract/studio/impact'
 import { CLASS_MINUTES } from '@nabda/core/contract/studio/schedule'
-import type { Clash } from '@nabda/core/rules/schedule'
 import type { StudioDate } from '@nabda/core/rules/time'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement, ReactNode } from 'react'
@@ -23,20 +22,20 @@ type Props = {
   form: ClassForm
   choices: ClassChoices
   today: StudioDate
-  clash: Clash<ClassSummary> | null
+  conflict: AffectedClass['skipped']
   /** A class that has started keeps its time and room. */
   started?: boolean
   /** Goes under the time. */
   children?: ReactNode
 }
 
-const MOST_CHIPS = 8
+const MAX_CHIPS = 8
 
 export default function FormClass({
   form,
   choices,
   today,
-  clash,
+  conflict,
   started,
   children,
 }: Props): ReactElement {
@@ -53,7 +52,7 @@ export default function FormClass({
         control={control}
         name="instructorId"
         label={t('schedule.form.instructor')}
-        look={instructors.length > MOST_CHIPS ? 'sheet' : 'chips'}
+        look={instructors.length > MAX_CHIPS ? 'sheet' : 'chips'}
         options={instructors.map((each) => ({ value: each.id, label: format.pick(each, 'name') }))}
       />
       {rooms.length > 1 && !started && (
@@ -95,7 +94,13 @@ export default function FormClass({
           />
         </>
       )}
-      {clash && <Note tone="danger" icon={TriangleAlert} text={describeSkip(clash)} />}
+      {conflict && (
+        <Note
+          tone={conflict.reason === 'closed' ? 'warning' : 'danger'}
+          icon={TriangleAlert}
+          text={describeSkip(conflict)}
+        />
+      )}
       {children}
       <SectionTitle title={t('schedule.form.music')} />
       <FieldText control={control} name="playlistTitle" label={t('schedule.form.playlist')} />

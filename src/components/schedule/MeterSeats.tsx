@@ -8,7 +8,7 @@ import Text from '../common/Text'
 
 type Props = {
   session: ScheduledClass
-  /** Shares the count's line. */
+  /** Rendered on the count's line. The count then omits the capacity, to fit. */
   children?: ReactNode
 }
 
@@ -27,7 +27,9 @@ export default function MeterSeats({ session, children }: Props): ReactElement {
     <View style={styles.meter}>
       <Inline spread gap={4}>
         {children}
-        <Text variant="label">{t('schedule.seats', { booked, capacity })}</Text>
+        <Text variant={children ? 'caption' : 'label'} weight="medium">
+          {t(children ? 'schedule.booked' : 'schedule.bookedOf', { booked, capacity })}
+        </Text>
       </Inline>
       <View aria-hidden>
         <ProgressBar progress={booked / capacity} label={t('studio.figures.booked')} />

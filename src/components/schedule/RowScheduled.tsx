@@ -53,5 +53,5 @@ const useStyles = makeStyles(({ colors, margin }) => ({
   },
   line: { alignItems: 'center', flexDirection: 'row' },
   words: { flex: 1 },
-  seats: { minWidth: 84 },
+  seats: { minWidth: 108 },
 }))

@@ -5,7 +5,7 @@ import RiderLookup from '../../screens/riders/RiderLookup'
 import RiderProfile from '../../screens/riders/RiderProfile'
 
 export type RidersParams = {
-  RiderLookup: undefined
+  RiderLookup: { autoFocus: boolean } | undefined
   RiderProfile: { riderId: string }
   RiderEditor: { rider: RiderRecord }
 }

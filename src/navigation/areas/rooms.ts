@@ -4,7 +4,7 @@ import RoomNew from '../../screens/rooms/RoomNew'
 import Rooms from '../../screens/rooms/Rooms'
 
 export type RoomsParams = {
-  Rooms: undefined
+  Rooms: { roomId: string } | undefined
   RoomNew: undefined
   RoomEditor: { roomId: string }
 }

@@ -26,7 +26,7 @@ const ridersApi = api.injectEndpoints({
     adjustCredits: write(build, 'adjustCredits', changesRider),
     deactivateRider: write(build, 'deactivateRider', changesRider),
     reactivateRider: write(build, 'reactivateRider', changesRider),
-    setRole: write(build, 'setRole', changesRider),
+    setRole: write(build, 'setRole', { tags: [...changesRider.tags, 'Instructors'] }),
   }),
 })
 

@@ -58,6 +58,11 @@ export default function InstructorForm({ instructor }: Props): ReactElement {
           label={t('instructors.remove.action')}
           question={t('studio.removeQuestion', { name: format.pick(instructor, 'name') })}
           message={t('instructors.remove.message')}
+          disabledReason={
+            instructor.comingClasses > 0
+              ? t('instructors.errors.instructor_has_classes')
+              : undefined
+          }
           onConfirm={async () => {
             await retire({ params: { id: instructor.id } }).unwrap()
             leave(t('instructors.remove.done'))

@@ -64,7 +64,7 @@ export default function PaneBookings({ rider }: Props): ReactElement {
                 <StateEmpty
                   icon={Bike}
                   title={t('riders.bookings.none')}
-                  message={t('riders.bookings.how')}
+                  message={t('riders.bookings.noneDetail')}
                 />
               )
             }

@@ -50,7 +50,6 @@ export default function PaneCredits({ rider: { id: riderId } }: Props): ReactEle
                 <SummaryCredits
                   wallet={wallet}
                   onAdjust={() => setAdjusting(true)}
-                  onSell={() => navigation.navigate('DeskSale', { riderId })}
                   onOpenOrders={() => navigation.navigate('RiderOrders', { riderId })}
                 />
                 {entries.length > 0 && <SectionTitle inset title={t('riders.ledger')} />}

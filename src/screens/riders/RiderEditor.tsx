@@ -68,6 +68,7 @@ export default function RiderEditor({ route }: ScreenProps<'RiderEditor'>): Reac
           control={control}
           name={name}
           kind="code"
+          autoCapitalize="characters"
           label={t(`account.fit.${name}`)}
         />
       ))}

@@ -6,7 +6,10 @@ import TabStrip from '../../components/common/TabStrip'
 import type { ScreenProps } from '../../global/routes'
 import SearchRiders from './SearchRiders'
 
-export default function RiderLookup({ navigation }: ScreenProps<'RiderLookup'>): ReactElement {
+export default function RiderLookup({
+  navigation,
+  route,
+}: ScreenProps<'RiderLookup'>): ReactElement {
   const { t } = useTranslation()
   const [group, setGroup] = useState<RiderGroup>('all')
   const tabs = riderGroup.options.map((value) => ({ value, label: t(`riders.groups.${value}`) }))
@@ -16,6 +19,7 @@ export default function RiderLookup({ navigation }: ScreenProps<'RiderLookup'>):
       title={t('riders.title')}
       tabs={<TabStrip tabs={tabs} value={group} onChange={setGroup} />}>
       <SearchRiders
+        autoFocus={route.params?.autoFocus}
         group={group}
         onPick={(riderId) => navigation.navigate('RiderProfile', { riderId })}
       />

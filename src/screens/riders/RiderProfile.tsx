@@ -7,6 +7,7 @@ import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
 import TabStrip from '../../components/common/TabStrip'
 import Text from '../../components/common/Text'
+import ButtonsRider from '../../components/riders/ButtonsRider'
 import { useRiderName } from '../../components/riders/useRiderName'
 import { useFormat } from '../../global/hooks/useFormat'
 import { dataToShow } from '../../global/query'
@@ -24,11 +25,12 @@ export default function RiderProfile({
   navigation,
   route,
 }: ScreenProps<'RiderProfile'>): ReactElement {
+  const { riderId } = route.params
   const { t } = useTranslation()
   const format = useFormat()
-  const nameOf = useRiderName()
-  const query = useReadRiderQuery({ params: { id: route.params.riderId } })
-  const figures = useRiderFigures(route.params.riderId)
+  const formatName = useRiderName()
+  const query = useReadRiderQuery({ params: { id: riderId } })
+  const figures = useRiderFigures(riderId)
   const [pane, setPane] = useState<keyof typeof panes>('profile')
   const rider = dataToShow(query)
   const Pane = panes[pane]
@@ -36,7 +38,7 @@ export default function RiderProfile({
   return (
     <Screen
       body={pane === 'profile' ? 'padded' : 'fixed'}
-      title={rider ? nameOf(rider) : t('riders.roles.rider.name')}
+      title={rider ? formatName(rider) : t('riders.roles.rider.name')}
       query={query}
       figures={rider && pane === 'profile' ? figures : undefined}
       hero={
@@ -53,6 +55,17 @@ export default function RiderProfile({
             icon={Pencil}
             label={t('riders.edit')}
             onPress={() => navigation.navigate('RiderEditor', { rider })}
+          />
+        )
+      }
+      footer={
+        rider &&
+        !rider.deactivatedAt && (
+          <ButtonsRider
+            onSell={() => navigation.navigate('DeskSale', { riderId })}
+            onBook={() =>
+              navigation.navigate('WalkInClass', { riderId, riderName: formatName(rider) })
+            }
           />
         )
       }

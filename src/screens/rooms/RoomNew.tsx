@@ -17,18 +17,18 @@ import { useZodForm } from '../../global/hooks/useZodForm'
 import type { ScreenProps } from '../../global/routes'
 import { useCreateRoomMutation } from '../../redux/rooms/endpoints'
 
-const MOST_ROWS = 12
+const MAX_ROWS = 12
 
-/** A new room starts as so many bikes in so many rows, and can then be arranged by hand. */
+/** Generates a layout from a bike count and a row count, which can then be edited manually. */
 export default function RoomNew({ navigation }: ScreenProps<'RoomNew'>): ReactElement {
   const { t } = useTranslation()
   const toast = useToast()
   const form = useZodForm(roomName, { name: t('rooms.usualName') })
   const [bikes, setBikes] = useState(24)
-  const [wantedRows, setRows] = useState(4)
-  const [byHand, setByHand] = useState(false)
-  const rowLimits = { min: Math.ceil(bikes / MAX_GRID_SIDE), max: Math.min(bikes, MOST_ROWS) }
-  const rows = Math.min(Math.max(wantedRows, rowLimits.min), rowLimits.max)
+  const [requestedRows, setRows] = useState(4)
+  const [isManual, setIsManual] = useState(false)
+  const rowLimits = { min: Math.ceil(bikes / MAX_GRID_SIDE), max: Math.min(bikes, MAX_ROWS) }
+  const rows = Math.min(Math.max(requestedRows, rowLimits.min), rowLimits.max)
   const editor = useLayoutEditor(useMemo(() => quickLayout(bikes, rows), [bikes, rows]))
   const [create] = useCreateRoomMutation()
 
@@ -42,10 +42,10 @@ export default function RoomNew({ navigation }: ScreenProps<'RoomNew'>): ReactEl
     <ScreenRoom
       title={t('rooms.new')}
       subtitle={t('rooms.bikeCount', { count: editor.layout.bikes.length })}
-      floor={byHand ? editor.floor : { room: editor.layout, bikes: editor.floor.bikes }}
-      actions={byHand && <ButtonUndo editor={editor} />}
+      floor={isManual ? editor.floor : { room: editor.layout, bikes: editor.floor.bikes }}
+      actions={isManual && <ButtonUndo editor={editor} />}
       footer={<Button needsNetwork label={t('rooms.save')} onPress={submit} />}>
-      {byHand ? (
+      {isManual ? (
         <PanelLayout editor={editor} />
       ) : (
         <>
@@ -57,12 +57,19 @@ export default function RoomNew({ navigation }: ScreenProps<'RoomNew'>): ReactEl
             onChange={setBikes}
           />
           <Stepper {...rowLimits} label={t('rooms.quick.rows')} value={rows} onChange={setRows} />
+          <Stepper
+            label={t('rooms.quick.bikesPerRow')}
+            value={Math.ceil(bikes / rows)}
+            min={1}
+            max={Math.min(MAX_GRID_SIDE, Math.floor(MAX_BIKES / rows))}
+            onChange={(bikesPerRow) => setBikes(bikesPerRow * rows)}
+          />
           <Button
             small
             variant="grey"
             icon={Move}
             label={t('rooms.quick.byHand')}
-            onPress={() => setByHand(true)}
+            onPress={() => setIsManual(true)}
           />
         </>
       )}

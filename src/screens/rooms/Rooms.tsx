@@ -1,6 +1,6 @@
 import Bike from 'lucide-react-native/icons/bike'
 import Plus from 'lucide-react-native/icons/plus'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
 import ButtonIcon from '../../components/common/ButtonIcon'
@@ -13,12 +13,11 @@ import type { ScreenProps } from '../../global/routes'
 import { useListRoomsQuery } from '../../redux/rooms/endpoints'
 import RoomBikes from './RoomBikes'
 
-export default function Rooms({ navigation }: ScreenProps<'Rooms'>): ReactElement {
+export default function Rooms({ navigation, route }: ScreenProps<'Rooms'>): ReactElement {
   const { t } = useTranslation()
   const query = useListRoomsQuery()
-  const [chosenId, setChosenId] = useState<string>()
   const rooms = dataToShow(query)?.rooms ?? []
-  const room = rooms.find(({ id }) => id === chosenId) ?? rooms[0]
+  const room = rooms.find(({ id }) => id === route.params?.roomId) ?? rooms[0]
   const add = { label: t('rooms.add'), onPress: () => navigation.navigate('RoomNew') }
   const frame = { title: t('studio.menu.Rooms'), query }
 
@@ -45,7 +44,15 @@ export default function Rooms({ navigation }: ScreenProps<'Rooms'>): ReactElemen
       room={room}
       subtitle={tabs.length === 1 ? room.name : undefined}
       actions={<ButtonIcon icon={Plus} {...add} />}
-      tabs={tabs.length > 1 && <TabStrip tabs={tabs} value={room.id} onChange={setChosenId} />}
+      tabs={
+        tabs.length > 1 && (
+          <TabStrip
+            tabs={tabs}
+            value={room.id}
+            onChange={(roomId) => navigation.setParams({ roomId })}
+          />
+        )
+      }
       footer={
         <Button
           label={t('rooms.edit')}

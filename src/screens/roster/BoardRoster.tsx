@@ -1,11 +1,10 @@
 import type { Roster } from '@nabda/core/contract/studio/roster'
-import { type ReactElement, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import type { DeskActions, EntrySheet } from '../../components/roster/deskActions'
 import FloorRoster from '../../components/roster/FloorRoster'
 import ListRoster from '../../components/roster/ListRoster'
 import PanesClass from '../../components/roster/PanesClass'
-import { freeBikesIn, ridingIn } from '../../components/roster/seats'
+import { useRosterFigures } from '../../components/roster/useRosterFigures'
 import { errorCode } from '../../global/apiError'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import SheetsEntry from './SheetsEntry'
@@ -16,16 +15,16 @@ import { useReturnForfeit } from './useReturnForfeit'
 type Props = LiveRoster & { roster: Roster; now: number }
 
 export default function BoardRoster({ query, roster, mark, now }: Props): ReactElement {
-  const { t } = useTranslation()
+  const figures = useRosterFigures(roster)
   const navigation = useAppNavigation()
   const showRefusal = useDeskRefusal()
   const [sheet, setSheet] = useState<EntrySheet | null>(null)
-  const [chosenId, setChosenId] = useState<string>()
-  const chosen = roster.entries.find(({ id }) => id === chosenId)
+  const [selectedId, setSelectedId] = useState<string>()
+  const selectedEntry = roster.entries.find(({ id }) => id === selectedId)
   const classId = roster.class.id
 
   const open: DeskActions['open'] = (which, { id }) => {
-    setChosenId(id)
+    setSelectedId(id)
     setSheet(which)
   }
   const desk: DeskActions = {
@@ -49,36 +48,24 @@ export default function BoardRoster({ query, roster, mark, now }: Props): ReactE
     },
   }
 
-  const riding = ridingIn(roster)
-  const present = riding.filter(({ status }) => status === 'attended').length
-  const free = freeBikesIn(roster).length
-  const waiting = roster.waitlist.length
-  const counts = [
-    ['firstRides', riding.filter(({ rideNumber }) => rideNumber === 1).length],
-    free === 0 && waiting > 0 ? (['waiting', waiting] as const) : (['free', free] as const),
-  ] as const
+  const renderList = (header?: ReactNode): ReactElement => (
+    <ListRoster query={query} roster={roster} now={now} desk={desk} header={header} />
+  )
   return (
     <>
-      <PanesClass
-        figures={[
-          {
-            value: t('roster.figures.of', { present, booked: riding.length }),
-            label: t('roster.figures.checkedIn'),
-          },
-          ...counts.map(([name, count]) => ({
-            value: String(count),
-            label: t(`roster.figures.${name}`, { count }),
-          })),
-        ]}
-        list={(header) => (
-          <ListRoster query={query} roster={roster} now={now} desk={desk} header={header} />
-        )}
-        room={<FloorRoster roster={roster} now={now} desk={desk} />}
-      />
-      {chosen && (
+      {roster.class.status === 'cancelled' ? (
+        renderList()
+      ) : (
+        <PanesClass
+          figures={figures}
+          list={renderList}
+          room={<FloorRoster roster={roster} now={now} desk={desk} />}
+        />
+      )}
+      {selectedEntry && (
         <SheetsEntry
           sheet={sheet}
-          entry={chosen}
+          entry={selectedEntry}
           roster={roster}
           now={now}
           desk={desk}

@@ -21,6 +21,7 @@ export default function Roster({ navigation, route }: ScreenProps<'Roster'>): Re
   const now = useNow(TICK_MS)
   const { query, roster, mark } = useLiveRoster(classId)
   const [menuOpen, setMenuOpen] = useState(false)
+  const isCancelled = roster?.class.status === 'cancelled'
   return (
     <Screen
       wide
@@ -29,7 +30,8 @@ export default function Roster({ navigation, route }: ScreenProps<'Roster'>): Re
       subtitle={useClassLine(roster?.class, now)}
       query={query}
       actions={
-        roster && (
+        roster &&
+        !isCancelled && (
           <>
             <ButtonIcon
               icon={UserPlus}

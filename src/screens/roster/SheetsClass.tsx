@@ -1,6 +1,7 @@
 import type { Roster } from '@nabda/core/contract/studio/roster'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Wrench from 'lucide-react-native/icons/wrench'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Row from '../../components/common/Row'
@@ -21,7 +22,7 @@ export default function SheetsClass({ roster, visible, onClose }: Props): ReactE
   const toast = useToast()
   const [messageClass] = useMessageClassMutation()
   const [writing, setWriting] = useState(false)
-  const { id, instructor } = roster.class
+  const { id, instructor, roomId } = roster.class
   const title = format.join(format.pick(roster.class, 'type'), format.pick(instructor, 'name'))
   return (
     <>
@@ -32,6 +33,14 @@ export default function SheetsClass({ roster, visible, onClose }: Props): ReactE
           onPress={() => {
             onClose()
             setWriting(true)
+          }}
+        />
+        <Row
+          icon={Wrench}
+          title={t('roster.bikeService')}
+          onPress={() => {
+            onClose()
+            navigation.navigate('Rooms', { roomId })
           }}
         />
         <Row

@@ -1,3 +1,4 @@
+import type { Roster } from '@nabda/core/contract/studio/roster'
 import { HOUR, isBefore } from '@nabda/core/rules/time'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -24,41 +25,54 @@ import {
 import { useDeskRefusal } from './useDeskRefusal'
 
 export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBike'>): ReactElement {
-  const { classId, riderId } = route.params
+  const { classId, riderId, fromProfile } = route.params
   const { t } = useTranslation()
   const now = useNow()
   const toast = useToast()
-  const nameOf = useRiderName()
+  const formatName = useRiderName()
   const showRefusal = useDeskRefusal()
-  const { data: roster } = useReadRosterQuery({ params: { id: classId } })
+  const rosterQuery = useReadRosterQuery({ params: { id: classId } })
   const query = useCheckWalkInQuery({ params: { id: classId, riderId } })
   const [bookWalkIn] = useBookWalkInMutation()
   const [bikeId, setBikeId] = useState(route.params.bikeId)
-  const [isHere, setIsHere] = useState<boolean>()
+  const [checkInOverride, setCheckInOverride] = useState<boolean>()
 
+  const roster = rosterQuery.data
   const check = query.data
-  const free = roster && takesWalkIns(roster, now) ? freeBikesIn(roster) : []
-  const bike = free.find(({ id }) => id === bikeId) ?? free[0]
-  // Further ahead than this, she is more likely on the telephone than at the desk.
-  const checkIn = isHere ?? (roster !== undefined && isBefore(roster.class.startsAt, now + HOUR))
-  const toRoster = (): void => navigation.popTo('Roster', { classId })
+  const freeBikes = roster && takesWalkIns(roster, now) ? freeBikesIn(roster) : []
+  const bike = freeBikes.find(({ id }) => id === bikeId) ?? freeBikes[0]
+  // Defaults to true within an hour of the start. Earlier bookings are usually made by phone.
+  const checkIn =
+    checkInOverride ?? (roster !== undefined && isBefore(roster.class.startsAt, now + HOUR))
+  const returnToRoster = (): void => navigation.popTo('Roster', { classId })
 
-  async function book(useTrial: boolean): Promise<void> {
+  async function bookRider(useTrial: boolean): Promise<void> {
     if (!bike || !check) return
     const body = { riderId, bikeId: bike.id, useTrial, checkIn }
     await bookWalkIn({ params: { id: classId }, body }).unwrap()
-    toRoster()
-    toast.show(t('roster.seated', { name: nameOf(check.rider), number: bike.number }))
+    if (fromProfile) navigation.popTo('RiderProfile', { riderId })
+    else returnToRoster()
+    toast.show(t('roster.seated', { name: formatName(check.rider), number: bike.number }))
   }
 
-  function choice(): ReactElement | undefined {
-    if (!roster) return undefined
-    if (!bike) return <StateNoWalkIns session={roster.class} now={now} onBack={toRoster} />
+  function renderPicker(loadedRoster: Roster): ReactElement {
+    if (!bike)
+      return (
+        <StateNoWalkIns
+          session={loadedRoster.class}
+          now={now}
+          onBack={fromProfile ? () => navigation.goBack() : returnToRoster}
+        />
+      )
     if (check?.obstacle) return <StateBlocked obstacle={check.obstacle} onRetry={query.refetch} />
     return (
       <>
-        <Checkbox label={t('roster.walkIn.checkIn')} value={checkIn} onChange={setIsHere} />
-        <FloorPicker roster={roster} value={bike.id} onChange={setBikeId} />
+        <Checkbox
+          label={t('roster.walkIn.checkIn')}
+          value={checkIn}
+          onChange={setCheckInOverride}
+        />
+        <FloorPicker roster={loadedRoster} value={bike.id} onChange={setBikeId} />
       </>
     )
   }
@@ -74,7 +88,7 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
           <ButtonsWalkIn
             check={check}
             bikeNumber={bike.number}
-            onBook={(useTrial) => book(useTrial).catch(showRefusal)}
+            onBook={(useTrial) => bookRider(useTrial).catch(showRefusal)}
             onSell={() => navigation.navigate('DeskSale', { riderId })}
           />
         )
@@ -87,7 +101,7 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
               rider={rider}
               onPress={() => navigation.navigate('RiderProfile', { riderId })}
             />
-            {choice()}
+            <Loaded query={rosterQuery}>{renderPicker}</Loaded>
           </View>
         )}
       </Loaded>

@@ -5,12 +5,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Screen from '../../components/common/Screen'
 import StateEmpty from '../../components/common/StateEmpty'
-import StateError from '../../components/common/StateError'
-import StateLoading from '../../components/common/StateLoading'
 import type { ScreenProps } from '../../global/routes'
 import { useListInstructorsQuery } from '../../redux/instructors/endpoints'
 import { useListRoomsQuery } from '../../redux/rooms/endpoints'
 import { useListClassTypesQuery, useReadScheduledClassQuery } from '../../redux/schedule/endpoints'
+import ScreenAwaiting from '../studio/ScreenAwaiting'
 import { useFirstFresh } from '../studio/useFirstFresh'
 import ClassEditorNew from './ClassEditorNew'
 import ClassEditorOld from './ClassEditorOld'
@@ -32,12 +31,8 @@ export default function ClassEditor({
 
   if (!rooms.data || !instructors.data || !types.data || (id && !loaded)) {
     const failed = [session, rooms, instructors, types].filter((query) => query.error)
-    const retry = (): unknown => Promise.all(failed.map((query) => query.refetch()))
-    return (
-      <Screen title={title} body="flush">
-        {failed[0] ? <StateError error={failed[0].error} onRetry={retry} /> : <StateLoading />}
-      </Screen>
-    )
+    const refetch = (): unknown => Promise.all(failed.map((query) => query.refetch()))
+    return <ScreenAwaiting title={title} query={{ error: failed[0]?.error, refetch }} />
   }
 
   const choices = { ...rooms.data, ...instructors.data, ...types.data }

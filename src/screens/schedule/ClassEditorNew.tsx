@@ -26,7 +26,7 @@ import {
   usePreviewPublishSeriesQuery,
   usePublishSeriesMutation,
 } from '../../redux/schedule/endpoints'
-import { useClash } from './useClash'
+import { useScheduleConflict } from './useScheduleConflict'
 
 type Props = { choices: ClassChoices; like?: ScheduledClass; date?: StudioDate }
 
@@ -40,7 +40,7 @@ export default function ClassEditorNew({ choices, like, date }: Props): ReactEle
     classSeries,
     newValues(choices, date && date > today ? date : today, like),
   )
-  const clash = useClash(form)
+  const conflict = useScheduleConflict(form)
   const [repeats, setRepeats] = useState(false)
   const [series, setSeries] = useState<ClassValues | null>(null)
   const preview = usePreviewPublishSeriesQuery(series ? { body: series } : skipToken)
@@ -78,7 +78,7 @@ export default function ClassEditorNew({ choices, like, date }: Props): ReactEle
         form={form}
         choices={choices}
         today={today}
-        clash={repeats || creating.isSuccess ? null : clash}>
+        conflict={repeats || creating.isSuccess ? undefined : conflict}>
         <FieldsRepeat form={form} repeats={repeats} onChange={setRepeats} />
       </FormClass>
       <GuardUnsaved when={form.unsaved && !series} />

@@ -16,7 +16,7 @@ import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import { useEditClassMutation, useLazyPreviewEditClassQuery } from '../../redux/schedule/endpoints'
 import SheetCancelClass from './SheetCancelClass'
-import { useClash } from './useClash'
+import { useScheduleConflict } from './useScheduleConflict'
 
 type Props = { choices: ClassChoices; session: ScheduledClass }
 
@@ -26,7 +26,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
   const toast = useToast()
   const now = useNow()
   const form = useZodForm(classSeries, valuesOf(session))
-  const clash = useClash(form, session.id)
+  const conflict = useScheduleConflict(form, session.id)
   const [asking, setAsking] = useState<Input<'editClass'> | null>(null)
   const [cancelling, setCancelling] = useState(false)
   const [askPreview, preview] = useLazyPreviewEditClassQuery()
@@ -58,7 +58,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
         form={form}
         choices={choices}
         today={studioDateOf(now)}
-        clash={clash}
+        conflict={conflict}
         started={!isBefore(now, session.startsAt)}
       />
       {session.status === 'scheduled' && (

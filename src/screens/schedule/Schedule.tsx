@@ -78,6 +78,7 @@ export default function Schedule({ navigation, route }: ScreenProps<'Schedule'>)
       <SheetCopyWeek
         visible={copying}
         source={source}
+        today={today}
         onClose={() => setCopying(false)}
         onDone={(target) => {
           setCopying(false)

@@ -37,7 +37,6 @@ export default function SheetCloseDates({ visible, from, today, onClose }: Props
       preview={preview}
       nothing={t('schedule.close.nothing')}
       confirmLabel={count > 0 ? t('schedule.close.confirm', { count }) : t('schedule.close.title')}
-
       onClose={onClose}
       onConfirm={confirm}>
       <InputRange value={range} today={today} onChange={setRange} />

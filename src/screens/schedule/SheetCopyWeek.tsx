@@ -23,16 +23,24 @@ type Props = {
   visible: boolean
   /** Any day of the week to copy. */
   source: StudioDate
+  today: StudioDate
   onClose: () => void
   onDone: (target: StudioDate) => void
 }
 
-export default function SheetCopyWeek({ visible, source, onClose, onDone }: Props): ReactElement {
+export default function SheetCopyWeek({
+  visible,
+  source,
+  today,
+  onClose,
+  onDone,
+}: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const toast = useToast()
   const { from, to } = weekOf(source)
-  const [target, setTarget] = useStateWhile(visible, addStudioDays(from, WEEK_DAYS))
+  const followingWeek = addStudioDays(from, WEEK_DAYS)
+  const [target, setTarget] = useStateWhile(visible, followingWeek > today ? followingWeek : today)
   const [weeks, setWeeks] = useStateWhile(visible, 1)
   const [includeCancelled, setIncludeCancelled] = useStateWhile(visible, false)
   const request = { body: { source, target, weeks, includeCancelled } }

@@ -7,7 +7,7 @@ import StateError from '../../components/common/StateError'
 import StateLoading from '../../components/common/StateLoading'
 import type { Query } from '../../global/query'
 
-type Props = { title: string; query: Query; isGone: boolean }
+type Props = { title: string; query: Pick<Query, 'error' | 'refetch'>; isGone?: boolean }
 
 /** Stands in for an editor until its subject has loaded, or when that is no longer there. */
 export default function ScreenAwaiting({ title, query, isGone }: Props): ReactElement {

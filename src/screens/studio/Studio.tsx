@@ -9,7 +9,6 @@ import Screen from '../../components/common/Screen'
 import { classesOn, isStanding, sumOf } from '../../components/schedule/week'
 import HeroOpening from '../../components/studio/HeroOpening'
 import ListDeskDay from '../../components/studio/ListDeskDay'
-import ListNudges from '../../components/studio/ListNudges'
 import ListOpening from '../../components/studio/ListOpening'
 import MenuStudio from '../../components/studio/MenuStudio'
 import { openingSteps } from '../../components/studio/opening'
@@ -18,6 +17,7 @@ import { useFormat } from '../../global/hooks/useFormat'
 import { useLayout } from '../../global/hooks/useLayout'
 import { useNow } from '../../global/hooks/useNow'
 import { useReadOpeningProgressQuery, useReadScheduleQuery } from '../../redux/schedule/endpoints'
+import PaneTasks from './PaneTasks'
 
 /** Leads a new studio to its first classes, and from then on is the desk's day. */
 export default function Studio(): ReactElement {
@@ -61,7 +61,7 @@ export default function Studio(): ReactElement {
         <ButtonIcon
           icon={Search}
           label={t('studio.findRider')}
-          onPress={() => navigation.navigate('RiderLookup')}
+          onPress={() => navigation.navigate('RiderLookup', { autoFocus: true })}
         />
       }>
       <View style={wide && styles.panes}>
@@ -87,14 +87,7 @@ export default function Studio(): ReactElement {
         </View>
         <View style={wide && styles.side}>
           {!dailyLeads && daily}
-          {progress.data && (
-            <ListNudges
-              progress={progress.data}
-              now={now}
-              onOpen={(screen) => navigation.navigate(screen)}
-              onExtend={(last) => navigation.navigate('Schedule', { date: last })}
-            />
-          )}
+          {progress.data && <PaneTasks progress={progress.data} now={now} />}
           <MenuStudio menu="manage" onOpen={(screen) => navigation.navigate(screen)} />
         </View>
       </View>

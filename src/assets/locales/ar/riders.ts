@@ -4,11 +4,11 @@ import type { InArabic } from '../inArabic'
 export default {
   title: 'المتدرّبات',
   search: 'الاسم أو البريد أو الهاتف',
-  groups: { all: 'الكل', team: 'الفريق', deactivated: 'الموقوفات' },
+  groups: { all: 'الكل', team: 'الفريق', deactivated: 'حسابات موقوفة' },
   noMatch: {
     title: 'لا نتائج',
     message:
-      'جرّبي جزءًا من اسمها، أو كتابته بالعربية أو الإنجليزية، أو آخر أرقام هاتفها. إن كانت جديدة فتسجّل في نبضة من هاتفها.',
+      'جرّبي جزءًا من اسمها، أو كتابته بالعربية أو الإنجليزية، أو آخر أرقام هاتفها. إن كانت جديدة فاطلبي منها التسجيل في نبضة من هاتفها.',
   },
   noneDeactivated: { title: 'لا حسابات موقوفة', message: 'يظهر هنا كل حساب توقفينه.' },
   deleted: 'حساب محذوف',
@@ -18,10 +18,16 @@ export default {
   panes: { profile: 'الملف', bookings: 'الحجوزات', credits: 'الأرصدة' },
   edit: 'تعديل الملف',
   call: 'الاتصال بها',
+  callEmergencyContact: 'الاتصال برقم الطوارئ الخاص بها',
   cannotCall: 'لا يمكن إجراء مكالمات من هذا الجهاز.',
   notGiven: 'غير مذكور',
   joined: 'انضمت في {{date}}',
-  figures: { credits: 'الأرصدة', member: 'نهاية العضوية', upcoming: 'القادمة', rides: 'الجولات' },
+  figures: {
+    credits: 'الأرصدة',
+    member: 'نهاية العضوية',
+    upcoming: 'حجوزات قادمة',
+    rides: 'الجولات',
+  },
   waiver: {
     current: 'قبلته في {{date}}',
     outdated: 'قبلت نسخة أقدم في {{date}}',
@@ -38,8 +44,9 @@ export default {
     upcoming: 'القادمة',
     past: 'السابقة',
     none: 'لم تحجز بعد',
-    how: 'للحجز لها، افتحي كشف حضور الحصة واختاري «حجز من الاستقبال».',
+    noneDetail: 'تظهر هنا حجوزاتها وقوائم انتظارها.',
   },
+  book: 'حجز حصة',
   sell: 'بيع جولات',
   orders: 'المشتريات والاسترداد',
   ledger: 'سجل الأرصدة',
@@ -57,7 +64,7 @@ export default {
     confirm: { add: 'إضافة الأرصدة', deduct: 'خصم الأرصدة' },
     done: 'أصبح عدد أرصدتها {{balance}}.',
   },
-  role: 'الدور',
+  role: 'الصلاحية',
   roles: {
     rider: { name: 'متدرّبة', can: 'تحجز وتتدرّب.' },
     instructor: {
@@ -77,8 +84,8 @@ export default {
     reasonHint: 'يظهر في ملفها هنا وفي سجل الموظفات.',
     confirm: 'إيقاف',
     done: 'أُوقف حسابها.',
-    tag: 'موقوف',
-    since: 'أُوقف في {{date}}',
+    tag: 'حساب موقوف',
+    since: 'أُوقف الحساب في {{date}}',
     inherited: 'أُوقف حساب سابق بهذا البريد ثم حُذف.',
   },
   reactivate: {

@@ -23,7 +23,7 @@ export default {
     classes_few: 'حصص اليوم',
     classes_many: 'حصص اليوم',
     classes_other: 'حصص اليوم',
-    booked: 'الدراجات المحجوزة',
+    booked: 'الحجوزات',
     checkedIn: 'الحضور',
   },
   day: {
@@ -31,8 +31,8 @@ export default {
     next: 'الحصة التالية',
     later: 'لاحقًا اليوم',
     tomorrow: 'غدًا',
-    earlier: 'سابقًا اليوم',
-    none: 'لا حصص اليوم.',
+    earlier: 'انتهت اليوم',
+    none: 'لا توجد حصص اليوم.',
     startsIn_zero: 'تبدأ الآن',
     startsIn_one: 'تبدأ بعد دقيقة',
     startsIn_two: 'تبدأ بعد دقيقتين',
@@ -51,12 +51,12 @@ export default {
     },
     instructor: {
       title: 'المدرّبة',
-      detail: 'ترى المتدرّبات اسمها وصورتها ونبذتها في كل حصة لها.',
+      detail: 'ترى المتدرّبات اسمها وصورتها ونبذة عنها في كل حصة لها.',
       action: 'أضيفي مدرّبة',
     },
     prices: {
       title: 'الأسعار',
-      detail: 'جولة واحدة وباقات وعضوية.',
+      detail: 'جولة مفردة وباقات وعضوية.',
       action: 'حدّدي الأسعار',
     },
     classes: {
@@ -65,7 +65,7 @@ export default {
       action: 'أضيفي الحصص',
     },
   },
-  nudges: {
+  tasks: {
     title: 'بانتظاركِ',
     timetable: 'انشري أسبوعًا آخر',
     timetableDetail: 'آخر حصة في الجدول يوم {{day}}.',

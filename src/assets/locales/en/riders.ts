@@ -5,7 +5,7 @@ export default {
   noMatch: {
     title: 'Nobody matches',
     message:
-      'Try less of her name, its Arabic or English spelling, or the end of her phone number. If she is new, she signs up in Nabda on her own phone.',
+      'Try part of her name, its Arabic or English spelling, or the end of her phone number. If she is new, she signs up in Nabda on her own phone.',
   },
   noneDeactivated: {
     title: 'Nobody is deactivated',
@@ -18,6 +18,7 @@ export default {
   panes: { profile: 'Profile', bookings: 'Bookings', credits: 'Credits' },
   edit: 'Edit profile',
   call: 'Call her',
+  callEmergencyContact: 'Call her emergency contact',
   cannotCall: 'This device cannot make calls.',
   notGiven: 'Not given',
   joined: 'Joined {{date}}',
@@ -25,7 +26,7 @@ export default {
     credits: 'credit balance',
     member: 'member until',
     upcoming: 'coming up',
-    rides: 'ridden so far',
+    rides: 'total rides',
   },
   waiver: {
     current: 'Accepted on {{date}}',
@@ -43,11 +44,12 @@ export default {
     upcoming: 'Coming up',
     past: 'Past',
     none: 'She has not booked yet',
-    how: "To book for her, open a class's roster and add her as a walk-in.",
+    noneDetail: 'Her bookings and waitlists will appear here.',
   },
+  book: 'Book a class',
   sell: 'Sell rides',
   orders: 'Purchases and refunds',
-  ledger: 'Every change',
+  ledger: 'Credit history',
   reason: 'Reason',
   adjust: {
     title: 'Adjust credits',
@@ -67,7 +69,7 @@ export default {
     rider: { name: 'Rider', can: 'Books and rides.' },
     instructor: {
       name: 'Instructor',
-      can: 'Also sees names and bikes in her own classes, once her address is on her page under Instructors.',
+      can: 'Also sees names and bikes in her own classes, once you add her e-mail address under Instructors.',
     },
     staff: {
       name: 'Staff',

@@ -16,11 +16,12 @@ export default {
   quick: {
     bikes: 'Bikes',
     rows: 'Rows of bikes',
+    bikesPerRow: 'Bikes in a row',
     byHand: 'Arrange by hand',
   },
   editor: {
     bike: 'Bike',
-    addHint: 'Tap an empty place to add',
+    addHint: 'Choose what to add, then tap an empty place',
     selectHint: 'Tap anything in the room to move, number or remove it.',
     moveHint: '{{name}}: tap an empty place to move it there',
     noSpace: 'There is no space for that.',

@@ -2,6 +2,7 @@ export default {
   title: 'Roster',
   menu: 'More for this class',
   editClass: 'Edit or cancel the class',
+  bikeService: 'Take a bike out of service',
   panes: { list: 'List', room: 'Room' },
   progress: {
     startsIn_one: 'starts in {{count}} min',
@@ -19,7 +20,11 @@ export default {
     free_other: 'bikes free',
     waiting: 'waiting',
   },
-  empty: { title: 'Nobody is booked', message: 'Riders appear here the moment they book.' },
+  empty: {
+    title: 'Nobody is booked',
+    message: 'Riders appear here the moment they book.',
+    cancelled: 'Everyone who was booked has been refunded and told.',
+  },
   status: {
     booked: 'Booked',
     attended: 'Checked in',
@@ -32,12 +37,13 @@ export default {
   firstRide: 'First ride',
   milestone: '{{number}}th ride',
   underEighteen: 'Under 18',
-  latePromotion: 'Late off waitlist',
+  latePromotion: 'Late waitlist booking',
   latePromotionNote: 'The waitlist booked her too late to cancel for free ({{time}}).',
   forfeitReturned: 'Ride returned',
   checkIn: 'Check in',
   checkInFor: 'Check in {{name}}',
   in: 'In',
+  markNoShow: 'Mark no-show',
   noShowFor: 'Mark {{name}} as a no-show',
   noShowFrom: 'No-show from {{time}}',
   undoFor: 'Undo for {{name}}',
@@ -66,8 +72,10 @@ export default {
   lateCancels: 'Cancelled late',
   room: {
     free: 'Free',
+    booked: 'Booked',
     outOfService: 'Out of service',
-    hint: 'Tap a rider to check her in, and again for her details.',
+    checkInHint: 'Tap a rider to check her in, and again for her details.',
+    detailsHint: 'Tap a rider for her details.',
   },
   reseat: {
     title: 'Change bike',
@@ -83,7 +91,7 @@ export default {
     start: 'Cancel her booking',
     title: 'Cancel her booking?',
     message:
-      '<b>{{name}}</b> gives up bike {{number}} and is told. If anyone is waiting, it goes to the waitlist.',
+      '<b>{{name}}</b> gives up bike {{number}} and is told. The waitlist is offered it first.',
     free: {
       credit: 'Her credit comes back.',
       trial: 'Her free trial comes back.',
@@ -106,8 +114,10 @@ export default {
   },
   walkIn: {
     start: 'Book a walk-in',
-    title: 'Walk-in',
-    back: 'Back to the roster',
+    title: 'Desk booking',
+    back: 'Go back',
+    noClasses: 'No class is open for booking',
+    openSchedule: 'Open the schedule',
     full: {
       title: 'Every bike is taken',
       message:

@@ -10,6 +10,8 @@ export default {
   classCount_other: '{{count}} classes',
   taughtBy: '{{type}} with {{instructor}}',
   seats: '{{booked}} of {{capacity}}',
+  booked: '{{booked}} booked',
+  bookedOf: '{{booked}} of {{capacity}} booked',
   checkedIn: '{{number}} checked in',
   waiting: '{{number}} waiting',
   cancelled: 'Cancelled',
@@ -35,7 +37,7 @@ export default {
   cancelledCount_one: 'Class cancelled',
   cancelledCount_other: '{{count}} classes cancelled',
   empty: {
-    title: 'No classes in this week',
+    title: 'No classes this week',
     message: 'Add a class, or copy the week before into it.',
   },
   actions: {
@@ -99,7 +101,7 @@ export default {
   },
   close: {
     message:
-      'Classes on these days are <b>cancelled for good</b> and refunded. Copying and repeating will skip them.',
+      'Classes on these days are <b>cancelled for good</b> and refunded. Copied and repeated classes skip these days.',
     done: 'Dates closed',
     title: 'Close dates',
     detail: 'Cancel every class, for a holiday or repairs',
@@ -136,6 +138,5 @@ export default {
   errors: {
     room_busy: 'The room has another class at that time.',
     instructor_busy: 'The instructor has another class at that time.',
-    class_over: 'This class is already over.',
   },
 }

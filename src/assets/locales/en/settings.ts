@@ -3,7 +3,7 @@ export default {
   sections: { running: 'Booking and selling', reading: 'What riders read' },
   inEnglish: 'In English',
   inArabic: 'In Arabic',
-  arabicHint: 'Left empty, the English is shown in its place.',
+  arabicHint: 'If you leave this empty, riders see the English.',
   rules: {
     title: 'Booking rules',
     windowIs: 'Cancel {{hours}} before',
@@ -11,12 +11,12 @@ export default {
     cancelWindowHours: {
       title: 'Free cancelling ends',
       label: 'Hours before the class ({{min}} to {{max}})',
-      hint: 'A later cancel forfeits the ride. Those already booked keep whichever deadline suits them better.',
+      hint: 'A later cancel forfeits the ride. If you change this, existing bookings get the later of the two deadlines.',
     },
     bookingOpensDays: {
       title: 'Booking opens',
       label: 'Days before the class ({{min}} to {{max}})',
-      hint: "It opens at the class's own time of day.",
+      hint: 'Booking for a 6 PM class opens at 6 PM.',
     },
     maxUpcomingBookings: {
       title: 'Booking limit',

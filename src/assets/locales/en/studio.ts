@@ -54,7 +54,7 @@ export default {
       action: 'Add classes',
     },
   },
-  nudges: {
+  tasks: {
     title: 'To do',
     timetable: 'Publish another week',
     timetableDetail: 'The last class on the timetable is on {{day}}.',
