@@ -12,9 +12,13 @@ import { savedNoticesFields } from './notices/slice'
 import type { RootState } from './rootReducer'
 import { savedWalletFields } from './wallet/slice'
 
-/** When a saved field changes its shape, raise this and add a migration under the new number. */
-const VERSION = 1
-const migrations: MigrationManifest = {}
+const INITIAL_VERSION = 1
+
+/**
+ * When a persisted field changes shape, add a migration under the next version number. The highest
+ * key is the current version. Cached responses need none: `offlineCacheTransform` validates them.
+ */
+const MIGRATIONS: MigrationManifest = {}
 
 const savedFields: Record<string, readonly string[]> = {
   classes: savedClassesFields,
@@ -34,10 +38,13 @@ const savedFieldsTransform = createTransform(
   { whitelist: Object.keys(savedFields) },
 )
 
-export function persistConfig({ storage, crashReports }: Services): PersistConfig<RootState> {
+export function createPersistConfig(
+  { storage, crashReports }: Services,
+  migrations = MIGRATIONS,
+): PersistConfig<RootState> {
   return {
     key: 'nabda',
-    version: VERSION,
+    version: Math.max(INITIAL_VERSION, ...Object.keys(migrations).map(Number)),
     storage,
     whitelist: [...Object.keys(savedFields), 'api'],
     transforms: [savedFieldsTransform, offlineCacheTransform],

@@ -10,7 +10,7 @@ import { listenForClasses } from './classes/listeners'
 import { listenForConnection } from './connection/listeners'
 import { networkChanged, selectOnline } from './connection/slice'
 import { listenForNotices } from './notices/listeners'
-import { persistConfig } from './persistence'
+import { createPersistConfig } from './persistence'
 import { type RootState, rootReducer } from './rootReducer'
 import { listenForSession } from './session/listeners'
 import { restoreSession } from './session/restoreSession'
@@ -43,7 +43,7 @@ export async function openStore(services: Services): Promise<OpenStore> {
     onError: (error) => services.crashReports.record(error),
   })
   const store = configureStore({
-    reducer: persistReducer(persistConfig(services), rootReducer),
+    reducer: persistReducer(createPersistConfig(services), rootReducer),
     middleware: (defaults) =>
       // Both checks walk the whole cache on every action, and Immer already freezes the state.
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
