@@ -23,8 +23,10 @@ const looks: Record<string, Look> = {
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
 const MS_PER_SCENE = 60_000
 
-async function wear(page: Page, { language, dark, largeText = false, size }: Look) {
+async function applyVariant(page: Page, { language, dark, largeText = false, size }: Look) {
   await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' })
+  // A render that reads `matchMedia().matches` before the next frame suppresses the change event.
+  await page.evaluate(() => new Promise(requestAnimationFrame))
   if (size) await page.setViewportSize(size)
   await setSetting(page, 'largeText', largeText)
   await setSetting(page, 'deviceLanguage', language)
@@ -66,11 +68,11 @@ export async function shoot(page: Page, name: string) {
   await page.mouse.move(0, 0)
   for (const lookName of process.env.SHOT?.split(',') ?? Object.keys(looks)) {
     const look = looks[lookName]
-    await wear(page, { ...before, ...look })
+    await applyVariant(page, { ...before, ...look })
     await page.screenshot({ path: `screenshots/${lookName}/${name}.png`, animations: 'disabled' })
     const faults = await page.evaluate(findClipping)
     if (!look.size && !look.largeText) faults.push(...(await findViolations(page)))
     expect.soft(faults, `${lookName}/${name}`).toEqual([])
   }
-  await wear(page, before)
+  await applyVariant(page, before)
 }
