@@ -31,7 +31,7 @@ export default function BannerOffline({ updatedAt }: Props): ReactElement | null
   }
 
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="label" color="warning" style={styles.text}>
         {updatedAt ? describe(updatedAt + offset) : t('common.offline')}

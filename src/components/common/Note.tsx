@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import Info from 'lucide-react-native/icons/info'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
+import { useAnnouncement } from '../../global/hooks/useAnnouncement'
 import { useTheme } from '../../global/hooks/useTheme'
 import { type Tone, tones } from '../../global/theme/colors'
 import { makeStyles } from '../../global/theme/makeStyles'
@@ -20,6 +21,7 @@ export default function Note({
 }: Props): ReactElement {
   const { colors } = useTheme()
   const styles = useStyles()
+  useAnnouncement(tone === 'danger' ? text : null)
   const { text: color, ground } = tones[tone]
   return (
     <View

@@ -1,6 +1,9 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
+import { useAnnouncement } from '../../global/hooks/useAnnouncement'
+import { useOnline } from '../../global/hooks/useOnline'
 import { ToastContext, type ToastMessage } from '../../global/hooks/useToast'
 import { CoverContext, TopSheetContext } from './overlayContexts'
 import Toast from './Toast'
@@ -9,6 +12,9 @@ type Props = { children: ReactNode }
 
 /** The app's layers: screens, then sheets, then the one toast. */
 export default function Overlays({ children }: Props): ReactElement {
+  const { t } = useTranslation()
+  // Announced here, once, because every mounted screen renders its own offline banner.
+  useAnnouncement(useOnline() ? null : t('common.offline'))
   const [sheetIds, setSheetIds] = useState<string[]>([])
   const [message, setMessage] = useState<ToastMessage | null>(null)
   const clearMessage = useCallback(() => setMessage(null), [])

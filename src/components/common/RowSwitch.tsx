@@ -41,7 +41,8 @@ export default function RowSwitch(props: Props): ReactElement {
         ) : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // React Native's Switch ignores aria-label.
+        accessibilityLabel={label}
         color={colors.accent}
         disabled={disabled}
         value={value}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useChangeAnnouncement } from '../../global/hooks/useAnnouncement'
 import ButtonIcon from './ButtonIcon'
 import Inline from './Inline'
 import Text from './Text'
@@ -28,6 +29,7 @@ export default function Stepper({
   display,
 }: Props): ReactElement {
   const { t } = useTranslation()
+  useChangeAnnouncement(display ?? String(value))
   return (
     <Inline spread>
       <Text weight="medium">{label}</Text>
@@ -39,7 +41,7 @@ export default function Stepper({
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
+        <Text variant="heading" align="center" style={styles.value}>
           {display ?? value}
         </Text>
         <ButtonIcon

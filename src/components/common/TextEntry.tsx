@@ -31,6 +31,8 @@ export default function TextEntry({
       cursorColor={theme.colors.accent}
       keyboardAppearance={theme.dark ? 'dark' : 'light'}
       placeholderTextColor={theme.colors.quiet}
+      // iOS scrolls the screen to a multiline input's caret only if the input itself does not scroll.
+      scrollEnabled={rest.multiline ? false : undefined}
       {...rest}
       value={shown.text}
       onChangeText={(text) => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native'
+import { type AccessibilityProps, Platform, type StyleProp, type ViewStyle } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { useTheme } from '../../global/hooks/useTheme'
 
@@ -23,7 +23,8 @@ export default function Touch({
   return (
     <TouchableRipple
       borderless
-      role={role}
+      // iOS has no trait for the tab role, so VoiceOver would read a tab as static text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       onPress={() => onPress()}
