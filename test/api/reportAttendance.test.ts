@@ -170,6 +170,7 @@ describe('trial conversion', () => {
       booked: 3,
       attended: 2,
       converted: 1,
+      unconvertedRiderCount: 1,
       unconvertedRiders: [
         { id: prospect.id, name: 'Noor Rahman', rodeAt: '2027-01-03T15:30:00.000Z' },
       ],

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test'
 import { test } from '../support/app'
 import { failRoute, holdRoute, openTab, setOffline, tap } from '../support/phone'
 import { seedReportHistory } from '../support/reportHistory'

@@ -63,6 +63,7 @@ const trialReport = z.object({
   booked: z.int().describe('Riders with a trial ride, no-show or late cancel in the period'),
   attended: z.int().describe('Those of them who rode'),
   converted: z.int().describe('Those who rode and now have a paid order'),
+  unconvertedRiderCount: z.int().describe('Excludes deleted and deactivated accounts'),
   unconvertedRiders: z.array(listedRider.extend({ rodeAt: timestamp })),
 })
 export type TrialReport = z.infer<typeof trialReport>

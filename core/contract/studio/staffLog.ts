@@ -3,7 +3,7 @@ import { classSummary } from '../classes'
 import { id, timestamp } from '../fields'
 import { type StaffAction, staffAction } from './staffActions'
 
-export const staffLogCategory = z.enum(['money', 'desk', 'schedule', 'riders', 'studio'])
+export const staffLogCategory = z.enum(['money', 'desk', 'riders', 'studio'])
 export type StaffLogCategory = z.infer<typeof staffLogCategory>
 
 export const ACTION_CATEGORIES: Record<StaffAction, StaffLogCategory> = {
@@ -19,14 +19,14 @@ export const ACTION_CATEGORIES: Record<StaffAction, StaffLogCategory> = {
   booking_cancelled: 'desk',
   rider_reseated: 'desk',
   class_messaged: 'desk',
-  class_created: 'schedule',
-  class_edited: 'schedule',
-  class_cancelled: 'schedule',
-  playlist_edited: 'schedule',
-  classes_published: 'schedule',
-  instructor_swapped: 'schedule',
-  dates_closed: 'schedule',
-  dates_reopened: 'schedule',
+  class_created: 'studio',
+  class_edited: 'studio',
+  class_cancelled: 'studio',
+  playlist_edited: 'studio',
+  classes_published: 'studio',
+  instructor_swapped: 'studio',
+  dates_closed: 'studio',
+  dates_reopened: 'studio',
   rider_edited: 'riders',
   rider_deactivated: 'riders',
   rider_reactivated: 'riders',

@@ -31,18 +31,21 @@ export default function ButtonPeriod({ selection, period, onPress }: Props): Rea
   )
 }
 
-const useStyles = makeStyles(({ colors, radius, target }) => ({
+const useStyles = makeStyles(({ colors, margin, radius, readableWidth, target }) => ({
   button: {
     alignItems: 'center',
+    alignSelf: 'center',
     borderColor: colors.outline,
     borderRadius: radius.button,
     borderWidth: 1,
     flexDirection: 'row',
     gap: 8,
     marginTop: 16,
+    maxWidth: readableWidth - 2 * margin,
     minHeight: target,
     paddingHorizontal: 12,
     paddingVertical: 4,
+    width: '100%',
   },
   labels: { flex: 1 },
 }))

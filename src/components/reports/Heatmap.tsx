@@ -10,7 +10,7 @@ import HeatmapLegend from './HeatmapLegend'
 type Props = { slots: TimeSlot[] }
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
-const TIME_LABEL_WIDTH = 60
+const TIME_LABEL_WIDTH = 64
 
 /** Occupancy with a row per start time and a column per weekday. */
 export default function Heatmap({ slots }: Props): ReactElement {

@@ -6,9 +6,8 @@ import {
 import type { LucideIcon } from 'lucide-react-native'
 import Banknote from 'lucide-react-native/icons/banknote'
 import Bike from 'lucide-react-native/icons/bike'
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
-import Settings from 'lucide-react-native/icons/settings'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import User from 'lucide-react-native/icons/user'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -27,9 +26,8 @@ type Props = {
 const CATEGORY_ICONS: Record<StaffLogCategory, LucideIcon> = {
   money: Banknote,
   desk: Bike,
-  schedule: CalendarDays,
   riders: User,
-  studio: Settings,
+  studio: LayoutGrid,
 }
 
 export default function RowLogEntry({ entry, onOpenRider, onOpenClass }: Props): ReactElement {

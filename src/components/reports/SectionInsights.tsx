@@ -18,7 +18,9 @@ export default function SectionInsights({
 }: Props): ReactElement {
   const { t } = useTranslation()
   const { fullest, emptiest } = findNotableSlots(report.attendance.byTime)
-  const followUps = Object.values(useFollowUps(report)).filter(({ riders }) => riders.length > 0)
+  const followUps = Object.entries(useFollowUps(report)).filter(
+    ([, { riders }]) => riders.length > 0,
+  )
   const isEmpty = !fullest && !emptiest && followUps.length === 0
   const hasClasses = report.attendance.totals.classCount > 0
   return (
@@ -29,8 +31,8 @@ export default function SectionInsights({
         )}
         {fullest && <RowSlotInsight kind="fullest" slot={fullest} onPress={onOpenClasses} />}
         {emptiest && <RowSlotInsight kind="emptiest" slot={emptiest} onPress={onOpenClasses} />}
-        {followUps.map((followUp) => (
-          <RowFollowUp key={followUp.listTitle} followUp={followUp} onOpenRider={onOpenRider} />
+        {followUps.map(([kind, followUp]) => (
+          <RowFollowUp key={kind} followUp={followUp} onOpenRider={onOpenRider} />
         ))}
       </View>
     </Section>

@@ -27,7 +27,7 @@ export function useFollowUps({
   return {
     trials: {
       icon: UserPlus,
-      title: t('reports.followUps.trials.title', { count: trials.attended - trials.converted }),
+      title: t('reports.followUps.trials.title', { count: trials.unconvertedRiderCount }),
       advice: t('reports.followUps.trials.advice'),
       listTitle: t('reports.followUps.trials.listTitle'),
       listCaption: t('reports.followUps.trials.listCaption', { limit }),

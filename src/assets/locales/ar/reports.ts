@@ -2,6 +2,7 @@ import type en from '../en/reports'
 import type { InArabic } from '../inArabic'
 import log from './reportsLog'
 
+// The bidi isolates (U+2068, U+2069) keep "%" on the same side of its digits as in the charts.
 export default {
   title: 'التقارير',
   tabs: {
@@ -85,11 +86,11 @@ export default {
     none: 'لا شيء لافت. تظهر هنا المواعيد المزدحمة أو الهادئة، والمتدرّبات اللواتي يحسن التواصل معهن.',
     noData: 'لم تنتهِ أي حصة في هذه الفترة. اختاري تواريخ أخرى، أو عودي بعد حصصكِ الأولى.',
     fullest: {
-      title: 'إشغال {{slot}} يبلغ {{percent}}',
+      title: 'إشغال {{slot}} يبلغ \u2068{{percent}}\u2069',
       advice: 'أكثر مواعيدكِ امتلاءً. جرّبي إضافة حصة قريبة منه.',
     },
     emptiest: {
-      title: 'إشغال {{slot}} لا يتجاوز {{percent}}',
+      title: 'إشغال {{slot}} لا يتجاوز \u2068{{percent}}\u2069',
       advice: 'أهدأ مواعيدكِ. روّجي له أو غيّري وقته.',
     },
   },
@@ -139,16 +140,16 @@ export default {
     title_other: 'مقارنة بـ {{count}} يوم سابق',
     occupancy: 'الإشغال',
     rides: 'الجولات',
-    previous: 'سابقًا {{value}}',
+    previous: 'سابقًا \u2068{{value}}\u2069',
     unavailable: 'لا بيانات للمقارنة',
-    up: 'ارتفاع {{amount}}',
-    down: 'انخفاض {{amount}}',
+    up: 'ارتفاع \u2068{{amount}}\u2069',
+    down: 'انخفاض \u2068{{amount}}\u2069',
   },
   occupancy: {
     byTime: 'الإشغال حسب الموعد',
     byInstructor: 'الإشغال حسب المدرّبة',
     caption: 'نسبة الدراجات المشغولة في الحصص المنتهية.',
-    percentFull: 'الإشغال {{percent}}',
+    percentFull: 'الإشغال \u2068{{percent}}\u2069',
     soldOut: 'مكتملة العدد: {{number}}',
     emptyTitle: 'لا حصص في هذه الفترة',
     emptyMessage: 'تُحتسب الحصة فور انتهائها.',
@@ -157,7 +158,7 @@ export default {
     title: 'الغياب والإلغاء المتأخر',
     noShows: 'الغياب',
     lateCancels: 'الإلغاء المتأخر',
-    share: '{{percent}} من الحجوزات',
+    share: '\u2068{{percent}}\u2069 من الحجوزات',
   },
   sales: {
     net: 'صافي المبيعات',
@@ -177,7 +178,7 @@ export default {
   },
   trials: {
     title: 'الشراء بعد التجربة',
-    caption: '{{percent}} ممن حضرن اشترين بعد ذلك.',
+    caption: '\u2068{{percent}}\u2069 ممن حضرن اشترين بعد ذلك.',
     booked: 'حجزن حصة تجريبية',
     attended: 'حضرن',
     converted: 'اشترين',

@@ -7,7 +7,6 @@ export default {
     all: 'الكل',
     money: 'المالية',
     desk: 'الاستقبال',
-    schedule: 'الجدول',
     riders: 'المتدرّبات',
     studio: 'الاستوديو',
   },

@@ -4,7 +4,6 @@ export default {
     all: 'All',
     money: 'Money',
     desk: 'Desk',
-    schedule: 'Schedule',
     riders: 'Riders',
     studio: 'Studio',
   },
