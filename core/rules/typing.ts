@@ -21,6 +21,7 @@ export function findPhoneInText(text: string): string | null {
   const [match] = findPhoneNumbersInText(cleanTyped(text), 'QA')
   return match?.number.number ?? null
 }
+
 /** Most Gulf family names start with this prefix, so an initial skips it. Valid in PostgreSQL too. */
 export const ARABIC_ARTICLE = /^ال(?=\S\S)/
 
