@@ -1,5 +1,6 @@
 import type { DateRange, TimetableClass } from '@nabda/core/contract/classes'
 import { addStudioDays, studioDateOf } from '@nabda/core/rules/time'
+import { useEffect } from 'react'
 import { useNow } from '../../global/hooks/useNow'
 import type { Query } from '../../global/query'
 import { sessionApi } from '../session/endpoints'
@@ -23,7 +24,16 @@ export type Timetable = { days: DateRange; query: Query<{ classes: TimetableClas
 /** Every day in one request, so that changing day needs none. */
 export function useTimetable(): Timetable {
   const days = useTimetableDays()
-  return { days, query: listClasses.useQuery({ query: days }) }
+  const query = listClasses.useQuery({ query: days })
+  const { isFetching, originalArgs, refetch } = query
+  // All ranges share one cache entry, and RTK Query drops a new argument while that entry is
+  // pending, as it is when the app returns to the foreground on a later day.
+  const requestedDays = originalArgs?.query ?? days
+  const isRangeStale = requestedDays.from !== days.from || requestedDays.to !== days.to
+  useEffect(() => {
+    if (isRangeStale && !isFetching) void refetch()
+  }, [isRangeStale, isFetching, refetch])
+  return { days, query }
 }
 
 /** A class at once, and offline: from the cached timetable, unless its `own` reply is newer. */
