@@ -1,8 +1,17 @@
 import { HOUR } from '@nabda/core/rules/time'
+import type { Page } from '@playwright/test'
 import { expect, test } from '../support/app'
-import { holdRoute, openTab, tap } from '../support/phone'
+import { holdRoute, openTab, returnToApp, savedOnPhone, setOffline, tap } from '../support/phone'
 import { addHistory } from '../support/rideScenes'
 import { bike, classCard, expectBooked, openDay, shown } from '../support/rideSteps'
+
+async function scrollToOldestRide(page: Page) {
+  const lastRide = page.getByTestId('ride').last()
+  await expect(async () => {
+    await lastRide.scrollIntoViewIfNeeded()
+    await expect(lastRide).toContainText(/Ride 1\D/, { timeout: 300 })
+  }).toPass({ timeout: 30_000 })
+}
 
 test('acceptance check 4: a cancel 13 hours before is refunded', async ({ studio, openApp }) => {
   const rider = await studio.addRider({ credits: 1 })
@@ -143,9 +152,42 @@ test('Past adds up her rides, and pages back to the first', async ({ studio, ope
     page.getByRole('progressbar', { name: '36 rides to your next milestone' }),
   ).toBeVisible()
 
-  const last = page.getByTestId('ride').last()
-  await expect(async () => {
-    await last.scrollIntoViewIfNeeded()
-    await expect(last).toContainText(/Ride 1\D/, { timeout: 300 })
-  }).toPass({ timeout: 30_000 })
+  await scrollToOldestRide(page)
+})
+
+test('after a cold start offline, a booking is readable and its actions are disabled', async ({
+  studio,
+  openApp,
+}) => {
+  const rider = await studio.addRider({ credits: 1 })
+  await rider.book(await studio.addClass(), 7)
+  const page = await openApp(rider)
+  await expect.poll(() => savedOnPhone(page)).toContain('forfeitReturned')
+  await setOffline(page, true)
+  await page.reload()
+  await openTab(page, 'Bookings')
+
+  await expect(page.getByRole('img', { name: 'Bike 7, yours' })).toBeVisible()
+  await expect(shown(page, /You're offline · last updated/)).toBeVisible()
+  for (const name of ['Change bike', 'Move', 'Cancel'])
+    await expect(page.getByRole('button', { name, exact: true })).toBeDisabled()
+})
+
+test('returning to the app does not refetch the older pages of Past', async ({
+  studio,
+  openApp,
+}) => {
+  const rider = await studio.addRider({ credits: 'unlimited' })
+  await addHistory(studio, rider, 31)
+  const page = await openApp(rider)
+  let requestCount = 0
+  page.on('request', (request) => {
+    if (request.url().includes('/bookings/past')) requestCount++
+  })
+  await openTab(page, 'Bookings')
+  await openTab(page, 'Past')
+  await scrollToOldestRide(page)
+
+  await Promise.all([page.waitForResponse('**/api/bookings'), returnToApp(page)])
+  expect(requestCount).toBe(1)
 })

@@ -57,6 +57,8 @@ test('a large room is pinched and dragged, and a drag picks no bike', async ({
         touchPoints,
       })
     }
+    // Lifting a moving finger starts a fling, and Chromium uses the next tap to stop it.
+    await page.waitForTimeout(200)
     await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   }
 
@@ -70,4 +72,39 @@ test('a large room is pinched and dragged, and a drag picks no bike', async ({
   await bike(page, 24).tap()
   await tap(page, 'Confirm')
   await expectBooked(page, 24)
+})
+
+test('a bike outside the viewport is booked from the list, without gestures', async ({
+  studio,
+  openApp,
+}) => {
+  await studio.addClass({ room: await studio.addRoom({ bikes: 96, cols: 16 }) })
+  const page = await openApp(await studio.addRider({ credits: 1 }))
+  for (const name of [/^Book: Climb/, 'List the free bikes', 'Bike 96 Row 6', 'Confirm'])
+    await page.getByRole('button', { name }).press('Enter')
+  await expectBooked(page, 96)
+})
+
+test('a live update to one bike re-renders only that bike', async ({ studio, openApp }) => {
+  const session = await studio.addClass()
+  const otherRider = await studio.addRider({ credits: 1 })
+  const page = await openApp(await studio.addRider({ credits: 1 }))
+  await openMap(page)
+  await bike(page, 1).click()
+  await page.mouse.move(0, 0)
+  await expect(bike(page, 1)).toHaveCSS('opacity', '1')
+
+  // React stores a new props object on a DOM node each time that it renders the node.
+  const findRenderedBikes = await page.evaluateHandle(() => {
+    const nodes = [...document.querySelectorAll('[data-testid=pannable] [role=button]')]
+    const propsKey = Object.keys(nodes[0]).find((key) => key.startsWith('__reactProps'))
+    const initialProps = nodes.map((node) => node[propsKey])
+    return () =>
+      nodes
+        .filter((node, index) => node[propsKey] !== initialProps[index])
+        .map((node) => node.ariaLabel)
+  })
+  await otherRider.book(session, 7)
+  await expect(bike(page, 7)).toBeDisabled()
+  expect(await findRenderedBikes.evaluate((find) => find())).toEqual(['Bike 7, row 2, taken'])
 })

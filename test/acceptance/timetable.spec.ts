@@ -50,7 +50,7 @@ test('the strip has 14 days, and changing day makes no request', async ({ studio
   await rider.book(await studio.addClass({ inHours: 3 }))
   await studio.addClass({ type: 'Rhythm', inHours: 13 * 24 })
   const page = await openApp(rider)
-  await expect(days(page).first()).toHaveAccessibleName('Thursday, 7 Jan, you ride')
+  await expect(days(page).first()).toHaveAccessibleName('Thursday, 7 Jan, you have a booking')
   await expect(days(page)).toHaveCount(14)
   await page.waitForLoadState('networkidle')
 
@@ -68,9 +68,13 @@ test("the strip rolls over at the studio's midnight", async ({ studio, openApp }
   await studio.addClass({ inHours: 14 * 24 })
   const page = await openApp(await studio.addRider())
   await openDay(page, 'Thursday, 7 Jan')
+  await expect(shown(page, 'The timetable is on its way')).toBeVisible()
+  // The date changes while the refetch of the previous range is still pending.
+  const release = await holdRoute(page, 'listClasses')
   studio.clock.advance(15.01 * HOUR)
   await returnToApp(page)
   await expect(days(page).first()).toHaveAccessibleName('Friday, 8 Jan')
+  await release()
   await expect(classCard(page)).toBeVisible()
 })
 

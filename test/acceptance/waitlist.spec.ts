@@ -17,7 +17,7 @@ test('she joins a waitlist, chooses to stay on longer, and leaves', async ({ stu
   await expect(shown(page, 'Waiting until Fri 9:00 PM')).toBeVisible()
   expect(await entries()).toMatchObject([{ position: 2, onlyWhileRefundable: true }])
 
-  await tap(page, 'Change wait')
+  await tap(page, 'Edit')
   await page.getByRole('radio', { name: 'Until the class starts' }).click()
   await tap(page, 'Save')
   await expect(shown(page, 'Waiting until the class starts')).toBeVisible()
@@ -62,4 +62,17 @@ test('with no credit she is warned, skipped, and books the bike herself', async 
   await bike(page, 2).click()
   await tap(page, 'Use free trial')
   await expectBooked(page, 2)
+})
+
+test('joining a waitlist that overlaps a booking warns that she would be skipped', async ({
+  studio,
+  openApp,
+}) => {
+  const rider = await studio.addRider({ credits: 2 })
+  await rider.book(await studio.addClass({ type: 'Rhythm' }))
+  await addFullClass(studio)
+  const page = await openApp(rider)
+  await tap(page, /^Waitlist: Climb/)
+  await tap(page, 'Join waitlist')
+  await expect(shown(page, 'you have another class at this time')).toBeVisible()
 })

@@ -33,6 +33,9 @@ test('her bookings', async ({ studio, openApp }) => {
 
   await openTab(page, 'Waitlist')
   await shoot(page, 'bookings-waitlist')
+  await tap(rides.first(), 'Leave')
+  await shoot(page, 'bookings-waitlist-leave')
+  await tap(page, 'Keep my place')
   await openTab(page, 'Past')
   await shoot(page, 'bookings-past')
   await openTab(page, 'Upcoming')

@@ -1,8 +1,8 @@
 import { HOUR } from '@nabda/core/rules/time'
 import { expect, test } from '../support/app'
-import { failRoute, holdRoute, setOffline, tap } from '../support/phone'
-import { addBusyDay } from '../support/rideScenes'
-import { classCard, openDay, shown } from '../support/rideSteps'
+import { failRoute, holdRoute, openTab, setOffline, tap } from '../support/phone'
+import { addBusyDay, addHistory } from '../support/rideScenes'
+import { bike, classCard, expectBooked, openDay, shown } from '../support/rideSteps'
 import { shoot } from '../support/shoot'
 
 test('the timetable', async ({ studio, openApp }) => {
@@ -83,4 +83,44 @@ test('a class', async ({ studio, openApp }) => {
   await setOffline(page, true)
   await classCard(page, 'Express').click()
   await shoot(page, 'class-offline')
+})
+
+test('long names', async ({ studio, openApp }) => {
+  const type = 'Ramadan Pre-Iftar Performance Endurance'
+  const instructor = await studio.addInstructor({ name: 'Alexandra Konstantinopoulou-Alkuwari' })
+  await studio.addClass({
+    type,
+    instructorId: instructor.id,
+    playlistTitle: 'Ninety Minutes of Khaleeji Classics and Deep House Remixes',
+  })
+  const page = await openApp(await studio.addRider({ credits: 'unlimited', trialUsed: true }))
+  await expect(classCard(page, type)).toBeVisible()
+  await shoot(page, 'classes-long-names')
+  await classCard(page, type).click()
+  await expect(shown(page, 'Three long hills')).toBeVisible()
+  await shoot(page, 'class-long-names')
+  await tap(page, 'Choose bike')
+  await bike(page, 9).click()
+  await shoot(page, 'map-long-names')
+  await tap(page, 'Confirm')
+  await expectBooked(page, 9)
+  await tap(page, 'Done')
+  await openTab(page, 'Bookings')
+  await shoot(page, 'bookings-long-names')
+})
+
+test('a past class', async ({ studio, openApp }) => {
+  const rider = await studio.addRider({ credits: 1 })
+  await addHistory(studio, rider, 1, false)
+  const page = await openApp(rider)
+  const stopFailing = await failRoute(page, 'readClass')
+  await openTab(page, 'Bookings')
+  await openTab(page, 'Past')
+  await tap(page, /Climb with Maya/)
+  await expect(shown(page, "This didn't load")).toBeVisible()
+  await shoot(page, 'class-error')
+  stopFailing()
+  await tap(page, 'Try again')
+  await expect(shown(page, 'This class has ended')).toBeVisible()
+  await shoot(page, 'class-ended')
 })

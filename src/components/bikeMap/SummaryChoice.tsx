@@ -2,11 +2,12 @@ import type { BikeMap, MapBike } from '@nabda/core/contract/classes'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useAnnouncement } from '../../global/hooks/useAnnouncement'
 import { useFormat } from '../../global/hooks/useFormat'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Inline from '../common/Inline'
 import Text from '../common/Text'
-import { useBikePlace } from '../room/useBikePlace'
+import { useBikeLocation } from './useBikeLocation'
 import type { Terms } from './useTerms'
 
 type Props = {
@@ -22,33 +23,22 @@ export default function SummaryChoice({ map, bike, terms, children }: Props): Re
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
-  const placeOf = useBikePlace()
-
-  function describe(hers: MapBike): string {
-    const beside = map.bikes.filter(({ x, y }) => y === hers.y && Math.abs(x - hers.x) === 1)
-    const friend = map.class.friends.find(({ bikeNumber }) =>
-      beside.some(({ number }) => number === bikeNumber),
-    )
-    const place = format.list([
-      ...placeOf(hers, map.bikes, map.room.markers),
-      ...(friend ? [t('classes.map.nextTo', { name: friend.firstName })] : []),
-    ])
-    return `${place.replace(/[a-z\u0620-\u064a]/, (first) => first.toUpperCase())}. `
-  }
+  const describeLocation = useBikeLocation(map)
+  const title = bike ? t('common.bike', { number: bike.number }) : t('classes.map.pick')
+  // Screen reader focus stays in the room, and a suggested bike is selected without any input.
+  useAnnouncement(bike && format.join(title, terms.price, terms.text))
 
   return (
     <View>
       <Inline spread gap={0} style={styles.heading}>
         <Inline gap={0}>
-          <Text variant={bike ? 'headline' : 'heading'}>
-            {bike ? t('common.bike', { number: bike.number }) : t('classes.map.pick')}
-          </Text>
+          <Text variant={bike ? 'headline' : 'heading'}>{title}</Text>
           {children}
         </Inline>
         <Text variant="small">{terms.price}</Text>
       </Inline>
       <Text variant="small" color="quiet" style={styles.terms}>
-        {bike ? describe(bike) : null}
+        {bike ? `${describeLocation(bike)}. ` : null}
         <Text variant="small" color={terms.tone ?? 'quiet'}>
           {terms.text}
         </Text>
@@ -59,6 +49,6 @@ export default function SummaryChoice({ map, bike, terms, children }: Props): Re
 
 // It keeps one height with and without a bike, so that the room holds still under her finger.
 const useStyles = makeStyles(({ target, type }) => ({
-  heading: { minHeight: target },
+  heading: { alignContent: 'center', minHeight: target },
   terms: { minHeight: 2 * type('small').lineHeight },
 }))

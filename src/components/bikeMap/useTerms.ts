@@ -11,7 +11,12 @@ import type { Purpose } from './purpose'
 export type Terms = { price?: string; text?: string; tone?: 'warning' }
 
 /** What Confirm will cost, and until when she can undo it. */
-export function useTerms(map: BikeMap, purpose: Purpose, chosen: MapBike | undefined): Terms {
+export function useTerms(
+  map: BikeMap,
+  purpose: Purpose,
+  chosen: MapBike | undefined,
+  hasMembership: boolean,
+): Terms {
   const { t } = useTranslation()
   const format = useFormat()
   const now = useNow(5000)
@@ -46,5 +51,8 @@ export function useTerms(map: BikeMap, purpose: Purpose, chosen: MapBike | undef
     return { price, ...cancelling(trialAvailable ? 'either' : 'credit') }
   }
   if (trialAvailable) return { price: t('classes.map.pays.trial'), ...cancelling('trial') }
-  return { price: t('classes.map.pays.nothing'), text: t('classes.map.toShop') }
+  return {
+    price: t('classes.map.pays.nothing'),
+    text: t(hasMembership ? 'classes.map.membershipEnds' : 'classes.map.toShop'),
+  }
 }

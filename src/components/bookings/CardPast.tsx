@@ -1,13 +1,18 @@
 import type { Booking, BookingStatus, CancelReason } from '@nabda/core/contract/bookings'
 import { isActiveStatus } from '@nabda/core/rules/booking'
 import { holdsForfeit } from '@nabda/core/rules/cancellation'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../global/hooks/useFormat'
 import CardRide from './CardRide'
 import DiscNumber from './DiscNumber'
 
-type Props = { booking: Booking; now: number; highlighted: boolean; onOpen: () => void }
+type Props = {
+  booking: Booking
+  now: number
+  highlighted: boolean
+  onOpen: (classId: string) => void
+}
 
 type Outcome = Exclude<BookingStatus, 'booked' | 'cancelled'> | CancelReason | 'ridden'
 
@@ -23,7 +28,7 @@ function fateOf(booking: Booking): 'lost' | 'returned' | null {
   return refunded || booking.forfeitReturned ? 'returned' : null
 }
 
-export default function CardPast({ booking, ...card }: Props): ReactElement {
+export default memo(function CardPast({ booking, onOpen, ...card }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const { bikeNumber: number, paidWith } = booking
@@ -32,6 +37,7 @@ export default function CardPast({ booking, ...card }: Props): ReactElement {
     <CardRide
       {...card}
       session={booking.class}
+      onOpen={() => onOpen(booking.classId)}
       disc={
         <DiscNumber
           look={isActiveStatus(booking.status) ? 'outlined' : 'dashed'}
@@ -46,4 +52,4 @@ export default function CardPast({ booking, ...card }: Props): ReactElement {
       )}
     />
   )
-}
+})

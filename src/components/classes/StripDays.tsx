@@ -5,9 +5,10 @@ import {
   studioDaysBetween,
   weekdayOf,
 } from '@nabda/core/rules/time'
-import { type ReactElement, useEffect, useRef } from 'react'
+import { type ReactElement, useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
+import type { DateData } from 'react-native-calendars'
 import Week from 'react-native-calendars/src/expandableCalendar/week'
 import { useLayout } from '../../global/hooks/useLayout'
 import { useReducedMotion } from '../../global/hooks/useReducedMotion'
@@ -36,6 +37,8 @@ export default function StripDays({ days, value, marked, onChange }: Props): Rea
   const styles = useStyles()
   const animated = !useReducedMotion()
   const scroller = useRef<ScrollView>(null)
+  // `Week` memoises its days, which needs a stable callback.
+  const selectDay = useCallback(({ dateString }: DateData) => onChange(dateString), [onChange])
 
   const dates = Array.from({ length: studioDaysBetween(days.from, days.to) + 1 }, (_, index) =>
     addStudioDays(days.from, index),
@@ -77,7 +80,7 @@ export default function StripDays({ days, value, marked, onChange }: Props): Rea
                 firstDay={weekdayOf(first)}
                 markedDates={markedDates}
                 dayComponent={StripDay}
-                onDayPress={({ dateString }) => onChange(dateString)}
+                onDayPress={selectDay}
                 theme={clearGround}
                 style={[styles.line, styles.week, { width: 7 * dayWidth }]}
               />

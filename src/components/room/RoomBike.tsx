@@ -7,7 +7,7 @@ import { makeStyles } from '../../global/theme/makeStyles'
 import { fontsByLanguage } from '../../global/theme/typography'
 import Icon from '../common/Icon'
 import Text from '../common/Text'
-import { CAPTION_HEIGHT, type Frame, placedAt } from './geometry'
+import { CAPTION_HEIGHT, type Frame, getFrameStyle } from './geometry'
 import { type BikeLook, bikeLooks, discStyle } from './looks'
 
 export type DrawnBike = Cell & {
@@ -49,7 +49,7 @@ export default memo(function RoomBike(props: Props): ReactElement {
       aria-label={label}
       disabled={disabled || !onPress}
       onPress={() => onPress?.(id)}
-      style={({ pressed }) => [styles.cell, placedAt(props), pressed && styles.pressed]}>
+      style={({ pressed }) => [styles.cell, getFrameStyle(props), pressed && styles.pressed]}>
       <View aria-hidden>
         {selected ? <View style={[styles.ring, { borderRadius: diameter }]} /> : null}
         <View style={discStyle(look, diameter, colors)}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Icon from '../common/Icon'
-import { type Frame, placedAt } from './geometry'
+import { type Frame, getFrameStyle } from './geometry'
 
 type Props = Cell & Frame & { selected: boolean; onPress: (cell: Cell) => void }
 
@@ -22,7 +22,7 @@ export default memo(function RoomCell({ x, y, selected, onPress, ...frame }: Pro
         column: x + 1,
       })}
       onPress={() => onPress({ x, y })}
-      style={[styles.cell, placedAt(frame)]}>
+      style={[styles.cell, getFrameStyle(frame)]}>
       {({ pressed }) => (
         <View style={[styles.tile, (selected || pressed) && styles.selected]}>
           <Icon icon={Plus} size={14} color="outline" />

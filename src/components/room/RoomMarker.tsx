@@ -9,7 +9,7 @@ import { useFormat } from '../../global/hooks/useFormat'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Icon from '../common/Icon'
 import Text from '../common/Text'
-import { type Frame, placedAt } from './geometry'
+import { type Frame, getFrameStyle } from './geometry'
 
 type Props = {
   marker: Marker
@@ -33,18 +33,8 @@ export default function RoomMarker({
   const styles = useStyles()
   const { kind, x, y, width } = marker
   const name = t(`classes.room.markers.${kind}`)
-  const spoken = kind === 'podium' && podiumName ? format.list([name, podiumName]) : name
-  return (
-    <Pressable
-      role={onPress ? 'button' : 'img'}
-      aria-label={onPress ? t('classes.room.atCell', { name, row: y + 1, column: x + 1 }) : spoken}
-      disabled={!onPress}
-      onPress={() => onPress?.(marker)}
-      style={({ pressed }) => [
-        styles.cell,
-        placedAt(frame),
-        (selected || pressed) && styles.selected,
-      ]}>
+  const content = (
+    <>
       {kind === 'podium' ? (
         <View aria-hidden style={styles.podium}>
           <Icon icon={icons.podium} size={16} />
@@ -62,6 +52,25 @@ export default function RoomMarker({
           {name}
         </Text>
       )}
+    </>
+  )
+  const style = [styles.cell, getFrameStyle(frame)]
+  // A disabled Pressable would be announced as "dimmed".
+  if (!onPress) {
+    const label = kind === 'podium' && podiumName ? format.list([name, podiumName]) : name
+    return (
+      <View accessible role="img" aria-label={label} style={style}>
+        {content}
+      </View>
+    )
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('classes.room.atCell', { name, row: y + 1, column: x + 1 })}
+      onPress={() => onPress(marker)}
+      style={({ pressed }) => [style, (selected || pressed) && styles.selected]}>
+      {content}
     </Pressable>
   )
 }

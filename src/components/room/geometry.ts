@@ -41,12 +41,8 @@ export function frameOf({ x, y }: Cell, cell: Size, span = 1): Frame {
   }
 }
 
-/** A transform, unlike `start` or `left`, means the same in either direction of writing. */
-export function placedAt({ start, top, width, height }: Frame): ViewStyle {
-  return {
-    position: 'absolute',
-    width,
-    height,
-    transform: [{ translateX: start }, { translateY: top }],
-  }
+/** Positions by layout rather than by transform, because TalkBack orders views by layout bounds. */
+export function getFrameStyle({ start, top, width, height }: Frame): ViewStyle {
+  // eslint-disable-next-line no-restricted-syntax -- the room is laid out LTR in every locale
+  return { position: 'absolute', left: start, top, width, height }
 }

@@ -7,10 +7,14 @@ const changesQueue = { tags: ['Bookings', 'Classes', 'BikeMap'] } as const
 export const bookingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listBookings: read(build, 'listBookings', { tags: ['Bookings'], offline: true }),
-    listPast: readPages(build, 'listPastBookings', {
-      tags: ['Bookings'],
-      next: ({ pastCursor }) => (pastCursor ? { after: pastCursor } : null),
-    }),
+    // A refetch requests every loaded page in turn. So older pages have no tags, and are dropped
+    // when the list unmounts.
+    listPast: {
+      ...readPages(build, 'listPastBookings', {
+        next: ({ pastCursor }) => (pastCursor ? { after: pastCursor } : null),
+      }),
+      keepUnusedDataFor: 0,
+    },
     createBooking: write(build, 'createBooking', changesSeat),
     cancelBooking: write(build, 'cancelBooking', changesSeat),
     moveBooking: write(build, 'moveBooking', changesSeat),

@@ -8,7 +8,10 @@ import { useListPastInfiniteQuery } from './endpoints'
 export function usePastBookings(lists: Query<BookingLists>): { query: Query; bookings: Booking[] } {
   const [wantsMore, setWantsMore] = useState(false)
   const after = lists.data?.pastCursor
-  const older = useListPastInfiniteQuery(wantsMore && after ? { query: { after } } : skipToken)
+  const older = useListPastInfiniteQuery(wantsMore && after ? { query: { after } } : skipToken, {
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+  })
   const pages = older.currentData?.pages
   return {
     bookings: [lists.data, ...(pages ?? [])].flatMap((page) => page?.past ?? []),

@@ -1,12 +1,12 @@
 import type { BookingLists } from '@nabda/core/contract/bookings'
 import Award from 'lucide-react-native/icons/award'
-import type { ReactElement } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import CardPast from '../../components/bookings/CardPast'
 import SummaryRides from '../../components/bookings/SummaryRides'
 import List from '../../components/common/List'
 import StateEmpty from '../../components/common/StateEmpty'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useAppNavigation, useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useNow } from '../../global/hooks/useNow'
 import type { Query } from '../../global/query'
 import { usePastBookings } from '../../redux/bookings/usePastBookings'
@@ -17,10 +17,15 @@ type Props = { query: Query<BookingLists>; bookingId?: string }
 export default function ListPast({ query, bookingId }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const openTab = useOpenTab()
   const now = useNow()
   const past = usePastBookings(query)
   const scrolling = useScrollToBooking(past.bookings, bookingId)
   const totals = query.data?.totals
+  const openClass = useCallback(
+    (classId: string) => navigation.navigate('ClassDetail', { classId }),
+    [navigation],
+  )
   return (
     <List
       {...scrolling}
@@ -33,7 +38,7 @@ export default function ListPast({ query, bookingId }: Props): ReactElement {
           booking={booking}
           now={now}
           highlighted={booking.id === bookingId}
-          onOpen={() => navigation.navigate('ClassDetail', { classId: booking.classId })}
+          onOpen={openClass}
         />
       )}
       empty={
@@ -41,6 +46,7 @@ export default function ListPast({ query, bookingId }: Props): ReactElement {
           icon={Award}
           title={t('bookings.past.emptyTitle')}
           message={t('bookings.past.emptyMessage')}
+          action={{ label: t('bookings.findClass'), onPress: () => openTab('Classes') }}
         />
       }
     />

@@ -13,9 +13,14 @@ import BannerNotices from '../notices/BannerNotices'
 import SheetCancel from './SheetCancel'
 import { useScrollToBooking } from './useScrollToBooking'
 
-type Props = { query: Query<BookingLists>; bookingId?: string }
+type Props = {
+  query: Query<BookingLists>
+  bookingId?: string
+  /** Called when a move or cancel starts, so that the screen does not follow `bookingId` to Past. */
+  onEdit: () => void
+}
 
-export default function ListUpcoming({ query, bookingId }: Props): ReactElement {
+export default function ListUpcoming({ query, bookingId, onEdit }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const openTab = useOpenTab()
@@ -40,8 +45,14 @@ export default function ListUpcoming({ query, bookingId }: Props): ReactElement 
             highlighted={booking.id === bookingId}
             onOpen={() => navigation.navigate('ClassDetail', { classId: booking.classId })}
             onChangeBike={() => navigation.navigate('BikeMap', { classId: booking.classId })}
-            onMove={() => navigation.navigate('MoveBooking', { booking })}
-            onCancel={() => setCancellingId(booking.id)}
+            onMove={() => {
+              onEdit()
+              navigation.navigate('MoveBooking', { booking })
+            }}
+            onCancel={() => {
+              onEdit()
+              setCancellingId(booking.id)
+            }}
           />
         )}
         empty={

@@ -1,3 +1,4 @@
+import { studioDateOf } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Screen from '../../components/common/Screen'
@@ -20,7 +21,7 @@ export default function MoveBooking({ route }: ScreenProps<'MoveBooking'>): Reac
       })}
       query={timetable.query}
       body="fixed">
-      <PaneTimetable {...timetable} moveBookingId={id} />
+      <PaneTimetable {...timetable} moveBookingId={id} initialDay={studioDateOf(from.startsAt)} />
     </Screen>
   )
 }

@@ -46,7 +46,7 @@ export default function SheetCancel({ booking, onClose }: Props): ReactElement {
         t(`bookings.cancel.${late ? 'late' : 'free'}.${paidWith}`, {
           name: format.pick(booking.class, 'type'),
           number: booking.bikeNumber,
-          when: format.dayTime(booking.class.startsAt),
+          when: format.zoned(format.dayTime(booking.class.startsAt)),
         })
       }
       confirmLabel={t(late ? `bookings.cancel.forfeit.${paidWith}` : 'bookings.cancel.confirm')}

@@ -1,8 +1,10 @@
+import ListIcon from 'lucide-react-native/icons/list'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import FrameMap from '../../components/bikeMap/FrameMap'
 import RoomLoading from '../../components/bikeMap/RoomLoading'
 import Button from '../../components/common/Button'
+import ButtonIcon from '../../components/common/ButtonIcon'
 import OnDark from '../../components/common/OnDark'
 import Screen from '../../components/common/Screen'
 import StateError from '../../components/common/StateError'
@@ -23,6 +25,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
   const format = useFormat()
   const { height, textScale } = useLayout()
   const [openedAt] = useState(Date.now)
+  const [isListOpen, setListOpen] = useState(false)
   const query = useReadBikeMapQuery({ params: { id: params.classId } })
   const map = query.currentData && dataToShow(query)
   const listed = useListedClass(params.classId)
@@ -41,6 +44,15 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
             format.pick(session.instructor, 'name'),
           )
         }
+        actions={
+          map && (
+            <ButtonIcon
+              icon={ListIcon}
+              label={t('classes.map.list.open')}
+              onPress={() => setListOpen(true)}
+            />
+          )
+        }
         query={query}
         body={scrolls || !map ? 'flush' : 'fixed'}>
         {map ? (
@@ -52,6 +64,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
             fresh={(query.fulfilledTimeStamp ?? 0) >= openedAt}
             refreshing={query.isFetching}
             scrolls={scrolls}
+            listSheet={{ visible: isListOpen, onClose: () => setListOpen(false) }}
           />
         ) : (
           <FrameMap

@@ -17,19 +17,20 @@ import type { Timetable } from '../../redux/classes/useTimetable'
 import SheetJoinWaitlist from '../waitlist/SheetJoinWaitlist'
 import { useClassAction } from './useClassAction'
 
-type Props = Timetable & { moveBookingId?: string }
+type Props = Timetable & { moveBookingId?: string; initialDay?: StudioDate }
 
 function dayOf({ startsAt }: TimetableClass): StudioDate {
   return studioDateOf(startsAt)
 }
 
 /** The days and their classes, for booking or for moving a booking. */
-export default function PaneTimetable({ days, query, moveBookingId }: Props): ReactElement {
+export default function PaneTimetable(props: Props): ReactElement {
+  const { days, query, moveBookingId, initialDay } = props
   const navigation = useAppNavigation()
   const { cramped } = useLayout()
   const now = useNow()
   const { act, joinSheet } = useClassAction(moveBookingId)
-  const [picked, setPicked] = useState<StudioDate>()
+  const [picked, setPicked] = useState(initialDay)
   const [filters, setFilters] = useState(noFilters)
   const [filtering, setFiltering] = useState(false)
 

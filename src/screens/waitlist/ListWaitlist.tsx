@@ -1,4 +1,5 @@
 import type { BookingLists } from '@nabda/core/contract/bookings'
+import type { WaitlistEntry } from '@nabda/core/contract/waitlist'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,7 @@ import List from '../../components/common/List'
 import SheetConfirm from '../../components/common/SheetConfirm'
 import StateEmpty from '../../components/common/StateEmpty'
 import CardWaiting from '../../components/waitlist/CardWaiting'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useAppNavigation, useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useNow } from '../../global/hooks/useNow'
 import { useToast } from '../../global/hooks/useToast'
@@ -14,11 +15,12 @@ import type { Query } from '../../global/query'
 import { useLeaveWaitlistMutation } from '../../redux/bookings/endpoints'
 import SheetJoinWaitlist from './SheetJoinWaitlist'
 
-type Props = { query: Query<BookingLists> }
+type Props = { query: Query<BookingLists>; entries: WaitlistEntry[] | undefined }
 
-export default function ListWaitlist({ query }: Props): ReactElement {
+export default function ListWaitlist({ query, entries }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const openTab = useOpenTab()
   const format = useFormat()
   const toast = useToast()
   const now = useNow()
@@ -26,7 +28,6 @@ export default function ListWaitlist({ query }: Props): ReactElement {
   // By id, so that a sheet closes by itself if her turn comes while it is open.
   const [changingId, setChangingId] = useState<string>()
   const [leavingId, setLeavingId] = useState<string>()
-  const entries = query.data?.waitlist
   const leaving = entries?.find(({ id }) => id === leavingId)
 
   async function leave(classId: string): Promise<void> {
@@ -57,6 +58,7 @@ export default function ListWaitlist({ query }: Props): ReactElement {
             icon={Hourglass}
             title={t('bookings.waitlist.emptyTitle')}
             message={t('bookings.waitlist.emptyMessage')}
+            action={{ label: t('bookings.findClass'), onPress: () => openTab('Classes') }}
           />
         }
       />

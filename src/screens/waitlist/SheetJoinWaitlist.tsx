@@ -38,11 +38,17 @@ export default function SheetJoinWaitlist({ wait, onClose }: Props): ReactElemen
 
   async function join(classId: string): Promise<void> {
     try {
-      const { position } = await joinWaitlist({
+      const { position, obstacle } = await joinWaitlist({
         params: { id: classId },
         body: { onlyWhileRefundable },
       }).unwrap()
-      toast.show(t('bookings.waitlist.position', { position }))
+      // The sheet has already warned of missing credit.
+      if (obstacle && obstacle !== 'no_credit') {
+        const reason = t(`bookings.waitlist.skipReason.${obstacle}`)
+        toast.warn(t('bookings.waitlist.joinedButSkipped', { position, reason }))
+      } else {
+        toast.show(t('bookings.waitlist.position', { position }))
+      }
       close()
     } catch (error) {
       const code = errorCode(error)

@@ -5,7 +5,7 @@ export default {
   frontRow: 'الصف الأمامي',
   row: 'الصف {{row}}',
   near: { fan: 'قرب مروحة', door: 'قرب الباب' },
-  zoomHint: 'اسحبي القاعة أو كبّريها',
+  zoomHint: 'اسحبي المخطط أو كبّريه',
   showAll: 'عرض القاعة كاملة',
   zoomIn: 'تكبير',
   zoomOut: 'تصغير',

@@ -6,7 +6,7 @@ export default {
   whileFree: 'Only while I can cancel for free',
   whileFreeDetail: 'You leave the list {{when}}.',
   untilStart: 'Until the class starts',
-  untilStartDetail: 'A bike that comes after that cannot be cancelled for free.',
+  untilStartDetail: 'A later booking cannot be cancelled for free.',
   alreadyLate:
     'Free cancellation has ended for this class. You may be booked right up to the start, and cancelling then forfeits the ride.',
   noCredit: 'You have no credit for this class, so you would be skipped. You keep your place.',
@@ -17,6 +17,7 @@ export default {
   waitsUntil: 'Waiting until {{when}}',
   waitsUntilStart: 'Waiting until the class starts',
   wouldBeSkipped: 'You would be skipped, because {{reason}}',
+  joinedButSkipped: "You're number {{position}}, but would be skipped for now: {{reason}}",
   wasSkipped: 'It was not booked for you, because {{reason}}',
   skipReason: {
     no_credit: 'you have no credit for this class.',
@@ -29,7 +30,7 @@ export default {
   bikeIsFree: 'A bike is free right now',
   bookYourself: 'You can book it yourself.',
   bookIt: 'Book a bike',
-  change: 'Change wait',
+  change: 'Edit',
   leave: 'Leave',
   leaveTitle: 'Leave the waitlist?',
   leaveMessage:
@@ -38,5 +39,6 @@ export default {
   stay: 'Keep my place',
   left: 'You left the waitlist',
   emptyTitle: "You're not on a waitlist",
-  emptyMessage: 'When a class is full, join its waitlist and we book you in as a bike comes free.',
+  emptyMessage:
+    'When a class is full, join its waitlist and we book you in when a bike comes free.',
 }

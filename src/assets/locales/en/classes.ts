@@ -8,7 +8,7 @@ export default {
   inbox: 'Notices',
   pill: { member: 'Member', trial: 'Free trial', spoken: 'Wallet: {{balance}}' },
   days: 'Days',
-  ridingDay: '{{day}}, you ride',
+  ridingDay: '{{day}}, you have a booking',
   with: 'with {{name}}',
   left: '{{free}} of {{capacity}} left',
   friends_one: '{{count}} friend',

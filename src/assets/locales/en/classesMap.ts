@@ -29,6 +29,8 @@ export default {
     change: 'Free to change',
   },
   toShop: 'Confirm takes you to the Shop and back. The bike is not held meanwhile.',
+  membershipEnds:
+    'Your membership ends before this class, so Confirm takes you to the Shop. The bike is not held meanwhile.',
   freeUntil: 'Cancel or move free until {{when}}.',
   within_one: 'within an hour',
   within_other: 'within {{count}} hours',
@@ -37,13 +39,17 @@ export default {
     trial: 'This class starts {{within}}, so cancelling uses up your free trial.',
     membership:
       'This class starts {{within}}, so it cannot be moved and cancelling counts as late.',
-    either: 'This class starts {{within}}, so cancelling forfeits whatever you book with.',
+    either: 'This class starts {{within}}, so you cannot move it or cancel for free.',
   },
   howToChange: 'Tap a free bike to change. It costs nothing until the class starts.',
   givesUp: 'Bike {{number}} becomes free for another rider.',
   changed: "You're now on bike {{number}}",
   confirm: 'Confirm',
   useTrial: 'Use free trial',
+  viewBookings: 'View my bookings',
+  findAnother: 'Find another class',
+  list: { open: 'List the free bikes', title: 'Free bikes', favourite: 'Favourite' },
+  waiverRequired: 'Accept the waiver first, then confirm your bike.',
   readWaiver: 'Read the waiver',
   unanswered: "We didn't hear back from the studio. Try again: you can't be booked twice.",
   favourite: {

@@ -9,12 +9,13 @@ import { useTerms } from '../../../components/bikeMap/useTerms'
 import ButtonStanding from '../../../components/classes/ButtonStanding'
 import { standingWith } from '../../../components/classes/standing'
 import Button from '../../../components/common/Button'
-import { useAppNavigation } from '../../../global/hooks/useAppNavigation'
 import { useErrorText } from '../../../global/hooks/useErrorText'
 import { useNow } from '../../../global/hooks/useNow'
+import { walletApi } from '../../../redux/wallet/endpoints'
 import SheetJoinWaitlist from '../../waitlist/SheetJoinWaitlist'
 import { useClassAction } from '../useClassAction'
 import ButtonFavourite from './ButtonFavourite'
+import ButtonObstacle from './ButtonObstacle'
 import type { Confirming } from './useConfirm'
 import type { Obstacle } from './useObstacle'
 
@@ -30,9 +31,9 @@ type Props = Confirming & {
 export default function FootMap(props: Props): ReactElement {
   const { map, purpose, chosen, obstacle, refreshing, sending, unanswered, confirm } = props
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const errorText = useErrorText()
-  const terms = useTerms(map, purpose, chosen)
+  const wallet = walletApi.endpoints.readWallet.useQueryState().data
+  const terms = useTerms(map, purpose, chosen, Boolean(wallet?.membershipEndsAt))
   const { act, joinSheet } = useClassAction()
   const standing = standingWith(map.class, useNow())
   const isFull = !sending && (standing === 'full' || standing === 'waiting')
@@ -47,14 +48,9 @@ export default function FootMap(props: Props): ReactElement {
           text={t(obstacle === 'bike_taken' ? 'classes.map.lastTaken' : 'classes.map.full')}
         />
       )
-    if (obstacle) {
-      return (
-        <NoteMap
-          tone={obstacle === 'waiver_required' ? 'warning' : 'danger'}
-          text={errorText({ code: obstacle, status: 0 })}
-        />
-      )
-    }
+    if (obstacle === 'waiver_required')
+      return <NoteMap tone="warning" text={t('classes.map.waiverRequired')} />
+    if (obstacle) return <NoteMap tone="danger" text={errorText({ code: obstacle, status: 0 })} />
     return (
       <SummaryChoice map={map} bike={bike} terms={terms}>
         {bike && <ButtonFavourite bike={bike} />}
@@ -67,10 +63,8 @@ export default function FootMap(props: Props): ReactElement {
       return <Button label={t('common.retry')} busy={sending} onPress={() => confirm(unanswered)} />
     if (isFull && purpose.kind === 'book')
       return <ButtonStanding standing={standing} onPress={() => act(map.class, standing)} />
-    if (obstacle === 'waiver_required')
-      return (
-        <Button label={t('classes.map.readWaiver')} onPress={() => navigation.navigate('Waiver')} />
-      )
+    if (obstacle && obstacle !== 'bike_taken' && obstacle !== 'bike_out_of_service')
+      return <ButtonObstacle obstacle={obstacle} />
     const isNew = purpose.kind === 'book'
     // Back from the Shop, the map needs a moment to hear of her new credit.
     const mayHavePaid = isNew && !map.payment && !map.trialAvailable && refreshing

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import FrameMap from '../../../components/bikeMap/FrameMap'
 import LegendStates from '../../../components/bikeMap/LegendStates'
 import type { Purpose } from '../../../components/bikeMap/purpose'
+import SheetFreeBikes from '../../../components/bikeMap/SheetFreeBikes'
 import { useDrawnBikes } from '../../../components/bikeMap/useDrawnBikes'
 import RoomMap from '../../../components/room/RoomMap'
 import { useFormat } from '../../../global/hooks/useFormat'
@@ -20,16 +21,11 @@ type Props = {
   fresh: boolean
   refreshing: boolean
   scrolls: boolean
+  listSheet: { visible: boolean; onClose: () => void }
 }
 
-export default function PaneMap({
-  map,
-  purpose,
-  wish,
-  fresh,
-  refreshing,
-  scrolls,
-}: Props): ReactElement {
+export default function PaneMap(props: Props): ReactElement {
+  const { map, purpose, wish, fresh, refreshing, scrolls, listSheet } = props
   const format = useFormat()
   const { favouriteBikeIds: favouriteIds } = useUser()
   const { picked, lost, pick, lose } = useBikeChoice(map, fresh, wish, favouriteIds)
@@ -67,6 +63,7 @@ export default function PaneMap({
         refreshing={refreshing}
         {...confirming}
       />
+      <SheetFreeBikes {...listSheet} map={map} favouriteIds={favouriteIds} onSelect={pick} />
     </FrameMap>
   )
 }
