@@ -13,6 +13,7 @@ import type { DateTimeInputProps } from '../../global/services/phone'
 import ButtonIcon from './ButtonIcon'
 import Icon from './Icon'
 import InputFrame, { type Labelled } from './InputFrame'
+import SheetPicker from './SheetPicker'
 
 type Props = Labelled &
   Pick<DateTimeInputProps, 'mode' | 'value' | 'onChange' | 'min' | 'max'> & {
@@ -46,6 +47,7 @@ export default function InputDateTime(props: Props): ReactElement {
             display={value ? format[isDate ? 'date' : 'clock'](value) : prompt}
             label={label}
             language={language}
+            PickerSheet={SheetPicker}
             startAt={startAt ?? (isDate ? today : '18:00')}
             textStyle={{
               color: value ? colors.ink : colors.quiet,

@@ -1,51 +1,66 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useState, type ReactNode } from 'react'
-import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native'
+import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native'
 import type { DateTimeInputProps } from '../services/phone'
 import { fromPickerDate, toPickerDate } from './wallClock'
 
-/** Android opens its own dialog. On iOS the wheels unfold under the field. */
+/** Android opens its own dialog. The iOS wheels are wider than a field, so they open in a sheet. */
 export default function InputDateTime(props: DateTimeInputProps): ReactNode {
-  const { mode, value, startAt, min, max, display, label, language, dark, textStyle } = props
-  const [unfolded, setUnfolded] = useState(false)
+  const { mode, min, max, display, label, language, textStyle, onChange, PickerSheet } = props
+  const initialValue = props.value ?? props.startAt
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const [draftValue, setDraftValue] = useState(initialValue)
 
-  const picker = {
+  const pickerOptions = {
     mode,
-    value: toPickerDate(mode, value ?? startAt),
     minimumDate: min ? toPickerDate(mode, min, '00:00') : undefined,
     maximumDate: max ? toPickerDate(mode, max, '23:59') : undefined,
-    onValueChange: (_event: unknown, date: Date) => props.onChange(fromPickerDate(mode, date)),
   }
 
-  function open(): void {
+  function openAndroidDialog(): void {
     Keyboard.dismiss()
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker)
-    // The wheels report only a turn, so the value that they open on could not be chosen otherwise.
-    if (!unfolded && value === null) props.onChange(startAt)
-    setUnfolded(!unfolded)
+    DateTimePickerAndroid.open({
+      ...pickerOptions,
+      value: toPickerDate(mode, initialValue),
+      onValueChange: (_event, date) => onChange(fromPickerDate(mode, date)),
+    })
+  }
+
+  function openSheet(): void {
+    setDraftValue(initialValue)
+    setIsSheetVisible(true)
+  }
+
+  function confirmDraft(): void {
+    setIsSheetVisible(false)
+    onChange(draftValue)
   }
 
   return (
-    <View>
+    <>
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={label}
         accessibilityValue={{ text: display }}
-        accessibilityState={Platform.OS === 'ios' ? { expanded: unfolded } : undefined}
-        onPress={open}
+        onPress={Platform.OS === 'android' ? openAndroidDialog : openSheet}
         style={({ pressed }) => [styles.field, pressed && styles.pressed]}>
         <Text style={textStyle}>{display}</Text>
       </Pressable>
-      {unfolded && (
+      <PickerSheet
+        visible={isSheetVisible}
+        title={label}
+        onConfirm={confirmDraft}
+        onClose={() => setIsSheetVisible(false)}>
         <DateTimePicker
-          {...picker}
+          {...pickerOptions}
           display="spinner"
           locale={`${language}@calendar=gregorian;numbers=latn`}
-          themeVariant={dark ? 'dark' : 'light'}
+          value={toPickerDate(mode, draftValue)}
+          onValueChange={(_event, date) => setDraftValue(fromPickerDate(mode, date))}
           style={styles.wheels}
         />
-      )}
-    </View>
+      </PickerSheet>
+    </>
   )
 }
 

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react'
+import type { ComponentType, ReactNode } from 'react'
 
 type Unsubscribe = () => void
 
@@ -88,6 +88,14 @@ export interface Locale {
   setDirection(direction: 'ltr' | 'rtl'): void
 }
 
+export type PickerSheetProps = {
+  visible: boolean
+  title: string
+  onConfirm: () => void
+  onClose: () => void
+  children: ReactNode
+}
+
 export type DateTimeInputProps = {
   mode: 'date' | 'time'
   /** `YYYY-MM-DD` or `HH:mm`, with no zone. */
@@ -103,7 +111,9 @@ export type DateTimeInputProps = {
   dark: boolean
   textStyle: { color: string; fontFamily: string; fontSize: number }
   onChange: (value: string) => void
+  /** Hosts a picker that has no dialog of its own. */
+  PickerSheet: ComponentType<PickerSheetProps>
 }
 
-/** A field that opens the platform's own picker. It opens no modal of ours, so a sheet can hold it. */
+/** A field that opens the platform's own picker. */
 export type DateTimeInput = ComponentType<DateTimeInputProps>
