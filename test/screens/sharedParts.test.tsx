@@ -10,6 +10,7 @@ import Button from '../../src/components/common/Button'
 import GuardUnsaved from '../../src/components/common/GuardUnsaved'
 import InputText from '../../src/components/common/InputText'
 import Overlays from '../../src/components/common/Overlays'
+import RowSwitch from '../../src/components/common/RowSwitch'
 import Sheet from '../../src/components/common/Sheet'
 import { ServicesContext } from '../../src/global/hooks/useServices'
 import { createI18n } from '../../src/global/i18n'
@@ -68,4 +69,22 @@ test('a sheet asks before typed text is lost', async () => {
   await button('Close').click()
   await button('Discard').click()
   await expect.element(page.getByLabelText('Note')).not.toBeInTheDocument()
+})
+
+test('a switch shows the requested value while its save is pending', async () => {
+  await show(<RowSwitch label="Share" value={false} onChange={() => new Promise(() => {})} />)
+
+  await page.getByRole('switch').click()
+
+  await expect.element(page.getByRole('switch')).toBeChecked()
+})
+
+test('a switch reverts when its save fails', async () => {
+  const rejectSave = () => Promise.reject({ code: 'too_often', status: 429 })
+  await show(<RowSwitch label="Share" value={false} onChange={rejectSave} />)
+
+  await page.getByRole('switch').click()
+
+  await expect.element(page.getByRole('status')).toBeVisible()
+  await expect.element(page.getByRole('switch')).not.toBeChecked()
 })

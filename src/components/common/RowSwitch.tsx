@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 import { useOnline } from '../../global/hooks/useOnline'
@@ -23,7 +23,11 @@ export default function RowSwitch(props: Props): ReactElement {
   const { label, detail, value, onChange, needsNetwork = false, bare } = props
   const { colors } = useTheme()
   const styles = useStyles()
-  const { press } = usePress(() => onChange(!value))
+  const [requestedValue, setRequestedValue] = useState(value)
+  const { press, working } = usePress(() => {
+    setRequestedValue(!value)
+    return onChange(!value)
+  })
   const disabled = (!useOnline() && needsNetwork) || Boolean(props.disabled)
   return (
     <View style={[styles.row, !bare && styles.inset]}>
@@ -45,7 +49,8 @@ export default function RowSwitch(props: Props): ReactElement {
         accessibilityLabel={label}
         color={colors.accent}
         disabled={disabled}
-        value={value}
+        // A native switch snaps back unless `value` follows it while the save is pending.
+        value={working ? requestedValue : value}
         onValueChange={press}
       />
     </View>
