@@ -38,6 +38,12 @@ export default function BarTabs({ state, navigation, insets }: BottomTabBarProps
     Friends: useFriendsBadge(),
     Account: useNoticesBadge(),
   }
+
+  function openTab(routeKey: string, name: TabName): void {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true })
+    if (!event.defaultPrevented) navigation.navigate(name)
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column role="tablist" style={styles.tabs}>
@@ -55,7 +61,7 @@ export default function BarTabs({ state, navigation, insets }: BottomTabBarProps
               aria-selected={selected}
               accessibilityLargeContentTitle={label}
               accessibilityShowsLargeContentViewer
-              onPress={() => navigation.navigate(name)}
+              onPress={() => openTab(route.key, name)}
               style={styles.tab}>
               <View>
                 <Icon icon={icons[name]} size={22} color={color} />

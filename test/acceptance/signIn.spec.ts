@@ -129,3 +129,16 @@ test('each role has its own tabs', async ({ studio, openApp }) => {
     ])
   }
 })
+
+test('an error in a field that cannot take focus is also shown in a toast', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openApp(null, { viewport: { width: 320, height: 568 } })
+  await signInByCode(page, studio, 'noor@example.com')
+  await fillProfile(page, { 'Date of birth': '' })
+
+  await tap(page, 'Continue')
+
+  await expect(page.getByRole('status')).toHaveText('Check the marked fields.')
+})

@@ -23,6 +23,8 @@ export type ScreenBodyProps = {
   children?: ReactNode
 }
 
+const OVERSCROLL_HEIGHT = 1000
+
 export default function ScreenBody({
   body = 'padded',
   query,
@@ -53,9 +55,10 @@ export default function ScreenBody({
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      refreshControl={query && <RefreshControl {...pull} />}
+      refreshControl={query && <RefreshControl {...pull} style={styles.refreshControl} />}
       tabIndex={0}
       style={styles.fixed}>
+      {hero || figures ? <View style={styles.overscroll} /> : null}
       {content}
     </ScrollView>
   )
@@ -63,6 +66,15 @@ export default function ScreenBody({
 
 const useStyles = makeStyles(({ colors, margin }) => ({
   content: { flexGrow: 1 },
+  // iOS bounces past the top, which would open a gap between the header and the hero.
+  overscroll: {
+    backgroundColor: colors.header,
+    height: OVERSCROLL_HEIGHT,
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+  },
+  refreshControl: { zIndex: 1 },
   heroGround: { backgroundColor: colors.header },
   hero: { gap: 4, paddingBottom: 16, paddingHorizontal: margin },
   padded: { flexGrow: 1, gap: 16, padding: margin },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAnnouncement } from '../../global/hooks/useAnnouncement'
+import { useKeyboardVisible } from '../../global/hooks/useKeyboardVisible'
 import { useLayout } from '../../global/hooks/useLayout'
 import { makeStyles } from '../../global/theme/makeStyles'
 import ButtonIcon from './ButtonIcon'
@@ -30,6 +31,7 @@ export default function SheetPanel({
   const { t } = useTranslation()
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const isKeyboardVisible = useKeyboardVisible()
   const { cramped } = useLayout()
   useAnnouncement(title)
   const foot = footer ? <View style={styles.footer}>{footer}</View> : null
@@ -39,7 +41,11 @@ export default function SheetPanel({
       aria-modal={!hidden}
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[styles.panel, hidden && styles.hidden, { paddingBottom: bottom }]}>
+      style={[
+        styles.panel,
+        hidden && styles.hidden,
+        { paddingBottom: isKeyboardVisible ? 0 : bottom },
+      ]}>
       <View style={styles.bar}>
         <OnDark>
           <Text

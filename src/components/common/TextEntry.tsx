@@ -33,6 +33,8 @@ export default function TextEntry({
       placeholderTextColor={theme.colors.quiet}
       // iOS scrolls the screen to a multiline input's caret only if the input itself does not scroll.
       scrollEnabled={rest.multiline ? false : undefined}
+      // The default, blurAndSubmit, closes the keyboard before the next field reopens it.
+      submitBehavior={rest.enterKeyHint === 'next' ? 'submit' : undefined}
       {...rest}
       value={shown.text}
       onChangeText={(text) => {

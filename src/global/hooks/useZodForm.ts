@@ -3,6 +3,7 @@ import { fieldProblems } from '@nabda/core/contract/fields'
 import { useRef } from 'react'
 import {
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Path,
   type UseFormReturn,
@@ -24,6 +25,12 @@ export type ZodForm<Typed extends FieldValues, Clean> = UseFormReturn<Typed, unk
 function problemOf({ code, message }: ApiError): string {
   if (code !== 'bad_input') return `errors.${code}`
   return Object.entries(fieldProblems).find(([, english]) => message.endsWith(english))?.[0] ?? code
+}
+
+/** Only the first invalid text input is focused, and therefore scrolled into view. */
+function mayHaveOffscreenError(errors: FieldErrors): boolean {
+  const fieldErrors = Object.values(errors)
+  return fieldErrors.length > 1 || !get(fieldErrors[0], 'ref.focus')
 }
 
 export function useZodForm<Typed extends FieldValues, Clean>(
@@ -54,8 +61,7 @@ export function useZodForm<Typed extends FieldValues, Clean>(
       saving.current = true
       await form
         .handleSubmit(save, (errors) => {
-          // With several, some may be out of sight.
-          if (Object.keys(errors).length > 1) toast.warn(t('common.checkFields'))
+          if (mayHaveOffscreenError(errors)) toast.warn(t('common.checkFields'))
         })()
         .catch(showRefusal)
       saving.current = false

@@ -62,6 +62,7 @@ export default function SignInCode({ navigation, route }: ScreenProps<'SignInCod
           kind="number"
           label={t('signIn.code.label')}
           hint={t('signIn.code.hint')}
+          placeholder="••••••"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
           style={styles.code}
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   code: {
     fontFamily: fontsByLanguage.en.title,
     fontSize: 26,
-    letterSpacing: 4,
+    letterSpacing: 8,
     minHeight: 60,
     textAlign: 'center',
   },

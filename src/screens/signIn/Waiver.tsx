@@ -4,6 +4,7 @@ import Button from '../../components/common/Button'
 import Loaded from '../../components/common/Loaded'
 import Prose from '../../components/common/Prose'
 import Screen from '../../components/common/Screen'
+import StateLoadingText from '../../components/common/StateLoadingText'
 import NoteWaiver from '../../components/signIn/NoteWaiver'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
@@ -60,7 +61,7 @@ export default function Waiver({ route }: Props): ReactElement {
           </>
         )
       }>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<StateLoadingText />}>
         {(current) => (
           <>
             <NoteWaiver acceptedAt={user.waiverAcceptedAt} current={accepted} />
