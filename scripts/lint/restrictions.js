@@ -53,7 +53,11 @@ export const hermes = {
 const words = '[value=/[A-Za-z\\u0621-\\u064A]{2}/]'
 const spokenProp = prop(`label title subtitle placeholder message hint description
   accessibilityLabel accessibilityHint aria-label`)
-const notInsets = `:not(${prop('hitSlop pressRetentionOffset edges')} Property)`
+const styleScope = `:matches(CallExpression[callee.name="makeStyles"],
+  CallExpression[callee.object.name="StyleSheet"], ${prop('style .+Style')})`.replace(/\s+/g, ' ')
+const selectElement = (names) => `JSXOpeningElement[name.name=${oneOf(names)}]`
+const containerRole = `${prop('role')}[value.value=${oneOf('dialog group list radiogroup region tablist')}]`
+const unfocusableView = `${selectElement('View Column Inline')}:not(:has(${prop('accessible')}, ${containerRole}))`
 
 export const screens = {
   imports: [
@@ -81,7 +85,17 @@ export const screens = {
     ...ban(
       'Use start and end, so that Arabic mirrors.',
       key('(margin|padding|border|borderTop|borderBottom)(Left|Right).*'),
-      key('left right') + notInsets,
+      `${styleScope} ${key('left right')}`,
+      `:has(> Property[key.name="position"][value.value="absolute"]) > Property[key.name=${oneOf('left right')}]`,
+    ),
+    ...ban('iOS has no live regions. Call useChangeAnnouncement instead.', prop('aria-live')),
+    ...ban(
+      'VoiceOver ignores the label of a View that lacks the `accessible` prop.',
+      `${unfocusableView} > ${prop('aria-label accessibilityLabel')}`,
+    ),
+    ...ban(
+      'React Native ignores aria-label on this component. Use accessibilityLabel.',
+      `${selectElement('ActivityIndicator FlatList ScrollView Svg Switch')} > ${prop('aria-label')}`,
     ),
     ...ban(
       'Words that she reads or hears come from the locales.',
