@@ -48,7 +48,6 @@ const receivedInvite = z.object({
   class: classSummary,
   myBikeNumber: z.int().nullable(),
 })
-export type ReceivedInvite = z.infer<typeof receivedInvite>
 
 const friendCircle = z.object({
   friends: z.array(friend),

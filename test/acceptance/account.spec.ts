@@ -43,7 +43,9 @@ test('the waiver that she accepted stays readable after the studio changes it', 
   openApp,
 }) => {
   const [rider, staff] = await Promise.all([studio.addRider(), studio.addRider({ role: 'staff' })])
-  await staff.call('publishWaiver', { body: { text: 'The second waiver.', textAr: '' } })
+  await staff.call('publishWaiver', {
+    body: { text: 'The second waiver.', textAr: '', replaces: 1 },
+  })
   const page = await openApp(rider)
   await openTab(page, 'Account')
   await tap(page, /New version/)

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { DAY, HOUR } from '@nabda/core/rules/time'
+import fc from 'fast-check'
 import { beforeAll, describe, expect, test } from 'vitest'
 import { createAppStoreCheck } from '../../server/adapters/stores/appStore'
 import { createChain } from '../support/appleChain'
@@ -227,6 +228,35 @@ describe('a refund', () => {
     const { rider, sold } = await sell()
     await send(rider, { ...sold, revocationDate: sold.signedDate })
     expect([(await send(rider, sold)).status, await rider.balance()]).toEqual(['refunded', 0])
+  })
+
+  test('follows the latest notification, whatever the order, repetition or concurrency', async () => {
+    // Index 0 is the purchase. Odd indexes are refunds, and even ones their reversals.
+    const notificationTypes = [
+      'ONE_TIME_CHARGE',
+      'REFUND',
+      'REFUND_REVERSED',
+      'REFUND',
+      'REFUND_REVERSED',
+    ]
+    const batch = fc.array(fc.nat(notificationTypes.length - 1), { minLength: 1, maxLength: 3 })
+    const property = fc.asyncProperty(
+      fc.array(batch, { minLength: 1, maxLength: 4 }),
+      async (batches) => {
+        const { rider, sold } = await sell()
+        for (const indexes of batches) {
+          await Promise.all(indexes.map((index) => notify(notificationTypes[index], sold, index)))
+        }
+        await send(rider, sold)
+        await studio.runJob('followStoreRefunds')
+        const isRefunded = Math.max(...batches.flat()) % 2 === 1
+        expect(await rider.call('readWallet')).toMatchObject({
+          balance: isRefunded ? 0 : 5,
+          orders: [{ status: isRefunded ? 'refunded' : 'paid' }],
+        })
+      },
+    )
+    await fc.assert(property, { seed: 1, numRuns: 20 })
   })
 
   test("made by staff is not the store's to reverse", async () => {

@@ -39,9 +39,14 @@ test('deleting on the web takes a code, shows the loss, and waits for her word',
   expect(html).toContain('You lose 3 credits.')
   await rider.call('readMe')
 
-  for (const _press of [1, 2])
-    expect((await post({ proof })).html).toContain('Your account is deleted')
+  expect((await post({ proof })).html).toContain('Your account is deleted')
   expect(await rider.refusal('readMe')).toBe('401 signed_out')
+})
+
+test('a repeated confirmation gets the same page', async () => {
+  const { proof } = await reachConfirmation((await studio.addRider()).email)
+  await post({ proof })
+  expect((await post({ proof })).html).toContain('Your account is deleted')
 })
 
 test('the confirmation page warns of a pending order', async () => {

@@ -27,8 +27,6 @@ async function issue(name: string, { ca = true, mark, notAfter = '2040', issuer 
   return { certificate, keys }
 }
 
-export type Chain = Awaited<ReturnType<typeof createChain>>
-
 /** A certificate chain with the form of Apple's. Traits spoil one link of it. */
 export async function createChain(given: { root?: Link; middle?: Traits; leaf?: Traits } = {}) {
   const root = given.root ?? (await issue('Test Root', {}))

@@ -7,7 +7,6 @@ import { route } from '../route'
 import { wallet } from '../wallet'
 
 export const deskMethod = z.enum(['cash', 'card_terminal', 'transfer'])
-export type DeskMethod = z.infer<typeof deskMethod>
 
 export const deskSale = z.object({
   productId: id,

@@ -2,6 +2,7 @@ import { bikeFitFields } from '@nabda/core/contract/account'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
+import FieldsBikeFit from '../../components/account/FieldsBikeFit'
 import Button from '../../components/common/Button'
 import FieldCheckbox from '../../components/common/FieldCheckbox'
 import FieldText from '../../components/common/FieldText'
@@ -12,8 +13,6 @@ import Text from '../../components/common/Text'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import { useUser } from '../../redux/session/useUser'
 import { useSaveAndLeave } from './useSaveAndLeave'
-
-const posts = ['saddleHeight', 'saddleDistance', 'handlebarHeight'] as const
 
 // The field's hint gives way to its error, so the error names the range too.
 const fitForm = bikeFitFields.extend({
@@ -46,17 +45,7 @@ export default function BikeFit(): ReactElement {
       />
       <FieldCheckbox control={control} name="ownShoes" label={t('account.fit.ownShoes')} />
       <SectionTitle title={t('account.fit.bike')} />
-      {posts.map((name, index) => (
-        <FieldText
-          key={name}
-          control={control}
-          name={name}
-          kind="code"
-          autoCapitalize="characters"
-          label={t(`account.fit.${name}`)}
-          hint={index === 0 ? t('account.fit.markHint') : undefined}
-        />
-      ))}
+      <FieldsBikeFit control={control} hint={t('account.fit.markHint')} />
       <GuardUnsaved when={form.unsaved} />
     </Screen>
   )

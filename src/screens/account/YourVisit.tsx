@@ -13,11 +13,13 @@ import Screen from '../../components/common/Screen'
 import SectionTitle from '../../components/common/SectionTitle'
 import Text from '../../components/common/Text'
 import { useFormat } from '../../global/hooks/useFormat'
+import { useToast } from '../../global/hooks/useToast'
 import { useReadStudioInfoQuery } from '../../redux/session/endpoints'
 
 export default function YourVisit(): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const toast = useToast()
   const query = useReadStudioInfoQuery()
   return (
     <Screen title={t('account.visit.title')} query={query}>
@@ -38,7 +40,11 @@ export default function YourVisit(): ReactElement {
                     icon={Phone}
                     title={format.phone(studio.phone)}
                     detail={t('account.visit.call')}
-                    onPress={() => Linking.openURL(`tel:${studio.phone}`)}
+                    onPress={() =>
+                      Linking.openURL(`tel:${studio.phone}`).catch(() =>
+                        toast.warn(t('riders.cannotCall')),
+                      )
+                    }
                   />
                 ) : null}
               </View>
