@@ -3,7 +3,8 @@ import type { Role } from '@nabda/core/contract/account'
 import { addMillis, DAY, isBefore } from '@nabda/core/rules/time'
 import { sql } from 'kysely'
 import type { Actor, Call, Context } from '../context'
-import { rowsOf } from '../db/fragments'
+import { batchCalls } from '../db/batch'
+import { rowsOf, toJsonParameter } from '../db/fragments'
 import { transact, type Unit } from '../db/transact'
 import { Refusal } from '../refusal'
 
@@ -25,27 +26,43 @@ export async function openSession({ db, now }: Unit, userId: string): Promise<st
   return token
 }
 
-/** Whose token this is. A session in use is renewed once half of it has run. */
+type Session = Actor & { expiresAt: Date }
+
+async function readSessions(
+  ctx: Context,
+  tokens: readonly string[],
+): Promise<(Session | undefined)[]> {
+  const inputs = tokens.map((token, index) => ({ index, hash: tokenHashOf(token).toString('hex') }))
+  const rows = await rowsOf(
+    ctx.db,
+    sql<Session & { index: number }>`
+      select input.index, session.*
+      from json_to_recordset(${toJsonParameter(inputs)}) input(index int, hash text), lateral (
+        select u.id, u.role, s.id as session_id, s.expires_at
+        from sessions s join users u on u.id = s.user_id
+        where s.token_hash = decode(input.hash, 'hex')
+          and u.deactivated_at is null and u.deleted_at is null
+        limit 1) session`,
+  )
+  return inputs.map(({ index }) => rows.find((row) => row.index === index))
+}
+
+const readSession = batchCalls(readSessions)
+
+/** Returns the user of `token`, and renews a session that is past half of its lifetime. */
 export async function findActor(ctx: Context, token: string): Promise<Actor | null> {
   const now = ctx.clock.now()
-  const [session] = await rowsOf(
-    ctx.db,
-    sql<Actor & { expiresAt: Date }>`
-      select u.id, u.role, s.id as session_id, s.expires_at
-      from sessions s join users u on u.id = s.user_id
-      where s.token_hash = ${tokenHashOf(token)}
-        and u.deactivated_at is null and u.deleted_at is null`,
-  )
+  const session = await readSession(ctx, token)
   if (!session || !isBefore(now, session.expiresAt)) return null
-  const { expiresAt, ...actor } = session
+  const { id, role, sessionId, expiresAt } = session
   if (isBefore(expiresAt, addMillis(now, SESSION_LIFETIME / 2))) {
     await ctx.db
       .updateTable('sessions')
       .set({ expiresAt: addMillis(now, SESSION_LIFETIME) })
-      .where('id', '=', actor.sessionId)
+      .where('id', '=', sessionId)
       .execute()
   }
-  return actor
+  return { id, role, sessionId }
 }
 
 export async function admit(ctx: Context, authorization = '', least: Role): Promise<Actor> {

@@ -5,7 +5,7 @@ import { sql } from 'kysely'
 import { WAIVER_CURRENT } from '../account/queries'
 import { classSummaryJson } from '../classes/queries'
 import { HAS_EVER_PAID, spendableLots } from '../credits/queries'
-import { isActive, rowsOf } from '../db/fragments'
+import { isActive, rowsOf, toJsonParameter } from '../db/fragments'
 import type { Db } from '../db/tables'
 import { found } from '../refusal'
 
@@ -21,16 +21,28 @@ export type EntryFacts = Omit<BookingFacts, 'bike'> & {
 export type SeatFacts = EntryFacts & { bike: Bike }
 
 type Reader = { db: Db; now: Date }
-type Entry = { riderId: string; classId: string }
+type Entry = { riderId: string; classId: string; bikeId?: string }
 
-/** All that the booking rules need to know about one rider and one class, in one round trip. */
-export async function readEntryFacts(
+/**
+ * Reads the inputs of the booking rules for each of `entries`, in one statement. An element is
+ * undefined if its class or rider does not exist.
+ */
+export async function readEntryFactsBatch(
   { db, now }: Reader,
-  { riderId, classId, bikeId }: Entry & { bikeId?: string },
-): Promise<EntryFacts> {
-  const [row] = await rowsOf(
+  entries: Entry[],
+): Promise<(EntryFacts | undefined)[]> {
+  const inputs = entries.map(({ riderId, classId, bikeId }, index) => ({
+    index,
+    riderId,
+    classId,
+    bikeId,
+  }))
+  const rows = await rowsOf(
     db,
-    sql<Omit<EntryFacts, 'session' | 'riderId'>>`
+    sql<Omit<EntryFacts, 'session' | 'riderId'> & { index: number }>`
+      select input.index, facts.*
+      from json_to_recordset(${toJsonParameter(inputs)})
+        input(index int, "riderId" uuid, "classId" uuid, "bikeId" uuid), lateral (
       select ${classSummaryJson} as class, s.cancel_window_hours,
         json_build_object('bookingOpensDays', s.booking_opens_days,
           'maxUpcomingBookings', s.max_upcoming_bookings) as settings,
@@ -47,12 +59,20 @@ export async function readEntryFacts(
             'outUntil', k.out_until, 'taken', exists (
               select from bookings b where b.class_id = c.id and b.bike_id = k.id and ${isActive('b')}))
           from bikes k
-          where k.id = ${bikeId ?? null} and k.room_id = c.room_id and k.retired_at is null) as bike
+          where k.id = input."bikeId" and k.room_id = c.room_id and k.retired_at is null) as bike
       from classes c join instructors i on i.id = c.instructor_id, users u, settings s
-      where c.id = ${classId} and u.id = ${riderId} and u.deleted_at is null`,
+      where c.id = input."classId" and u.id = input."riderId" and u.deleted_at is null
+      limit 1) facts`,
   )
-  const facts = found(row)
-  return { ...facts, riderId, session: { ...facts.class, endsAt: endOf(facts.class) } }
+  return inputs.map(({ index, riderId }) => {
+    const facts = rows.find((row) => row.index === index)
+    return facts && { ...facts, riderId, session: { ...facts.class, endsAt: endOf(facts.class) } }
+  })
+}
+
+export async function readEntryFacts(reader: Reader, entry: Entry): Promise<EntryFacts> {
+  const [facts] = await readEntryFactsBatch(reader, [entry])
+  return found(facts)
 }
 
 export async function readSeatFacts(
@@ -61,22 +81,4 @@ export async function readSeatFacts(
 ): Promise<SeatFacts> {
   const facts = await readEntryFacts(reader, seat)
   return { ...facts, bike: found(facts.bike) }
-}
-
-/**
- * Whether the bike is taken, asked without any lock. A rider with any booking in the class gets
- * false, since her request may be the repeat of one that succeeded.
- */
-export async function isPlainlyTaken(db: Db, seat: Entry & { bikeId: string }): Promise<boolean> {
-  const holders = await rowsOf(
-    db,
-    sql`
-      select from bookings b
-      where b.class_id = ${seat.classId} and b.bike_id = ${seat.bikeId} and ${isActive('b')}
-        and not exists (
-          select from bookings hers
-          where hers.user_id = ${seat.riderId} and hers.ends_at = b.ends_at
-            and hers.class_id = b.class_id)`,
-  )
-  return holders.length > 0
 }

@@ -5,13 +5,16 @@ import { capacityAt } from '@nabda/core/rules/room'
 import { endOfStudioDay, studioInstant, toIso } from '@nabda/core/rules/time'
 import { initialsOf } from '@nabda/core/rules/typing'
 import { LRUCache } from 'lru-cache'
-import type { Call } from '../context'
+import type { Call, Context } from '../context'
+import { batchCalls } from '../db/batch'
+import type { Db } from '../db/tables'
 import { found } from '../refusal'
 import {
   type KnownSeat,
   type Programme,
   readClassTexts,
   readTimetableFacts,
+  type RiderFacts,
   type Selection,
 } from './timetableQueries'
 
@@ -57,30 +60,69 @@ function seatsSeenBy(
   }
 }
 
-async function readTimetable({ db, actor }: Call, selection: Selection): Promise<TimetableClass[]> {
-  const key = JSON.stringify(selection)
-  const known = programmes.get(key)
-  const facts = await readTimetableFacts(db, actor.id, selection, known?.version)
-  const classes = facts.programme ? emptyClasses(facts.programme) : (known?.classes ?? [])
-  if (facts.programme) programmes.set(key, { version: facts.version, classes })
-
-  return classes.map((empty, index) => {
-    const seats = facts.seats[empty.id]
-    return {
-      ...empty,
-      spotsLeft: Math.max(0, empty.capacity - (facts.taken[index] ?? 0)),
-      myWaitlistPosition: facts.positions[empty.id] ?? null,
-      ...(seats && seatsSeenBy(actor.id, seats)),
-    }
+function addRiderFields(
+  classes: TimetableClass[],
+  userId: string,
+  facts: RiderFacts,
+): TimetableClass[] {
+  return classes.map((shared) => {
+    const seats = facts.seats[shared.id]
+    const myWaitlistPosition = facts.positions[shared.id] ?? null
+    if (!seats && !myWaitlistPosition) return shared
+    return { ...shared, ...seatsSeenBy(userId, seats ?? []), myWaitlistPosition }
   })
 }
 
+/** Reads `selection` once, and returns the timetable of each of `userIds` by user id. */
+async function readSelection(
+  db: Db,
+  selection: Selection,
+  userIds: string[],
+): Promise<Map<string, TimetableClass[]>> {
+  const cacheKey = JSON.stringify(selection)
+  const cached = programmes.get(cacheKey)
+  const facts = await readTimetableFacts(db, userIds, selection, cached?.version)
+  const published = facts.programme ? emptyClasses(facts.programme) : (cached?.classes ?? [])
+  if (facts.programme) programmes.set(cacheKey, { version: facts.version, classes: published })
+
+  const classes = published.map((empty, index) => ({
+    ...empty,
+    spotsLeft: Math.max(0, empty.capacity - (facts.taken[index] ?? 0)),
+  }))
+  return new Map(
+    Object.entries(facts.riders).map(([id, rider]) => [id, addRiderFields(classes, id, rider)]),
+  )
+}
+
+type TimetableRequest = { userId: string; selection: Selection }
+
+/** Runs one query for each distinct selection in `requests`. */
+function readTimetables(
+  { db }: Context,
+  requests: TimetableRequest[],
+): Promise<TimetableClass[][]> {
+  const keyed = requests.map((request) => ({ ...request, key: JSON.stringify(request.selection) }))
+  const queries = new Map<string, Promise<Map<string, TimetableClass[]>>>()
+  for (const { key, selection } of keyed) {
+    if (queries.has(key)) continue
+    const userIds = keyed.filter((other) => other.key === key).map(({ userId }) => userId)
+    queries.set(key, readSelection(db, selection, userIds))
+  }
+  return Promise.all(
+    keyed.map(async ({ key, userId }) => found((await queries.get(key))?.get(userId))),
+  )
+}
+
+const readTimetable = batchCalls(readTimetables)
+
 export function listClasses(call: Call, days: DateRange): Promise<TimetableClass[]> {
-  return readTimetable(call, { from: studioInstant(days.from), to: endOfStudioDay(days.to) })
+  const selection = { from: studioInstant(days.from), to: endOfStudioDay(days.to) }
+  return readTimetable(call, { userId: call.actor.id, selection })
 }
 
 export async function readOneClass(call: Call, classId: string): Promise<TimetableClass> {
-  return found((await readTimetable(call, { classId }))[0])
+  const [listed] = await readTimetable(call, { userId: call.actor.id, selection: { classId } })
+  return found(listed)
 }
 
 export async function readClassDetail(call: Call, classId: string): Promise<ClassDetail> {

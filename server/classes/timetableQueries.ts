@@ -1,14 +1,14 @@
 import type { ClassDetail, ClassSummary } from '@nabda/core/contract/classes'
 import type { BikeService } from '@nabda/core/rules/room'
 import { type RawBuilder, sql } from 'kysely'
-import { isActive, rowsOf } from '../db/fragments'
+import { isActive, rowsOf, toJsonParameter } from '../db/fragments'
 import type { Db } from '../db/tables'
 import { found } from '../refusal'
 import { WAITLIST_RANK } from '../waitlist/queries'
 import { classSummaryJson } from './queries'
 
 /** The ids of her accepted friends who share their bookings: the only riders she may see. */
-export function sharingFriendsOf(userId: string): RawBuilder<string[]> {
+export function sharingFriendsOf(userId: string | RawBuilder<string>): RawBuilder<string[]> {
   return sql`array(
     select friend.id from friendships f
     join users friend
@@ -40,6 +40,13 @@ export type KnownSeat = {
   bikeNumber: number
 }
 
+export type RiderFacts = {
+  /** By class id: her own seat, and the seats of friends who share their bookings. */
+  seats: Record<string, KnownSeat[]>
+  /** By class id: her waitlist position. */
+  positions: Record<string, number>
+}
+
 type TimetableFacts = {
   /** Differs whenever a row behind the programme does. */
   version: string
@@ -47,14 +54,13 @@ type TimetableFacts = {
   programme: Programme | null
   /** Bikes taken, in the order of the programme's classes. */
   taken: number[]
-  /** By class: her own seat, and those of friends who share. */
-  seats: Record<string, KnownSeat[]>
-  positions: Record<string, number>
+  /** By user id. */
+  riders: Record<string, RiderFacts>
 }
 
 export async function readTimetableFacts(
   db: Db,
-  userId: string,
+  userIds: string[],
   selection: Selection,
   knownVersion = '',
 ): Promise<TimetableFacts> {
@@ -62,6 +68,7 @@ export async function readTimetableFacts(
     'classId' in selection
       ? sql`id = ${selection.classId}`
       : sql`starts_at between ${selection.from} and ${selection.to} and status <> 'cancelled'`
+  const viewers = userIds.map((id) => ({ id }))
   // xmin is the transaction that last wrote a row, so no write has to remember to mark a change.
   const [facts] = await rowsOf(
     db,
@@ -91,17 +98,19 @@ export async function readTimetableFacts(
         to_json(array(
           select (select count(*) from bookings b where b.class_id = c.id and ${isActive('b')})
           from c order by starts_at, id)) as taken,
-        (select coalesce(json_object_agg(class_id, seats), '{}') from (
-          select b.class_id, json_agg(json_build_object('id', b.id, 'userId', u.id,
-            'firstName', u.first_name, 'lastName', u.last_name,
-            'bikeNumber', (select number from bikes where id = b.bike_id))
-            order by u.first_name, u.id) as seats
-          from users u join bookings b on b.user_id = u.id and ${isActive('b')}
-          where u.id = any(${sharingFriendsOf(userId)} || ${userId}::uuid)
-            and b.ends_at between (select min(ends_at) from c) and (select max(ends_at) from c)
-          group by b.class_id) known) as seats,
-        (select coalesce(json_object_agg(w.class_id, ${sql.raw(WAITLIST_RANK)}), '{}')
-          from waitlist_entries w where w.user_id = ${userId}) as positions
+        (select json_object_agg(viewer.id, json_build_object(
+          'seats', (select coalesce(json_object_agg(class_id, seats), '{}') from (
+            select b.class_id, json_agg(json_build_object('id', b.id, 'userId', u.id,
+              'firstName', u.first_name, 'lastName', u.last_name,
+              'bikeNumber', (select number from bikes where id = b.bike_id))
+              order by u.first_name, u.id) as seats
+            from users u join bookings b on b.user_id = u.id and ${isActive('b')}
+            where u.id = any(${sharingFriendsOf(sql.ref<string>('viewer.id'))} || viewer.id)
+              and b.ends_at between (select min(ends_at) from c) and (select max(ends_at) from c)
+            group by b.class_id) known),
+          'positions', (select coalesce(json_object_agg(w.class_id, ${sql.raw(WAITLIST_RANK)}), '{}')
+            from waitlist_entries w where w.user_id = viewer.id)))
+          from json_to_recordset(${toJsonParameter(viewers)}) viewer(id uuid)) as riders
       from stamp`,
   )
   return found(facts)

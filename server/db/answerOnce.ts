@@ -1,5 +1,6 @@
 import type { Call } from '../context'
 import type { Locks } from './locks'
+import { readStoredReplies, storeReplies } from './storedReplies'
 import { type FindLocks, transact, type Work } from './transact'
 
 /**
@@ -12,30 +13,16 @@ export async function answerOnce<Reply>(
   locks: Locks | FindLocks,
   work: Work<Reply>,
 ): Promise<Reply> {
-  const { actor, requestHash } = call
-  if (!requestHash) return transact(call, locks, work)
+  const key = { userId: call.actor.id, requestHash: call.requestHash }
   try {
     return await transact(call, locks, async (unit) => {
       const reply = await work(unit)
-      await unit.db
-        .insertInto('storedReplies')
-        .values({
-          userId: actor.id,
-          requestHash,
-          reply: JSON.stringify(reply ?? null),
-          createdAt: unit.now,
-        })
-        .execute()
+      await storeReplies(unit, [{ ...key, reply }])
       return reply
     })
   } catch (error) {
-    const first = await call.db
-      .selectFrom('storedReplies')
-      .select('reply')
-      .where('userId', '=', actor.id)
-      .where('requestHash', '=', requestHash)
-      .executeTakeFirst()
-    if (!first) throw error
-    return first.reply as Reply
+    const [stored] = key.requestHash ? await readStoredReplies<Reply>(call.db, [key]) : []
+    if (!stored) throw error
+    return stored.reply
   }
 }

@@ -16,6 +16,14 @@ export function isAnyOf(column: string, ids: readonly string[]): RawBuilder<bool
   return sql`${sql.ref(column)} = any(${ids}::uuid[])`
 }
 
+/**
+ * Input for `json_to_recordset`. Its row estimate is constant, so PostgreSQL caches one plan for
+ * every batch size. Join it with `lateral (… limit 1)` to keep each lookup an index scan.
+ */
+export function toJsonParameter(rows: readonly object[]): RawBuilder<unknown> {
+  return sql`${JSON.stringify(rows)}::json`
+}
+
 export async function rowsOf<Row>(db: Db, statement: RawBuilder<Row>): Promise<Row[]> {
   return (await statement.execute(db)).rows
 }

@@ -1,0 +1,41 @@
+import async from 'async'
+import type { Context } from '../context'
+import type { Db } from './tables'
+
+const MAX_BATCH_SIZE = 128
+const MAX_CONCURRENT_BATCHES = 2
+
+/** Returns one output for each input, in order. */
+type RunBatch<Input, Output> = (ctx: Context, inputs: Input[]) => Promise<Output[]>
+
+type Task<Input, Output> = { input: Input; resolve: (output: Promise<Output>) => void }
+
+function createQueue<Input, Output>(
+  ctx: Context,
+  runBatch: RunBatch<Input, Output>,
+): async.QueueObject<Task<Input, Output>> {
+  async function runTasks(tasks: Task<Input, Output>[]): Promise<void> {
+    const inputs = tasks.map((task) => task.input)
+    const batch = runBatch(ctx, inputs)
+    for (const [index, task] of tasks.entries()) {
+      task.resolve(batch.then((outputs) => outputs[index] as Output))
+    }
+    await Promise.allSettled([batch])
+  }
+  return async.cargoQueue(async.asyncify(runTasks), MAX_CONCURRENT_BATCHES, MAX_BATCH_SIZE)
+}
+
+/**
+ * Combines concurrent calls into one `runBatch` call. An idle server runs batches of one without
+ * delay. On a busy one, calls queue behind the running batches and then share their round trips.
+ */
+export function batchCalls<Input, Output>(
+  runBatch: RunBatch<Input, Output>,
+): (ctx: Context, input: Input) => Promise<Output> {
+  const queues = new WeakMap<Db, async.QueueObject<Task<Input, Output>>>()
+  return (ctx, input) => {
+    const queue = queues.get(ctx.db) ?? createQueue(ctx, runBatch)
+    queues.set(ctx.db, queue)
+    return new Promise((resolve) => void queue.push({ input, resolve }))
+  }
+}
