@@ -1,4 +1,5 @@
 import type { Language } from '@nabda/core/contract/account'
+import { preventDateTimeWrapping } from '@nabda/core/format/lineBreaks'
 import { embed } from '@nabda/core/format/text'
 import Mustache from 'mustache'
 import { textIn } from '../text/translate'
@@ -34,6 +35,10 @@ export function layOutLetter(letter: Letter, language: Language): MailContent {
   return {
     subject: letter.subject,
     text: Mustache.render(textTemplate, view, {}, { escape: String }),
-    html: Mustache.render(htmlTemplate, view),
+    html: Mustache.render(htmlTemplate, {
+      ...view,
+      heading: preventDateTimeWrapping(letter.heading),
+      paragraphs: letter.paragraphs.map(preventDateTimeWrapping),
+    }),
   }
 }
