@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
 import { expect, test } from '../support/app'
 import { addBookedRider, cancelClass, rescheduleClass } from '../support/liveSteps'
-import { readSetting, savedOnPhone, setOffline, tap } from '../support/phone'
+import { openTab, readSetting, savedOnPhone, setOffline, tap } from '../support/phone'
 import { bike, classCard, openMap } from '../support/rideSteps'
 
 function expectCalendarEntries(page: Page) {
@@ -80,6 +80,20 @@ test('the entry is removed when the studio cancels the class', async ({ studio, 
   const page = await openApp(rider)
   await addToCalendar(page)
   await cancelClass(studio, session)
+  await expectCalendarEntries(page).toEqual([])
+})
+
+test('the entry is removed when the account is deleted', async ({ studio, openApp }) => {
+  const { rider } = await addBookedRider(studio)
+  const page = await openApp(rider)
+  await addToCalendar(page)
+  await tap(page, 'Back')
+  await openTab(page, 'Account')
+
+  await tap(page, 'Delete account')
+  await tap(page, 'Delete my account')
+  await tap(page, 'Delete for good')
+
   await expectCalendarEntries(page).toEqual([])
 })
 

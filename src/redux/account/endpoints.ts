@@ -2,7 +2,7 @@ import { api } from '../api/api'
 import { read, write } from '../api/endpoints'
 import { download } from '../api/fileEndpoints'
 
-const accountApi = api.injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     listBikeChoices: read(build, 'listBikeChoices', { tags: ['Studio', 'Rooms'], offline: true }),
     readAcceptedWaiver: read(build, 'readAcceptedWaiver', { tags: ['Me'], offline: true }),

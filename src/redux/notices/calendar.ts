@@ -71,3 +71,16 @@ export function followBookings(lists: BookingLists, write: EntryWriter): AppThun
       }
     })
 }
+
+/** For account deletion, which cancels every future booking and leaves no session to refetch with. */
+export function removeFutureEntries(): AppThunk<Promise<void>> {
+  return (_, getState, { services: { calendar } }) => {
+    // Read synchronously, because the sign-out that follows resets `calendarLinks`.
+    const now = Date.now() + selectClockOffset(getState())
+    const links = getState().notices.calendarLinks.filter(({ startsAt }) => isBefore(now, startsAt))
+    return runSerially(calendar, async () => {
+      if (links.length === 0 || !(await calendar.requestPermission())) return
+      for (const { entryId } of links) await calendar.remove(entryId)
+    })
+  }
+}
