@@ -1,7 +1,7 @@
 import { api } from '../api/api'
 import { read, readPages, write } from '../api/endpoints'
 
-export const noticesApi = api.injectEndpoints({
+const noticesApi = api.injectEndpoints({
   endpoints: (build) => ({
     latestNotices: read(build, 'listNotices', { tags: ['Notices'], offline: true }),
     inbox: readPages(build, 'listNotices', {
