@@ -53,10 +53,14 @@ export async function startStudio(options: StudioOptions = {}) {
   const log = createLog('info', { write: (line) => void logs.push(line) })
   const stops: (() => Promise<void>)[] = []
 
-  /** One more server on the same database, sharing nothing else with the first. */
-  async function addServer() {
+  /** Starts another server, which shares only the database unless `overrides` names another. */
+  async function addServer(overrides: { DATABASE_URL?: string } = {}) {
     const standIns = { clock, receiptChecks: createStandInChecks(), ...options.adapters }
-    const ctx = await openContext(env, { ...productionAdapters(env), ...standIns }, log)
+    const ctx = await openContext(
+      { ...env, ...overrides },
+      { ...productionAdapters(env), ...standIns },
+      log,
+    )
     const app = await buildApp(ctx)
     const url = await app.listen({ host: '127.0.0.1', port: Number(options.env?.PORT ?? 0) })
     const worker = options.worker ? await startWorker(ctx) : null
