@@ -104,3 +104,30 @@ test('a cached waitlist entry is hidden once its deadline has passed', async () 
   resumeApp()
   await expect.element(page.getByText("You're not on a waitlist")).toBeVisible()
 })
+
+test('when the target class of a move fills up, she returns to choose another', async () => {
+  const rider = studio.addRider({ credits: 1 })
+  rider.book(studio.addClass())
+  const target = studio.addClass({ type: 'Rhythm', inHours: 50, bikes: 1 })
+  await openBookings(rider)
+  await getButton('Move').click()
+  await getButton(/^Move here: Rhythm/).click()
+  await getButton(/^Bike 1, front/).click()
+  studio.addRider({ credits: 1 }).book(target)
+  await getButton('Confirm').click()
+  await getButton('Find another class').click()
+
+  await expect.element(page.getByRole('heading', { name: 'Move to' })).toBeVisible()
+})
+
+test('an ended class shows no availability', async () => {
+  const rider = studio.addRider({ credits: 1 })
+  rider.book(studio.addClass({ inHours: 1 }))
+  studio.clock.advance(2 * HOUR)
+  await openBookings(rider)
+  await getTab('Past').click()
+  await getButton(/Climb with Maya/).click()
+
+  await expect.element(page.getByText('This class has ended')).toBeVisible()
+  await expect.element(page.getByText('bikes left')).not.toBeInTheDocument()
+})

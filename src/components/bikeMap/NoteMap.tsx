@@ -11,7 +11,8 @@ type Props = { text: string; tone: Tone }
 /** Takes the summary's place, at its height, when something is in her way. */
 export default function NoteMap({ text, tone }: Props): ReactElement {
   const styles = useStyles()
-  useAnnouncement(text)
+  // `Note` announces the danger tone itself.
+  useAnnouncement(tone === 'danger' ? null : text)
   return (
     <View style={styles.place}>
       <Note text={text} tone={tone} icon={tone === 'neutral' ? undefined : TriangleAlert} />

@@ -11,7 +11,12 @@ export default function RoomLoading(): ReactElement {
   const styles = useStyles()
   return (
     <View style={styles.floor}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} size="large" />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        color={colors.quiet}
+        size="large"
+      />
     </View>
   )
 }

@@ -26,7 +26,12 @@ export default function DiscNumber({
   const color = bikeLooks[look].text
   const captionSize = Math.round(size / 14) + (language === 'ar' ? 7 : 5)
   return (
-    <View role="img" aria-label={label} aria-hidden={!label} style={discStyle(look, size, colors)}>
+    <View
+      accessible={Boolean(label)}
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      style={discStyle(look, size, colors)}>
       <Text
         fixed
         variant="overline"

@@ -30,7 +30,7 @@ export default function HeroConfirmed({ booking }: Props): ReactElement {
   return (
     <View style={styles.hero}>
       <Animated.View style={[styles.wave, styles.outer, { transform: [{ scale }] }]}>
-        <View accessible style={styles.wave}>
+        <View style={styles.wave}>
           <DiscNumber
             look="accent"
             size={112}

@@ -47,9 +47,13 @@ export default memo(function RoomBike(props: Props): ReactElement {
     <Pressable
       role={onPress ? 'button' : 'img'}
       aria-label={label}
-      disabled={disabled || !onPress}
+      disabled={onPress && disabled}
       onPress={() => onPress?.(id)}
-      style={({ pressed }) => [styles.cell, getFrameStyle(props), pressed && styles.pressed]}>
+      style={({ pressed }) => [
+        styles.cell,
+        getFrameStyle(props),
+        pressed && onPress && styles.pressed,
+      ]}>
       <View aria-hidden>
         {selected ? <View style={[styles.ring, { borderRadius: diameter }]} /> : null}
         <View style={discStyle(look, diameter, colors)}>

@@ -47,6 +47,16 @@ export default function ClassDetail({
 
   const { capacity, durationMin, myBooking, spotsLeft: free, startsAt } = session
   const standing = standingWith(session, now)
+  const isUpcoming = standing !== 'cancelled' && isBefore(now, startsAt)
+  const figures = [
+    {
+      value: format.number(durationMin),
+      label: t('classes.detail.minutes', { count: durationMin }),
+    },
+    { value: t('classes.detail.freeOf', { free, capacity }), label: t('classes.detail.bikesLeft') },
+    // A move keeps its payment, so it has no price.
+    ...(moveBookingId ? [] : [{ value: format.number(1), label: t('classes.detail.credit') }]),
+  ]
   return (
     <Screen
       query={query}
@@ -58,22 +68,12 @@ export default function ClassDetail({
           <Text role="heading" variant={cramped ? 'title' : 'display'}>
             {format.pick(session, 'type')}
           </Text>
+          {!isUpcoming && <Text color="quiet">{t('common.minutes', { count: durationMin })}</Text>}
         </>
       }
-      figures={[
-        {
-          value: format.number(durationMin),
-          label: t('classes.detail.minutes', { count: durationMin }),
-        },
-        {
-          value: t('classes.detail.freeOf', { free, capacity }),
-          label: t('classes.detail.bikesLeft'),
-        },
-        { value: format.number(1), label: t('classes.detail.credit') },
-      ]}
+      figures={isUpcoming ? figures : undefined}
       footer={
-        standing !== 'cancelled' &&
-        isBefore(now, startsAt) && (
+        isUpcoming && (
           <ButtonGroup>
             <Button
               variant="outlined"

@@ -17,7 +17,7 @@ export default function Classes(): ReactElement {
   const timetable = useTimetable()
   const wallet = useReadWalletQuery().data
   const unread = useNoticesBadge()
-  const inbox = t('classes.inbox')
+  const inbox = t('notices.inbox.title')
   useResumeBooking()
   return (
     <Screen

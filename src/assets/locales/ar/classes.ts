@@ -7,7 +7,6 @@ export default {
   map,
   room,
   title: 'الحصص',
-  inbox: 'الإشعارات',
   pill: { member: 'عضوية', trial: 'حصة مجانية', spoken: 'المحفظة: {{balance}}' },
   days: 'الأيام',
   ridingDay: '{{day}}، لديكِ حجز',

@@ -50,6 +50,7 @@ export default {
   confirm: 'تأكيد',
   useTrial: 'استخدمي الحصة المجانية',
   viewBookings: 'عرض حجوزاتي',
+  contactStudio: 'تواصلي مع الاستوديو',
   findAnother: 'اختاري حصة أخرى',
   list: { open: 'عرض قائمة الدراجات المتاحة', title: 'الدراجات المتاحة', favourite: 'مفضّلة' },
   waiverRequired: 'وافقي على إقرار المسؤولية أولًا، ثم أكّدي دراجتكِ.',

@@ -5,7 +5,6 @@ export default {
   map,
   room,
   title: 'Classes',
-  inbox: 'Notices',
   pill: { member: 'Member', trial: 'Free trial', spoken: 'Wallet: {{balance}}' },
   days: 'Days',
   ridingDay: '{{day}}, you have a booking',

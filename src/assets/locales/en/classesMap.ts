@@ -47,6 +47,7 @@ export default {
   confirm: 'Confirm',
   useTrial: 'Use free trial',
   viewBookings: 'View my bookings',
+  contactStudio: 'Contact the studio',
   findAnother: 'Find another class',
   list: { open: 'List the free bikes', title: 'Free bikes', favourite: 'Favourite' },
   waiverRequired: 'Accept the waiver first, then confirm your bike.',

@@ -4,10 +4,10 @@ import Button from '../../../components/common/Button'
 import { useAppNavigation, useOpenTab } from '../../../global/hooks/useAppNavigation'
 import type { Obstacle } from './useObstacle'
 
-type Props = { obstacle: Obstacle }
+type Props = { obstacle: Obstacle | 'class_full'; isMoving: boolean }
 
 /** Replaces Confirm when no bike can be booked, and opens the screen that resolves `obstacle`. */
-export default function ButtonObstacle({ obstacle }: Props): ReactElement {
+export default function ButtonObstacle({ obstacle, isMoving }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const openTab = useOpenTab()
@@ -25,7 +25,19 @@ export default function ButtonObstacle({ obstacle }: Props): ReactElement {
           onPress={() => openTab('Bookings', { list: 'upcoming' })}
         />
       )
+    case 'under_age':
+      return (
+        <Button
+          label={t('classes.map.contactStudio')}
+          onPress={() => navigation.navigate('YourVisit')}
+        />
+      )
     default:
-      return <Button label={t('classes.map.findAnother')} onPress={() => openTab('Classes')} />
+      return (
+        <Button
+          label={t('classes.map.findAnother')}
+          onPress={() => (isMoving ? navigation.goBack() : openTab('Classes'))}
+        />
+      )
   }
 }

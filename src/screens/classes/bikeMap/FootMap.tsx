@@ -63,8 +63,10 @@ export default function FootMap(props: Props): ReactElement {
       return <Button label={t('common.retry')} busy={sending} onPress={() => confirm(unanswered)} />
     if (isFull && purpose.kind === 'book')
       return <ButtonStanding standing={standing} onPress={() => act(map.class, standing)} />
+    const isMoving = purpose.kind === 'move'
+    if (isFull) return <ButtonObstacle obstacle="class_full" isMoving={isMoving} />
     if (obstacle && obstacle !== 'bike_taken' && obstacle !== 'bike_out_of_service')
-      return <ButtonObstacle obstacle={obstacle} />
+      return <ButtonObstacle obstacle={obstacle} isMoving={isMoving} />
     const isNew = purpose.kind === 'book'
     // Back from the Shop, the map needs a moment to hear of her new credit.
     const mayHavePaid = isNew && !map.payment && !map.trialAvailable && refreshing
