@@ -1,6 +1,7 @@
 import { expect, test } from '../support/app'
 import { openTab, setOffline, tap } from '../support/phone'
 import { shoot } from '../support/shoot'
+import { addProducts, report } from '../support/shop'
 import { addVirtualAuthenticator } from '../support/virtualAuthenticator'
 
 test('her account', async ({ studio, openApp }) => {
@@ -14,6 +15,7 @@ test('her account', async ({ studio, openApp }) => {
     favouriteBikeIds,
   })
   await rider.book(session)
+  await report(rider, (await addProducts(studio)).five, 'pending')
   await studio.db
     .updateTable('settings')
     .set({
@@ -40,6 +42,9 @@ test('her account', async ({ studio, openApp }) => {
     await shoot(page, `account-${scene}`)
     await tap(page, 'Back')
   }
+  await tap(page, /^Language/)
+  await shoot(page, 'account-language')
+  await tap(page, 'Close')
   await tap(page, 'Sign out')
   await shoot(page, 'account-sign-out')
   await tap(page, 'Close')
@@ -48,17 +53,25 @@ test('her account', async ({ studio, openApp }) => {
   await shoot(page, 'account-delete-confirm')
 })
 
-test('her passkeys', async ({ studio, openApp }) => {
+test('a new rider’s account and passkeys', async ({ studio, openApp }) => {
   const page = await openApp(await studio.addRider())
   await addVirtualAuthenticator(page)
   await openTab(page, 'Account')
+  await tap(page, 'Favourite bikes')
+  await expect(page.getByText('No bikes yet')).toBeVisible()
+  await shoot(page, 'account-favourites-empty')
+  await tap(page, 'Back')
+  await expect(page.getByText('First ride free').last()).toBeVisible()
   await setOffline(page, true)
+  await shoot(page, 'account-offline')
   await tap(page, 'Passkeys')
   await shoot(page, 'account-passkeys-offline')
   await setOffline(page, false)
   await expect(page.getByText('Sign in without a code')).toBeVisible()
   await shoot(page, 'account-passkeys-empty')
   await tap(page, 'Add a passkey')
+  await expect(page.getByText('Not used yet')).toBeVisible()
+  await shoot(page, 'account-passkeys')
   await tap(page, /^Remove, Passkey/)
   await shoot(page, 'account-passkeys-remove')
 })

@@ -1,8 +1,8 @@
 import { DAY } from '@nabda/core/rules/time'
 import { test } from '../support/app'
-import { tap } from '../support/phone'
+import { setOffline, tap } from '../support/phone'
 import { shoot } from '../support/shoot'
-import { addProducts, buy, refund } from '../support/shop'
+import { addProducts, buy, refund, report } from '../support/shop'
 import { openCreditsOf, openProducts } from '../support/shopSteps'
 
 test('products', async ({ studio, openApp }) => {
@@ -47,4 +47,30 @@ test('selling and refunding', async ({ studio, openApp }) => {
   await shoot(page, 'sales-desk')
   await tap(page, 'Record sale')
   await shoot(page, 'sales-desk-confirm')
+})
+
+test('a rider with no orders, in a studio with no products', async ({ studio, openApp }) => {
+  await studio.addRider({ firstName: 'Hessa', lastName: 'Al-Kuwari' })
+  const page = await openApp(await studio.addRider({ role: 'staff' }))
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, /^Purchases and refunds/)
+  await page.getByText('No purchases yet').waitFor()
+  await shoot(page, 'sales-orders-empty')
+  await tap(page, 'Record a sale')
+  await page.getByText('Nothing to sell yet').waitFor()
+  await shoot(page, 'sales-desk-empty')
+})
+
+test('selling to a member with a pending order, offline', async ({ studio, openApp }) => {
+  const { five, monthly } = await addProducts(studio)
+  const rider = await studio.addRider({ firstName: 'Hessa', lastName: 'Al-Kuwari' })
+  await buy(rider, monthly)
+  await report(rider, five, 'pending')
+  const page = await openApp(await studio.addRider({ role: 'staff' }))
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, 'Sell rides')
+  await page.getByRole('radio', { name: /^Monthly membership/ }).click()
+  await page.getByText('after her present one ends on 6 Feb 2027').waitFor()
+  await setOffline(page, true)
+  await shoot(page, 'sales-desk-offline')
 })

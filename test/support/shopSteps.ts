@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { findRider, openFromStudio } from './deskScreens'
 import { openTab, tap } from './phone'
 
-export async function openFromAccount(page: Page, screen: 'Shop' | 'Wallet') {
+export async function openFromAccount(page: Page, screen: string) {
   await openTab(page, 'Account')
   await tap(page, new RegExp(`^${screen}`))
 }
