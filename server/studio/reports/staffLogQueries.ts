@@ -27,7 +27,10 @@ function selectAccountJson(idColumn: string): RawBuilder<unknown> {
   )
 }
 
-/** Merges the newest rows of each action, so a rare category never scans past the check-ins. */
+/**
+ * Merges the newest rows of each action from the `staff_log_action` index. The action is matched as
+ * a range because, given an equality, the planner scans the whole primary key for a rare action.
+ */
 export async function listStaffLog(
   db: Db,
   { category, after = Number.MAX_SAFE_INTEGER }: ParsedInput<'listStaffLog'>['query'],
@@ -43,8 +46,9 @@ export async function listStaffLog(
         ${CLASS_JSON} as class, coalesce(log.subject, '') as subject,
         coalesce(${ARABIC_SUBJECT}, '') as subject_ar, log.amount, log.note
       from unnest(${actions}::text[]) as selected(action) cross join lateral (
-        select * from staff_log where action = selected.action and id < ${after}
-        order by id desc limit ${PAGE_SIZE + 1}) log
+        select * from staff_log
+        where action >= selected.action and (action, id) < (selected.action, ${after})
+        order by action desc, id desc limit ${PAGE_SIZE + 1}) log
       order by log.id desc limit ${PAGE_SIZE + 1}`,
   )
   const entries = rows.slice(0, PAGE_SIZE)

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useChangeAnnouncement } from '../../global/hooks/useAnnouncement'
 import { useFormat } from '../../global/hooks/useFormat'
 import ButtonIcon from '../common/ButtonIcon'
 import Inline from '../common/Inline'
@@ -23,14 +24,16 @@ export default function ChartSeries({ points, interval }: Props): ReactElement |
   const values = points.map((point) => point.value)
   const [selectedIndex, setSelectedIndex] = useState(values.lastIndexOf(Math.max(...values)))
   const [first, selected, last] = [points[0], points[selectedIndex], points.at(-1)]
+  const bucketLabel = selected && formatBucket(selected, interval, format)
+  useChangeAnnouncement(format.join(bucketLabel, selected?.valueLabel))
   if (!first || !selected || !last) return null
   return (
     <View style={styles.chart}>
       <View style={styles.toolbar}>
-        <View accessible aria-live="polite" testID="chart-readout" style={styles.readout}>
+        <View accessible testID="chart-readout" style={styles.readout}>
           <Text variant="subheading">{selected.valueLabel}</Text>
           <Text variant="caption" color="quiet">
-            {formatBucket(selected, interval, format)}
+            {bucketLabel}
           </Text>
         </View>
         <ButtonIcon
