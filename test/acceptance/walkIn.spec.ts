@@ -48,7 +48,7 @@ test('a walk-in becomes bookable when she accepts the waiver', async ({ studio, 
   const page = await openApp(desk)
   await openRoster(page)
   await startWalkIn(page)
-  await expect(shown(page, 'Only she can accept the waiver')).toBeVisible()
+  await expect(shown(page, 'not accepted the current waiver')).toBeVisible()
 
   await noor.call('acceptWaiver', { body: { version: 1 } })
 

@@ -23,7 +23,7 @@ test('opening a studio', async ({ studio, openApp }) => {
   await page.getByText('Open your studio').waitFor()
   await shoot(page, 'studio-opening')
   for (const [menu, text, name] of [
-    ['Schedule', 'No classes in this week', 'schedule'],
+    ['Schedule', 'No classes this week', 'schedule'],
     ['Rooms and bikes', 'No room yet', 'rooms'],
     ['Instructors', 'No instructors yet', 'instructors'],
   ]) {

@@ -43,7 +43,6 @@ const settingChanges = z
     privacyTextAr: documentFields.shape.textAr,
   })
   .partial()
-export type SettingChanges = z.output<typeof settingChanges>
 
 export const settingsRoutes = {
   changeSettings: route({

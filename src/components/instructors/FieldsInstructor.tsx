@@ -21,7 +21,13 @@ export default function FieldsInstructor({ control }: Props): ReactElement {
         label={t('instructors.form.name')}
         hint={t('instructors.form.nameHint')}
       />
-      <FieldText multiline control={control} name="bio" label={t('instructors.form.bio')} />
+      <FieldText
+        multiline
+        control={control}
+        name="bio"
+        direction="ltr"
+        label={t('instructors.form.bio')}
+      />
       <FieldText
         control={control}
         name="nameAr"

@@ -1,6 +1,7 @@
 import type { WalkInCheck } from '@nabda/core/contract/studio/roster'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useChangeAnnouncement } from '../../global/hooks/useAnnouncement'
 import Button from '../common/Button'
 import ButtonGroup from '../common/ButtonGroup'
 import Inline from '../common/Inline'
@@ -18,12 +19,12 @@ export default function ButtonsWalkIn({ check, bikeNumber, onBook, onSell }: Pro
   const { t } = useTranslation()
   const { paidWith, trialAvailable, balance } = check
   const payment = paidWith ?? (trialAvailable ? 'trial' : 'nothing')
+  const bikeLabel = t('common.bike', { number: bikeNumber })
+  useChangeAnnouncement(bikeLabel)
   return (
     <>
       <Inline spread>
-        <Text aria-live="polite" variant="heading">
-          {t('common.bike', { number: bikeNumber })}
-        </Text>
+        <Text variant="heading">{bikeLabel}</Text>
         <Text variant="small">
           {t(`roster.walkIn.pays.${payment}`, { remaining: balance - 1 })}
         </Text>

@@ -18,9 +18,12 @@ type Props = { roster: Roster; now: number; desk: DeskActions }
 /** Earlier than this before the start, a tap on a rider opens her details and marks nothing. */
 const TAP_CHECK_IN_LEAD_MS = 2 * HOUR
 
+/** Below this height in points, the hint would push the map into panning. */
+const HINT_MIN_HEIGHT = 700
+
 export default function FloorRoster({ roster, now, desk }: Props): ReactElement {
   const { t } = useTranslation()
-  const { cramped } = useLayout()
+  const { cramped, height } = useLayout()
   const nameOf = useRiderName()
   const online = useOnline()
   const bookable = takesWalkIns(roster, now)
@@ -61,7 +64,7 @@ export default function FloorRoster({ roster, now, desk }: Props): ReactElement 
         ]}
       />
       <FloorClass floor={roster} dress={dress} onPressBike={handleBikePress} />
-      {!cramped && (
+      {!cramped && height >= HINT_MIN_HEIGHT && (
         <Text variant="caption" color="quiet" align="center">
           {t(tapChecksIn ? 'roster.room.checkInHint' : 'roster.room.detailsHint')}
         </Text>

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useChangeAnnouncement } from '../../global/hooks/useAnnouncement'
 import { useFormat } from '../../global/hooks/useFormat'
 import ButtonIcon from '../common/ButtonIcon'
 import Text from '../common/Text'
@@ -17,6 +18,8 @@ export default function BarWeek({ date, detail, onChange }: Props): ReactElement
   const { t } = useTranslation()
   const format = useFormat()
   const { from, to } = weekOf(date)
+  const weekLabel = t('schedule.span', { from: format.dayMonth(from), to: format.dayMonth(to) })
+  useChangeAnnouncement(weekLabel)
   return (
     <View style={styles.bar}>
       <ButtonIcon
@@ -26,9 +29,9 @@ export default function BarWeek({ date, detail, onChange }: Props): ReactElement
         label={t('schedule.previousWeek')}
         onPress={() => onChange(addStudioDays(from, -WEEK_DAYS))}
       />
-      <View accessible aria-live="polite" style={styles.words}>
+      <View accessible style={styles.words}>
         <Text variant="subheading" align="center">
-          {t('schedule.span', { from: format.dayMonth(from), to: format.dayMonth(to) })}
+          {weekLabel}
         </Text>
         {detail ? (
           <Text variant="caption" color="quiet" align="center">

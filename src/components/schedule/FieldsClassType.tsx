@@ -55,6 +55,7 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
             multiline
             control={control}
             name="description"
+            direction="ltr"
             label={t('schedule.form.description')}
           />
           <FieldText

@@ -16,22 +16,20 @@ type Props = {
 export default function MeterSeats({ session, children }: Props): ReactElement {
   const { booked, capacity, checkedIn, waiting, status } = session
   const { t } = useTranslation()
-  if (status === 'cancelled') {
-    return (
-      <Text variant="caption" weight="medium" color="danger">
-        {t('schedule.cancelled')}
-      </Text>
-    )
-  }
+  const isCancelled = status === 'cancelled'
+  const countLabel = t(children ? 'schedule.booked' : 'schedule.bookedOf', { booked, capacity })
   return (
     <View style={styles.meter}>
       <Inline spread gap={4}>
         {children}
-        <Text variant={children ? 'caption' : 'label'} weight="medium">
-          {t(children ? 'schedule.booked' : 'schedule.bookedOf', { booked, capacity })}
+        <Text
+          variant={children ? 'caption' : 'label'}
+          weight="medium"
+          color={isCancelled ? 'danger' : 'ink'}>
+          {isCancelled ? t('schedule.cancelled') : countLabel}
         </Text>
       </Inline>
-      <View aria-hidden>
+      <View aria-hidden style={isCancelled && styles.invisible}>
         <ProgressBar progress={booked / capacity} label={t('studio.figures.booked')} />
       </View>
       {checkedIn > 0 && (
@@ -48,4 +46,8 @@ export default function MeterSeats({ session, children }: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ meter: { gap: 4 } })
+const styles = StyleSheet.create({
+  meter: { gap: 4 },
+  // A cancelled class keeps the bar's height, so that the rows of the week grid stay aligned.
+  invisible: { opacity: 0 },
+})

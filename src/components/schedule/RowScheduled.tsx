@@ -12,16 +12,20 @@ import MeterSeats from './MeterSeats'
 
 type Props = { session: ScheduledClass; showRoom: boolean; onPress: () => void }
 
+/** Below this width in points, the avatar would make the time and duration wrap. */
+const AVATAR_MIN_WIDTH = 360
+
 export default function RowScheduled({ session, showRoom, onPress }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
-  const { cramped } = useLayout()
+  const { cramped, width, textScale } = useLayout()
   const instructor = format.pick(session.instructor, 'name')
+  const showAvatar = width / textScale >= AVATAR_MIN_WIDTH
   const color = session.status === 'scheduled' ? 'ink' : 'quiet'
   return (
     <Touch onPress={onPress} style={[styles.row, !cramped && styles.line]}>
-      {!cramped && <Avatar name={instructor} photoUrl={session.instructor.photoUrl} size={44} />}
+      {showAvatar && <Avatar name={instructor} photoUrl={session.instructor.photoUrl} size={44} />}
       <View style={!cramped && styles.words}>
         <Text variant="label" color={color}>
           {format.join(

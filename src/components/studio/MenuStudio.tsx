@@ -51,7 +51,7 @@ export default function MenuStudio({ menu, onOpen }: Props): ReactElement {
           <Touch
             key={screen}
             onPress={() => onOpen(screen)}
-            style={[styles.tile, cramped ? styles.line : styles.share]}>
+            style={[styles.tile, cramped ? styles.horizontalTile : styles.share]}>
             <Icon icon={icon} size={22} />
             <Text variant="label" align="center">
               {t(`studio.menu.${screen}`)}
@@ -79,6 +79,7 @@ export default function MenuStudio({ menu, onOpen }: Props): ReactElement {
 const useStyles = makeStyles(({ colors, margin, radius }) => ({
   tiles: { gap: 8, paddingHorizontal: margin, paddingTop: 16 },
   line: { flexDirection: 'row' },
+  horizontalTile: { flexDirection: 'row', gap: 12, paddingHorizontal: 16 },
   share: { flex: 1 },
   tile: {
     alignItems: 'center',

@@ -1,6 +1,6 @@
 export default {
   title: 'Riders',
-  search: 'Name, e-mail or phone',
+  search: 'Name, e-mail, phone',
   groups: { all: 'Everyone', team: 'Team', deactivated: 'Deactivated' },
   noMatch: {
     title: 'Nobody matches',

@@ -145,7 +145,7 @@ export default {
     profile_incomplete:
       'Her profile is not finished. Ask her to open Nabda on her own phone, sign in, fill it in and accept the waiver.',
     waiver_required:
-      'Only she can accept the waiver. Ask her to open Nabda on her own phone, then Account, then Waiver.',
+      'She has not accepted the current waiver, and only she can. Ask her to open Nabda on her own phone, then Account, then Waiver.',
     under_age: 'By her date of birth she is under 16. If it is wrong, correct it in her profile.',
     account_deactivated: 'Her account is deactivated. Her profile says why.',
     class_cancelled: 'This class is cancelled.',
