@@ -45,6 +45,8 @@ describe('the same list', () => {
     ['with ="…" cells', wrapCells('="$&"')],
     ['with quoted ="…" cells', wrapCells('"=""$&"""')],
     ['with a filter named Email above it', `Filter,Email\n\n${PLAIN_TEXT}`],
+    ['with cells padded by NUL', PLAIN_TEXT.replaceAll('Sample', 'Sample\0\0')],
+    ['with a note in an unused column', `${PLAIN_TEXT.replace('\n', ',Notes\n')},,,,,,Checked`],
     ['with a totals row', `${PLAIN_TEXT}Total,,,,14,\n`],
     ['with an Arabic totals row', `${PLAIN_TEXT},,الإجمالي,,١٤,\n`],
     ['with its header repeated', PLAIN_TEXT + PLAIN_TEXT.split('\n')[0]],

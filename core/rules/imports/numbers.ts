@@ -10,6 +10,7 @@ export function parseInteger(cell: string): number | null {
     .replace(UNIT_SUFFIX, '')
     .replace(/^[−–]/, '-')
     .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^(.*)-$/, '-$1')
   const isGrouped = /^-?\d{1,3}(( \d{3})+|([.,]\d{3}){2,}|[.,]999)$/.test(text)
   if (isGrouped) return Number(text.replace(/[ .,]/g, ''))
   if (/^-?[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return null

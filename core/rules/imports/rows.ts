@@ -36,6 +36,8 @@ export type ParsedRow = PersonName & {
   problems: ImportProblem[]
 }
 
+// Longer than any valid value. It bounds the time that the patterns spend on one cell.
+const MAX_VALUE_LENGTH = 300
 const MAX_VISIT_COUNT = 100_000
 const NO_MEMBERSHIP = /^(no|false|0|no membership|non-?member|لا|بدون)$/i
 
@@ -43,7 +45,8 @@ export function extractValues(cells: string[], columns: ColumnMap): RowValues {
   const values: RowValues = {}
   for (const [field, indexes] of Object.entries(columns)) {
     const candidates = indexes.map((index) => normalizeCell(cells[index] ?? ''))
-    values[field as ImportField] = candidates.find((cell) => !isBlankCell(cell)) ?? ''
+    const value = candidates.find((cell) => !isBlankCell(cell)) ?? ''
+    values[field as ImportField] = value.slice(0, MAX_VALUE_LENGTH)
   }
   if (NO_MEMBERSHIP.test(values.membership ?? '')) values.membership = ''
   return values

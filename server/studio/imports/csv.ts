@@ -35,7 +35,8 @@ export function decodeFile(file: Uint8Array): string {
     throw new Refusal('import_bad_encoding')
   }
   // UTF-16 without its byte-order mark can be valid UTF-8, with a NUL beside each ASCII letter.
-  if (text.includes('\0')) throw new Refusal('import_bad_encoding')
+  const firstLine = text.slice(0, text.indexOf('\n') + 2)
+  if (firstLine.includes('\0')) throw new Refusal('import_bad_encoding')
   return text
 }
 

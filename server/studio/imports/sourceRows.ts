@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
 import { MAX_IMPORT_ROWS } from '@nabda/core/contract/studio/imports'
 import { normalizeCell } from '@nabda/core/rules/imports/cells'
+import type { RowValues } from '@nabda/core/rules/imports/lots'
 import { extractValues, type SourceRow } from '@nabda/core/rules/imports/rows'
 import { Refusal } from '../../refusal'
 import { createMalformedRefusal, readRecords } from './csv'
@@ -12,12 +13,12 @@ const MAX_SPREADSHEET_ROW = 1_048_576
 const FOOTER_LABEL =
   /^((grand |sub-?)?totals?\b|sum\b|count\b|(generated|exported|printed)\b|page \d|(ال)?(مجموع|[إا]جمالي))/i
 
-/** A totals row, a report's footer, a rule of dashes, or the header again after a page break. */
-function isLayoutRow(cells: string[], header: Header): boolean {
+/** A totals row, a report's footer, a repeated header, or a row with nothing in a column of ours. */
+function isLayoutRow(cells: string[], values: RowValues, header: Header): boolean {
+  if (cells.some((cell) => cell.includes('@'))) return false
   const text = cells.map(normalizeCell).join(' ').trim()
-  return (
-    !/[\p{L}\p{N}]/u.test(text) || FOOTER_LABEL.test(text) || text === header.names.join(' ').trim()
-  )
+  const hasValues = /[\p{L}\p{N}]/u.test(Object.values(values).join())
+  return !hasValues || FOOTER_LABEL.test(text) || text === header.names.join(' ').trim()
 }
 
 /** A stray quotation mark makes one cell of all the rows up to the next one. */
@@ -38,7 +39,7 @@ export async function readSourceRows(bytes: Buffer, header: Header): Promise<Sou
     if (cells.some((cell) => containsEmbeddedRow(cell, header))) throw createMalformedRefusal(row)
 
     const values = extractValues(cells, header.columns)
-    if (!values.email?.includes('@') && isLayoutRow(cells, header)) continue
+    if (isLayoutRow(cells, values, header)) continue
     if (rows.length === MAX_IMPORT_ROWS) throw new Refusal('import_too_many_rows')
     const content = cells.join('\0').replace(/\s/g, '').toLowerCase()
     rows.push({
