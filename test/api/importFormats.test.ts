@@ -179,14 +179,17 @@ describe('refusals', () => {
     expect(body.message).toMatch(/^Row 3 /)
   })
 
-  test('a stray quote cannot swallow the rows after it', async () => {
-    const body = buildCsv(
-      'Email,Credits,Notes',
-      'a@example.com,1,"tall',
-      'b@example.com,2,',
-      'c@example.com,3,saddle 7"',
-    )
+  test.each([
+    ['last', ['Email,Credits,Notes', 'a@a.qa,1,"tall', 'b@a.qa,2,', 'c@a.qa,3,saddle 7"']],
+    ['first', ['Name,Email,Credits', '"Noor,a@a.qa,1', 'Sara",b@a.qa,2']],
+  ])('stray quotes in the %s column cannot merge rows', async (_position, lines) => {
+    const body = buildCsv(...lines)
     expect(await staff.refusal('importRiders', { body })).toBe('400 import_malformed')
+  })
+
+  test('a note with a line break and an address is accepted', async () => {
+    const body = buildCsv('Email,Credits,Notes', 'a@a.qa,1,"Sister, Sara\nsara@a.qa"')
+    expect(await previewFile(body)).toMatchObject({ riders: [{ credits: 1 }], problems: [] })
   })
 
   test('no damaged file causes a server error', async () => {

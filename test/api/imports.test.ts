@@ -1,8 +1,10 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
-import { beforeAll, describe, expect, test } from 'vitest'
+import { UNLIMITED } from '@nabda/core/rules/orders'
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest'
 import { buildCsv, createEmail, LIST_HEADER, listProblems, readFixture } from '../support/imports'
 import { sharedStudio } from '../support/sharedStudio'
+import { startStudio } from '../support/studio'
 
 const studio = sharedStudio()
 let staff
@@ -198,6 +200,31 @@ describe('a second run', () => {
       buildCsv(LIST_HEADER, validRow, `C,D,${email},3,2031-03-25`),
     )
     expect(totals).toMatchObject({ created: 1, unchanged: 1, credits: 3 })
+  })
+})
+
+describe("the studio's own riders export", () => {
+  async function exportRider() {
+    const rider = await studio.addRider({ firstName: '=1+1', credits: 5, earlierRides: 12 })
+    await studio.addCredits(rider, 'unlimited', 10)
+    return { rider, file: await staff.call('exportCsv', { query: { kind: 'riders' } }) }
+  }
+
+  test('changes nothing in the studio that it came from', async () => {
+    const { file } = await exportRider()
+    expect((await commitFile(file)).totals).toMatchObject({ created: 0, updated: 0, credits: 0 })
+  })
+
+  test('restores a rider, her credits and her membership in an empty database', async () => {
+    const { rider, file } = await exportRider()
+    const emptyStudio = await startStudio()
+    onTestFinished(() => emptyStudio.stop())
+    const manager = await emptyStudio.addRider({ role: 'staff' })
+    const report = await manager.call('importRiders', { body: file, query: { commit: 'true' } })
+    expect(report.riders.filter(({ email }) => email === rider.email)).toMatchObject([
+      { firstName: '=1+1', phone: rider.user.phone, credits: 5, expiresOn: '2027-02-06' },
+      { credits: UNLIMITED, expiresOn: '2027-01-17' },
+    ])
   })
 })
 

@@ -20,14 +20,20 @@ function isMembership(lot: ParsedLot): boolean {
   return lot.credits === UNLIMITED
 }
 
+function buildLotKey({ credits, expiresOn }: ParsedLot): string {
+  return `${credits} ${expiresOn}`
+}
+
 /** Pairs each lot of an earlier import with a listed one: by its date, or else one with no date. */
 function matchImportedLots(lots: ParsedLot[], importedLots: DatedLot[]): Map<ParsedLot, DatedLot> {
+  const unmatchedLots = new Map<string, ParsedLot[]>(lots.map((lot) => [buildLotKey(lot), []]))
+  for (const lot of lots) unmatchedLots.get(buildLotKey(lot))?.push(lot)
+  const takeLot = (lot: ParsedLot): ParsedLot | undefined =>
+    unmatchedLots.get(buildLotKey(lot))?.shift()
+
   const matches = new Map<ParsedLot, DatedLot>()
   for (const imported of importedLots) {
-    const candidates = lots.filter((lot) => lot.credits === imported.credits && !matches.has(lot))
-    const match =
-      candidates.find((lot) => lot.expiresOn === imported.expiresOn) ??
-      candidates.find((lot) => lot.expiresOn === null)
+    const match = takeLot(imported) ?? takeLot({ ...imported, expiresOn: null })
     if (match) matches.set(match, imported)
   }
   return matches

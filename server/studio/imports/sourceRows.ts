@@ -13,7 +13,7 @@ const MAX_SPREADSHEET_ROW = 1_048_576
 const FOOTER_LABEL =
   /^((grand |sub-?)?totals?\b|sum\b|count\b|(generated|exported|printed)\b|page \d|(ال)?(مجموع|[إا]جمالي))/i
 
-/** A totals row, a report's footer, a repeated header, or a row with nothing in a column of ours. */
+/** A totals row, a report's footer, a repeated header, or a row with no value in an imported column. */
 function isLayoutRow(cells: string[], values: RowValues, header: Header): boolean {
   if (cells.some((cell) => cell.includes('@'))) return false
   const text = cells.map(normalizeCell).join(' ').trim()
@@ -24,10 +24,9 @@ function isLayoutRow(cells: string[], values: RowValues, header: Header): boolea
 /** A stray quotation mark makes one cell of all the rows up to the next one. */
 function containsEmbeddedRow(cell: string, { delimiter, names }: Header): boolean {
   if (!cell.includes('@')) return false
-  const [, ...laterLines] = cell.split(/[\r\n]/)
-  return laterLines.some(
-    (line) => line.includes('@') && line.split(delimiter).length >= names.length,
-  )
+  const lineBreakCount = cell.split(/[\r\n]+/).length - 1
+  const delimiterCount = cell.split(delimiter).length - 1
+  return lineBreakCount > 0 && delimiterCount >= lineBreakCount * (names.length - 1)
 }
 
 /** Keeps only the imported columns of each row, so memory does not grow with the file's width. */
