@@ -11,11 +11,12 @@ import { iterateBatches } from './batches'
 import type { ClientList } from './clientList'
 import { planBatch, RIDERS_PER_BATCH } from './preview'
 import { deleteProgress, saveProgress } from './progress'
-import { addToLogEntry, readAccountIds, writeChanges } from './queries'
+import { addToLogEntry, readAccountIds, refreshStatistics, writeChanges } from './queries'
 import { buildReport } from './report'
 
 const UNIQUE_VIOLATION = '23505'
 const MAX_BATCH_ATTEMPTS = 5
+const STATISTICS_GROWTH_FACTOR = 4
 
 type Batch = {
   groups: RowGroup[]
@@ -72,12 +73,17 @@ export async function commitImport(
   const totalCount = list.groups.length
   const plans: RiderPlan[] = []
   let logEntryId: number | null = null
+  let nextRefreshCount = RIDERS_PER_BATCH
   try {
     await saveProgress(ctx, runId, { processedCount: 0, totalCount })
     for await (const groups of iterateBatches(list.groups, RIDERS_PER_BATCH)) {
       const result = await commitBatch(ctx, { groups, dates: list.dates, actorId, logEntryId })
       plans.push(...result.plans)
       logEntryId = result.logEntryId
+      if (plans.length >= nextRefreshCount) {
+        await refreshStatistics(ctx.db)
+        nextRefreshCount *= STATISTICS_GROWTH_FACTOR
+      }
       const progress = { processedCount: plans.length, totalCount }
       await saveProgress(ctx, runId, progress)
       onProgress?.(progress)

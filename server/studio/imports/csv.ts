@@ -1,10 +1,16 @@
 import { Readable } from 'node:stream'
 import { setImmediate } from 'node:timers/promises'
-import { CsvError, type Options, parse } from 'csv-parse'
+import { CsvError, type Info, type Options, parse } from 'csv-parse'
 import { Refusal } from '../../refusal'
 
-/** `row` is the number that a spreadsheet shows: empty rows count, and quoted line breaks do not. */
-export type CsvRecord = { row: number; cells: string[] }
+export type CsvPosition = {
+  /** The number that a spreadsheet shows: empty rows count, and quoted line breaks do not. */
+  row: number
+  /** The byte offset at which the next row starts. */
+  endOffset: number
+}
+
+type CsvRecord = CsvPosition & { cells: string[] }
 
 const CHUNK_BYTES = 16 * 1024
 const MAX_RECORD_BYTES = 64 * 1024
@@ -52,17 +58,22 @@ export function createMalformedRefusal(row: number): Refusal {
   return new Refusal('import_malformed', message, String(row))
 }
 
-/** Parses UTF-8 in chunks, and yields to the event loop between them. */
-export async function* readRecords(bytes: Buffer, delimiter: string): AsyncGenerator<CsvRecord> {
-  const source = Readable.from(splitIntoChunks(bytes))
+/** Parses the UTF-8 rows that follow `after`, and yields to the event loop between chunks. */
+export async function* readRecords(
+  bytes: Buffer,
+  delimiter: string,
+  after: CsvPosition = { row: 0, endOffset: 0 },
+): AsyncGenerator<CsvRecord> {
+  const source = Readable.from(splitIntoChunks(bytes.subarray(after.endOffset)))
   const parser = source.pipe(parse({ ...PARSER_OPTIONS, delimiter, info: true }))
+  const getRow = (info: Info): number => after.row + info.records + info.empty_lines
   try {
     for await (const { record, info } of parser) {
-      yield { row: info.records + info.empty_lines, cells: record }
+      yield { row: getRow(info), endOffset: after.endOffset + info.bytes, cells: record }
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
-    throw createMalformedRefusal(parser.info.records + parser.info.empty_lines + 1)
+    throw createMalformedRefusal(getRow(parser.info) + 1)
   } finally {
     source.destroy()
   }

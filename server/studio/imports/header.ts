@@ -1,9 +1,9 @@
 import { normalizeCell } from '@nabda/core/rules/imports/cells'
 import { type ColumnMap, findDuplicateHeaders, mapColumns } from '@nabda/core/rules/imports/columns'
 import { Refusal } from '../../refusal'
-import { readRecords } from './csv'
+import { type CsvPosition, readRecords } from './csv'
 
-export type Header = { row: number; delimiter: string; names: string[]; columns: ColumnMap }
+export type Header = CsvPosition & { delimiter: string; names: string[]; columns: ColumnMap }
 
 const DELIMITERS = [',', ';', '\t', '|', '؛', '،']
 const MAX_HEADER_ROW = 50
@@ -12,11 +12,11 @@ const SAMPLE_BYTES = 64 * 1024
 async function listCandidates(sample: Buffer, delimiter: string): Promise<Header[]> {
   const candidates: Header[] = []
   try {
-    for await (const { row, cells } of readRecords(sample, delimiter)) {
+    for await (const { row, endOffset, cells } of readRecords(sample, delimiter)) {
       if (row > MAX_HEADER_ROW) break
       const names = cells.map(normalizeCell)
       const columns = mapColumns(names)
-      if (columns.email) candidates.push({ row, delimiter, names, columns })
+      if (columns.email) candidates.push({ row, endOffset, delimiter, names, columns })
     }
   } catch (error) {
     // The sample may end inside a quoted cell. A real syntax error recurs when the rows are read.

@@ -11,7 +11,7 @@ import type { Unit } from '../../db/transact'
 export async function readAccountIds(db: Db, emails: string[]): Promise<string[]> {
   const accounts = await rowsOf(
     db,
-    sql<{ id: string }>`select id from users where email = any(${emails}::text[])`,
+    sql<{ id: string }>`select id from users where email in (select unnest(${emails}::text[]))`,
   )
   return accounts.map((account) => account.id)
 }
@@ -32,7 +32,7 @@ export async function readAccounts(
         select coalesce(json_agg(json_build_object('total', total, 'unlimited', unlimited,
           'expiresAt', ${sql.raw(isoOf('expires_at'))})), '[]')
         from credit_lots where user_id = u.id and reason = 'import') as lots
-      from users u where email = any(${emails}::text[])`,
+      from users u where email in (select unnest(${emails}::text[]))`,
   )
   return new Map(
     accounts.map(({ email, lots, ...account }) => {
@@ -136,6 +136,14 @@ export async function writeChanges(
   await insertAccounts(unit, created)
   await updateAccounts(unit, updated)
   await insertLots(unit, changes, actorId)
+}
+
+/**
+ * Every connection caches plans, including those of foreign key checks and triggers. Plans made for
+ * nearly empty tables scan them whole, and only new statistics replace them.
+ */
+export async function refreshStatistics(db: Db): Promise<void> {
+  await sql`analyze (skip_locked) users (id, email), credit_lots, ledger`.execute(db)
 }
 
 /**

@@ -10,6 +10,9 @@ import type { Header } from './header'
 // Excel saves every row that was ever formatted, up to this many.
 const MAX_SPREADSHEET_ROW = 1_048_576
 
+// Up to the next line break outside quotes. The bound limits the regex engine's stack.
+const ROW_TEXT = /(?:"[^"]*"|[^"\r\n]+){1,2000}/g
+
 const FOOTER_LABEL =
   /^((grand |sub-?)?totals?\b|sum\b|count\b|(generated|exported|printed)\b|page \d|(ال)?(مجموع|[إا]جمالي))/i
 
@@ -29,12 +32,25 @@ function containsEmbeddedRow(cell: string, { delimiter, names }: Header): boolea
   return lineBreakCount > 0 && delimiterCount >= lineBreakCount * (names.length - 1)
 }
 
+/** Counts rows without splitting them into cells, so that a list that is too long fails quickly. */
+function hasTooManyAddressRows(body: Buffer): boolean {
+  let rowCount = 0
+  for (const [rowText] of body.toString('latin1').matchAll(ROW_TEXT)) {
+    if (rowText.includes('@')) rowCount += 1
+    if (rowCount > MAX_IMPORT_ROWS) return true
+  }
+  return false
+}
+
 /** Keeps only the imported columns of each row, so memory does not grow with the file's width. */
 export async function readSourceRows(bytes: Buffer, header: Header): Promise<SourceRow[]> {
+  if (hasTooManyAddressRows(bytes.subarray(header.endOffset))) {
+    throw new Refusal('import_too_many_rows')
+  }
   const rows: SourceRow[] = []
-  for await (const { row, cells } of readRecords(bytes, header.delimiter)) {
+  for await (const { row, cells } of readRecords(bytes, header.delimiter, header)) {
     if (row > MAX_SPREADSHEET_ROW) throw new Refusal('import_too_many_rows')
-    if (row <= header.row || cells.every((cell) => cell === '')) continue
+    if (cells.every((cell) => cell === '')) continue
     if (cells.some((cell) => containsEmbeddedRow(cell, header))) throw createMalformedRefusal(row)
 
     const values = extractValues(cells, header.columns)
