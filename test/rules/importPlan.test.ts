@@ -112,6 +112,11 @@ describe('several rows with one address', () => {
     expect(listProblems(plan)).toEqual(['2 related_row_skipped', '3 credits_invalid'])
   })
 
+  test('an address on more than 200 rows gets no account', () => {
+    const rows = Array.from({ length: 201 }, (_, index) => ({ credits: `${index + 1}` }))
+    expect(planRows(rows).change).toBeNull()
+  })
+
   test('a shared address stays with the person whose account it is', () => {
     const account = buildAccount(planRows([{ credits: '0' }]))
     const plan = planRows([{ ...pack, firstName: 'Sara' }, { credits: '0' }], account)

@@ -79,7 +79,7 @@ const definitions = {
   },
 } satisfies Record<string, Definition>
 
-export type ImportProblemCode = keyof typeof definitions
+type ImportProblemCode = keyof typeof definitions
 
 const MAX_VALUE_LENGTH = 80
 

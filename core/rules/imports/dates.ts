@@ -6,7 +6,7 @@ import { addStudioDays, type StudioDate, studioDateOf } from '../time'
 import { foldText } from './cells'
 
 /** What a cell means under each date order. Null where it is no date under that order. */
-export type DateReadings = Record<DateOrder, StudioDate | null>
+type DateReadings = Record<DateOrder, StudioDate | null>
 
 const MONTH_NAMES = [
   'jan january يناير كانونالثاني',
@@ -92,7 +92,7 @@ export function parseDateReadings(cell: string): DateReadings {
   return { dmy: date, mdy: date }
 }
 
-export type DateOrderEvidence = { dateOrder: DateOrder | null; ambiguousDate: AmbiguousDate | null }
+type DateOrderEvidence = { dateOrder: DateOrder | null; ambiguousDate: AmbiguousDate | null }
 
 /** A date such as 25/03 settles the order of the whole file, unless another one contradicts it. */
 export function inferDateOrder(cells: Iterable<string>): DateOrderEvidence {

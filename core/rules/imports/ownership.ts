@@ -6,6 +6,9 @@ import { findRowError, type ParsedRow } from './rows'
 /** All the rows that have one e-mail address, in file order. */
 export type RowGroup = { email: string; rows: ParsedRow[] }
 
+// An address on more rows than this is a placeholder that the desk enters for clients with none.
+const MAX_ROWS_PER_ADDRESS = 200
+
 function foldName({ firstName, lastName }: PersonName): string {
   return foldText(`${firstName ?? ''}${lastName ?? ''}`)
 }
@@ -24,6 +27,7 @@ export function findNameMismatch(parsed: ParsedRow, account: PersonName): Import
  */
 function findForeignRows(rows: ParsedRow[], account: PersonName | undefined): Set<ParsedRow> {
   if (rows.length === 1) return new Set()
+  if (rows.length > MAX_ROWS_PER_ADDRESS) return new Set(rows)
   const names = rows.map(foldName)
   const distinctNames = [...new Set(names.filter(Boolean))]
   if (distinctNames.length < 2) return new Set()
