@@ -30,8 +30,6 @@ async function applyVariant(page: Page, { language, dark, largeText = false, siz
   if (size) await page.setViewportSize(size)
   await setSetting(page, 'largeText', largeText)
   await setSetting(page, 'deviceLanguage', language)
-  // The app reads the phone's language again whenever its state is reported.
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
   await page.locator(`.app > [lang=${language}]`).waitFor()
   await page.evaluate(async () => {
     await document.fonts.ready

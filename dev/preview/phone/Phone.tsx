@@ -1,10 +1,10 @@
-import { type ReactElement, useSyncExternalStore } from 'react'
+import { type ReactElement, useEffect, useSyncExternalStore } from 'react'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import App from '../../../src/App'
 import type { Services } from '../../../src/global/services'
 import { useSetting } from '../setting'
-import { deviceSize, direction, largeText, systemBars } from '../settings'
+import { deviceLanguage, deviceSize, direction, largeText, systemBars } from '../settings'
 import BannerNotice from './BannerNotice'
 import SafeArea from './SafeArea'
 import SheetPayment from './SheetPayment'
@@ -28,6 +28,11 @@ function watchRoom(onChange: () => void): () => void {
   return () => roomForFrame.removeEventListener('change', onChange)
 }
 
+/** The app rereads the device language on an AppState change, as after a visit to Settings. */
+function emitAppStateChange(): void {
+  document.dispatchEvent(new Event('visibilitychange'))
+}
+
 /** The app, with what a phone's system draws around and over it. */
 export default function Phone({ services, framed = false }: Props): ReactElement {
   const size = useSetting(deviceSize)
@@ -36,6 +41,7 @@ export default function Phone({ services, framed = false }: Props): ReactElement
   const hasRoom = useSyncExternalStore(watchRoom, () => roomForFrame.matches)
   const hasBars = useSetting(systemBars) || (framed && hasRoom)
   const insets = hasBars ? insetsBySize[size] : NO_INSETS
+  useEffect(() => deviceLanguage.watch(emitAppStateChange), [])
   // react-native-web takes its direction from these, where a phone has I18nManager.
   const locale = { dir, lang: dir === 'rtl' ? 'ar' : 'en' }
   return (

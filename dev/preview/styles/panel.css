@@ -50,11 +50,13 @@
 }
 .logins {
   display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: 6px;
+  gap: 1px;
+  overflow: hidden;
+  border-radius: 6px;
 }
 .logins button {
-  border-radius: 6px;
+  grid-template-columns: 1fr auto;
+  align-items: baseline;
 }
 .mailbox {
   display: flex;
