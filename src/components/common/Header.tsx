@@ -76,7 +76,7 @@ export default function Header(props: Props): ReactElement {
 const useStyles = makeStyles(({ colors, target }) => ({
   header: { backgroundColor: colors.header },
   bar: { alignItems: 'center', flexDirection: 'row', minHeight: 56, paddingHorizontal: 8 },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'center' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'center', paddingVertical: 6 },
   start: { alignItems: 'flex-start' },
   title: { flex: 1, paddingVertical: 4 },
   roomyTitle: { minWidth: '55%' },
