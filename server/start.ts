@@ -36,7 +36,7 @@ export async function openContext(
 export async function startServer(ctx: Context): Promise<RunningServer> {
   const app = await buildApp(ctx)
   const url = await app.listen({ host: ctx.env.HOST, port: ctx.env.PORT })
-  const worker = await startWorker(ctx)
+  const worker = startWorker(ctx)
   return {
     url,
     stop: async () => {

@@ -100,7 +100,9 @@ export async function topUpSampleStudio(ctx: Context): Promise<void> {
     transact({ ...ctx, clock: { now: () => then } }, {}, async (unit) => {
       await work(unit)
       // Hundreds of sample receipts would bury her sign-in code in the mailbox.
-      await unit.db.deleteFrom('noticeOutbox').where('createdAt', '=', then).execute()
+      for (const table of ['noticeOutbox', 'mailOutbox'] as const) {
+        await unit.db.deleteFrom(table).where('createdAt', '=', then).execute()
+      }
     })
 
   if (!(await ctx.db.selectFrom('rooms').select('id').executeTakeFirst())) {

@@ -4,8 +4,8 @@ import { SetupError } from '../../server/environment'
 
 /** A database on the server that DATABASE_URL names, or on localhost as the current user. */
 export function databaseUrl(name: string): string {
-  const local = `postgres://${encodeURIComponent(userInfo().username)}@localhost`
-  const url = new URL(process.env.DATABASE_URL || local)
+  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost')
+  url.username ||= encodeURIComponent(process.env.PGUSER || userInfo().username)
   url.pathname = name
   return url.href
 }

@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import async from 'async'
 import type { Context } from '../context'
 import type { Db } from './tables'
 
 const MAX_BATCH_SIZE = 128
 const MAX_CONCURRENT_BATCHES = 2
+// A batch that runs longer, such as one waiting for a lock, stops counting toward the limit above.
+const SLOW_BATCH_MS = 250
 
 /** Returns one output for each input, in order. */
 type RunBatch<Input, Output> = (ctx: Context, inputs: Input[]) => Promise<Output[]>
@@ -20,7 +23,7 @@ function createQueue<Input, Output>(
     for (const [index, task] of tasks.entries()) {
       task.resolve(batch.then((outputs) => outputs[index] as Output))
     }
-    await Promise.allSettled([batch])
+    await Promise.race([Promise.allSettled([batch]), sleep(SLOW_BATCH_MS)])
   }
   return async.cargoQueue(async.asyncify(runTasks), MAX_CONCURRENT_BATCHES, MAX_BATCH_SIZE)
 }

@@ -7,6 +7,7 @@ import type { Db, Tables } from './tables'
 export type Database = { db: Db; pool: pg.Pool }
 
 const CONNECT_TIMEOUT_MS = 10_000
+const KEEP_ALIVE_DELAY_MS = 10_000
 const MAX_PREPARED_STATEMENTS = 1000
 // Longer lists are bulk writes, whose text differs each time.
 const MAX_PREPARED_PARAMETERS = 40
@@ -40,6 +41,7 @@ export function connect(url: string, poolSize: number, log: Logger): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: poolSize,
     // Compiling pays off only on queries far longer than any of ours.
     options: '-c jit=off',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { studioDateOf } from '@nabda/core/rules/time'
 import { describe, expect, test } from 'vitest'
 import { findActor } from '../../server/auth/sessions'
@@ -16,6 +17,16 @@ describe('batchCalls', () => {
     const sizes = await Promise.all([1, 2, 3].map((input) => getBatchSize(studio.ctx, input)))
 
     expect(sizes).toEqual([3, 3, 3])
+  })
+
+  test('runs later batches while earlier ones are blocked', async () => {
+    const awaitInput = batchCalls((_ctx, promises) => Promise.all(promises))
+    for (let count = 0; count < 2; count++) {
+      void awaitInput(studio.ctx, new Promise(() => {}))
+      await sleep(20)
+    }
+
+    expect(await awaitInput(studio.ctx, Promise.resolve('done'))).toBe('done')
   })
 
   test('runs later batches after a failed one', async () => {

@@ -63,7 +63,7 @@ export async function startStudio(options: StudioOptions = {}) {
     )
     const app = await buildApp(ctx)
     const url = await app.listen({ host: '127.0.0.1', port: Number(options.env?.PORT ?? 0) })
-    const worker = options.worker ? await startWorker(ctx) : null
+    const worker = options.worker ? startWorker(ctx) : null
     stops.push(async () => {
       const closing = app.close()
       app.server.closeAllConnections()
