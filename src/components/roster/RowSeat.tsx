@@ -30,7 +30,11 @@ export default function RowSeat(props: Props): ReactElement {
   const mainStyle = [styles.main, !stacked && styles.grow]
   const content = (
     <>
-      <View role="img" aria-label={spokenNumber} style={[styles.ring, faint && styles.faint]}>
+      <View
+        accessible
+        role="img"
+        aria-label={spokenNumber}
+        style={[styles.ring, faint && styles.faint]}>
         <Text fixed color={faint ? 'quiet' : 'ink'} align="center" style={styles.number}>
           {number}
         </Text>

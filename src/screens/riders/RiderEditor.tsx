@@ -3,6 +3,7 @@ import { formatPhone } from '@nabda/core/format/text'
 import { studioDateOf } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import FieldsBikeFit from '../../components/account/FieldsBikeFit'
 import FieldCheckbox from '../../components/common/FieldCheckbox'
 import FieldDateTime from '../../components/common/FieldDateTime'
 import FieldText from '../../components/common/FieldText'
@@ -14,7 +15,6 @@ import type { ScreenProps } from '../../global/routes'
 import { useCorrectRiderMutation } from '../../redux/riders/endpoints'
 
 const DETAILS = ['firstName', 'lastName', 'phone', 'emergencyContact'] as const
-const POSTS = ['saddleHeight', 'saddleDistance', 'handlebarHeight'] as const
 
 export default function RiderEditor({ route }: ScreenProps<'RiderEditor'>): ReactElement {
   const { rider } = route.params
@@ -62,16 +62,7 @@ export default function RiderEditor({ route }: ScreenProps<'RiderEditor'>): Reac
         kind="number"
         label={t('account.fit.shoeSize')}
       />
-      {POSTS.map((name) => (
-        <FieldText
-          key={name}
-          control={control}
-          name={name}
-          kind="code"
-          autoCapitalize="characters"
-          label={t(`account.fit.${name}`)}
-        />
-      ))}
+      <FieldsBikeFit control={control} />
     </ScreenForm>
   )
 }
