@@ -108,3 +108,28 @@ test('a live update to one bike re-renders only that bike', async ({ studio, ope
   await expect(bike(page, 7)).toBeDisabled()
   expect(await findRenderedBikes.evaluate((find) => find())).toEqual(['Bike 7, row 2, taken'])
 })
+
+test('the selected bike survives a rotation', async ({ studio, openApp }) => {
+  await studio.addClass()
+  const page = await openApp(await studio.addRider({ credits: 1 }))
+  await openMap(page)
+  await bike(page, 7).click()
+  await page.setViewportSize({ width: 844, height: 390 })
+  await expect(page.getByRole('button', { name: 'Confirm' })).not.toBeInViewport()
+  await tap(page, 'Confirm')
+  await expectBooked(page, 7)
+})
+
+test('on a small phone a 24-bike room scrolls above a pinned Confirm', async ({
+  studio,
+  openApp,
+}) => {
+  await studio.addClass()
+  const page = await openApp(await studio.addRider({ credits: 1 }), {
+    viewport: { width: 320, height: 568 },
+  })
+  await openMap(page)
+  await bike(page, 24).click()
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toHaveCount(0)
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeInViewport({ ratio: 1 })
+})

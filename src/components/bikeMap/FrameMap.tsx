@@ -1,19 +1,29 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
-type Props = { room: ReactNode; children: ReactNode }
+type Props = {
+  room: ReactNode
+  /** Scrolls `children` with the room. Otherwise they are pinned below it. */
+  scrolls: boolean
+  children: ReactNode
+}
 
 /** The room, with what she does next under it. */
-export default function FrameMap({ room, children }: Props): ReactElement {
+export default function FrameMap({ room, scrolls, children }: Props): ReactElement {
+  const footer = <View style={styles.footer}>{children}</View>
   return (
     <>
-      <View style={styles.room}>{room}</View>
-      <View style={styles.foot}>{children}</View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content} tabIndex={0}>
+        <View style={styles.room}>{room}</View>
+        {scrolls && footer}
+      </ScrollView>
+      {!scrolls && footer}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, flexShrink: 1, gap: 14, paddingHorizontal: 12, paddingTop: 8 },
-  foot: { gap: 12, paddingBottom: 12, paddingHorizontal: 20, paddingTop: 4 },
+  content: { flexGrow: 1 },
+  room: { flexGrow: 1, gap: 14, paddingHorizontal: 12, paddingTop: 8 },
+  footer: { gap: 12, paddingBottom: 12, paddingHorizontal: 20, paddingTop: 4 },
 })

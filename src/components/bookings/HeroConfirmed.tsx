@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, View } from 'react-native'
 import { useFormat } from '../../global/hooks/useFormat'
-import { useLayout } from '../../global/hooks/useLayout'
 import { useReducedMotion } from '../../global/hooks/useReducedMotion'
 import { makeStyles } from '../../global/theme/makeStyles'
+import TitleClass from '../classes/TitleClass'
 import Text from '../common/Text'
 import DiscNumber from './DiscNumber'
 
@@ -15,7 +15,6 @@ type Props = { booking: Booking }
 export default function HeroConfirmed({ booking }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { cramped } = useLayout()
   const styles = useStyles()
   const still = useReducedMotion()
   const [scale] = useState(() => new Animated.Value(still ? 1 : 0.7))
@@ -40,9 +39,7 @@ export default function HeroConfirmed({ booking }: Props): ReactElement {
           />
         </View>
       </Animated.View>
-      <Text variant={cramped ? 'title' : 'display'} align="center">
-        {format.pick(session, 'type')}
-      </Text>
+      <TitleClass name={format.pick(session, 'type')} align="center" />
       <Text weight="medium" color="accent" align="center">
         {format.zoned(
           format.join(format.day(session.startsAt, 'long'), format.time(session.startsAt)),

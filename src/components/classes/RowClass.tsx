@@ -39,7 +39,7 @@ export default function RowClass({ session, action, onOpen }: Props): ReactEleme
           {playlistTitle ? (
             <View style={styles.music}>
               <Icon icon={Music} size={13} color="quiet" />
-              <Text variant="caption" color="quiet" style={styles.grow}>
+              <Text variant="caption" color="quiet" numberOfLines={2} style={styles.grow}>
                 {format.join(playlistTitle)}
               </Text>
             </View>

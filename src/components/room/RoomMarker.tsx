@@ -21,6 +21,9 @@ type Props = {
 
 const icons = { podium: MicVocal, fan: Fan, door: DoorOpen }
 
+/** A narrower podium omits its icon so that the label is not truncated. */
+const MIN_ICON_AND_LABEL_WIDTH = 112
+
 export default function RoomMarker({
   marker,
   frame,
@@ -37,7 +40,9 @@ export default function RoomMarker({
     <>
       {kind === 'podium' ? (
         <View aria-hidden style={styles.podium}>
-          <Icon icon={icons.podium} size={16} />
+          {(width === 1 || frame.width >= MIN_ICON_AND_LABEL_WIDTH) && (
+            <Icon icon={icons.podium} size={16} />
+          )}
           {width > 1 && (
             <Text fixed variant="overline" numberOfLines={1} style={styles.name}>
               {podiumName ?? name}

@@ -8,7 +8,7 @@ export type Grid = { cols: number; rows: number }
 export type Frame = Size & { start: number; top: number }
 
 /** A whole cell takes the tap, so none is smaller than a thumb. */
-const SMALLEST_CELL = 44
+export const SMALLEST_CELL = 44
 const LARGEST_CELL = 96
 /** Rows spread into spare height, up to this many times a cell's width. */
 const TALLEST_ROW = 1.5

@@ -28,6 +28,18 @@ export default function TermsWaitlist(props: Props): ReactElement {
   const cannotPay = wallet?.balance === 0 && isBefore(wallet.membershipEndsAt ?? 0, startsAt)
   return (
     <>
+      {cannotPay && (
+        <Note tone="warning" icon={TriangleAlert} text={t('bookings.waitlist.noCredit')}>
+          {wallet.trialAvailable && (
+            <Text variant="small" color="warning">
+              {t('bookings.waitlist.noTrial')}
+            </Text>
+          )}
+          <Inline style={styles.buy}>
+            <Button small variant="outlined" label={t('bookings.waitlist.buy')} onPress={onBuy} />
+          </Inline>
+        </Note>
+      )}
       {when === null ? (
         <Note tone="warning" icon={Clock} text={t('bookings.waitlist.alreadyLate')} />
       ) : (
@@ -48,18 +60,6 @@ export default function TermsWaitlist(props: Props): ReactElement {
             },
           ]}
         />
-      )}
-      {cannotPay && (
-        <Note tone="warning" icon={TriangleAlert} text={t('bookings.waitlist.noCredit')}>
-          {wallet.trialAvailable && (
-            <Text variant="small" color="warning">
-              {t('bookings.waitlist.noTrial')}
-            </Text>
-          )}
-          <Inline style={styles.buy}>
-            <Button small variant="outlined" label={t('bookings.waitlist.buy')} onPress={onBuy} />
-          </Inline>
-        </Note>
       )}
     </>
   )

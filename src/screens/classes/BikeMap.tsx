@@ -54,7 +54,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
           )
         }
         query={query}
-        body={scrolls || !map ? 'flush' : 'fixed'}>
+        body="fixed">
         {map ? (
           <PaneMap
             key={[params.classId, params.nearFriendId].join()}
@@ -68,6 +68,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
           />
         ) : (
           <FrameMap
+            scrolls={scrolls}
             room={
               query.error ? (
                 <StateError error={query.error} onRetry={query.refetch} />

@@ -5,6 +5,7 @@ import AboutClass from '../../components/classes/AboutClass'
 import ButtonStanding from '../../components/classes/ButtonStanding'
 import NoteStanding from '../../components/classes/NoteStanding'
 import { standingWith } from '../../components/classes/standing'
+import TitleClass from '../../components/classes/TitleClass'
 import Button from '../../components/common/Button'
 import ButtonGroup from '../../components/common/ButtonGroup'
 import Loaded from '../../components/common/Loaded'
@@ -13,7 +14,6 @@ import Text from '../../components/common/Text'
 import { errorCode } from '../../global/apiError'
 import { useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
-import { useLayout } from '../../global/hooks/useLayout'
 import { useNow } from '../../global/hooks/useNow'
 import type { ScreenProps } from '../../global/routes'
 import { useListBookingsQuery } from '../../redux/bookings/endpoints'
@@ -30,7 +30,6 @@ export default function ClassDetail({
   const { classId, moveBookingId } = route.params
   const { t } = useTranslation()
   const format = useFormat()
-  const { cramped } = useLayout()
   const now = useNow()
   const openTab = useOpenTab()
   const { act, joinSheet } = useClassAction(moveBookingId)
@@ -65,9 +64,7 @@ export default function ClassDetail({
           <Text variant="label" color="accent">
             {format.zoned(format.join(format.day(startsAt, 'long'), format.time(startsAt)))}
           </Text>
-          <Text role="heading" variant={cramped ? 'title' : 'display'}>
-            {format.pick(session, 'type')}
-          </Text>
+          <TitleClass name={format.pick(session, 'type')} />
           {!isUpcoming && <Text color="quiet">{t('common.minutes', { count: durationMin })}</Text>}
         </>
       }

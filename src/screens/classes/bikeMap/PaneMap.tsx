@@ -43,6 +43,7 @@ export default function PaneMap(props: Props): ReactElement {
   })
   return (
     <FrameMap
+      scrolls={scrolls}
       room={
         <>
           <LegendStates />
@@ -50,7 +51,7 @@ export default function PaneMap(props: Props): ReactElement {
             room={map.room}
             bikes={bikes}
             podiumName={format.pick(map.class.instructor, 'name')}
-            height={scrolls ? 'content' : 'fill'}
+            height={scrolls ? 'content' : 'grow'}
             onPressBike={pick}
           />
         </>
