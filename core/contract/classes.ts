@@ -41,7 +41,6 @@ const ridingFriend = z.object({
   initials: z.string(),
   bikeNumber: z.int(),
 })
-export type RidingFriend = z.infer<typeof ridingFriend>
 
 /** A class as one rider sees it. */
 export const timetableClass = classSummary

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, View } from 'react-native'
 import { useFormat } from '../../global/hooks/useFormat'
+import { useLayout } from '../../global/hooks/useLayout'
 import { useReducedMotion } from '../../global/hooks/useReducedMotion'
 import { makeStyles } from '../../global/theme/makeStyles'
 import TitleClass from '../classes/TitleClass'
@@ -15,6 +16,7 @@ type Props = { booking: Booking }
 export default function HeroConfirmed({ booking }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const { height } = useLayout()
   const styles = useStyles()
   const still = useReducedMotion()
   const [scale] = useState(() => new Animated.Value(still ? 1 : 0.7))
@@ -32,7 +34,7 @@ export default function HeroConfirmed({ booking }: Props): ReactElement {
         <View style={styles.wave}>
           <DiscNumber
             look="accent"
-            size={112}
+            size={height < 700 ? 64 : 112}
             caption={t('bookings.bike')}
             number={number}
             label={t('bookings.yourBike', { number })}

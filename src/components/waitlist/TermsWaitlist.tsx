@@ -28,6 +28,9 @@ export default function TermsWaitlist(props: Props): ReactElement {
   const cannotPay = wallet?.balance === 0 && isBefore(wallet.membershipEndsAt ?? 0, startsAt)
   return (
     <>
+      {when === null && (
+        <Note tone="warning" icon={Clock} text={t('bookings.waitlist.alreadyLate')} />
+      )}
       {cannotPay && (
         <Note tone="warning" icon={TriangleAlert} text={t('bookings.waitlist.noCredit')}>
           {wallet.trialAvailable && (
@@ -40,9 +43,7 @@ export default function TermsWaitlist(props: Props): ReactElement {
           </Inline>
         </Note>
       )}
-      {when === null ? (
-        <Note tone="warning" icon={Clock} text={t('bookings.waitlist.alreadyLate')} />
-      ) : (
+      {when !== null && (
         <Choices
           label={t('bookings.waitlist.howLong')}
           value={onlyWhileRefundable}
