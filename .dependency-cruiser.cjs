@@ -1,7 +1,7 @@
 const shipped = '^(index\\.js|(src|core|server|modules)/)'
 const serverEntries = '^server/(main|admin)\\.ts$'
 const routesAndJobs = '^server/.+(/routes|Routes|/jobs)\\.ts$'
-const queries = '^server/.+(/queries|Queries)\\.ts$'
+const queries = '^server/.+(/queries|Queries|/fragments)\\.ts$'
 const packages = (...names) => `(^|/)node_modules/(${names.join('|')})/`
 
 const phoneOnly = packages(
