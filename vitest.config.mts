@@ -15,7 +15,7 @@ export default defineConfig({
           ...limits,
           name: 'node',
           include: ['test/**/*.test.ts'],
-          exclude: ['test/screens/**'],
+          exclude: ['test/bundle/**', 'test/screens/**'],
           globalSetup: ['test/support/globalSetup.ts', 'test/support/buildServer.ts'],
         },
       },
