@@ -5,7 +5,7 @@ import { route } from '../route'
 import { report } from './reportFigures'
 import { staffLogCategory, staffLogEntry } from './staffLog'
 
-export const MAX_REPORT_DAYS = 366
+const MAX_REPORT_DAYS = 366
 
 export const reportPeriod = dateRange(MAX_REPORT_DAYS)
 

@@ -15,7 +15,7 @@ import {
   type TimeRange,
   toBucketTable,
   toStudioTime,
-} from './fragments'
+} from './sharedQueries'
 
 const MIN_REPEAT_ABSENCES = 2
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { isoOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
-import { formatUserName, readSingleRow } from './fragments'
+import { formatUserName, readSingleRow } from './sharedQueries'
 
 /** Filters on `expires_at`, because a lot keeps its `remaining` until the expiry job has run. */
 export function readOutstandingCredits(db: Db, now: Date): Promise<CreditReport> {

@@ -5,7 +5,7 @@ import { addMillis } from '@nabda/core/rules/time'
 import type { Context } from '../../context'
 import { readAttendance, readAttendanceTotals } from './attendanceQueries'
 import { readOutstandingCredits } from './creditQueries'
-import { type TimeRange, toTimeRange } from './fragments'
+import { type TimeRange, toTimeRange } from './sharedQueries'
 import { readSales, readSalesTotals } from './salesQueries'
 import { readTrials } from './trialQueries'
 

@@ -3,7 +3,13 @@ import type { SalesReport, SalesTotals } from '@nabda/core/contract/studio/repor
 import { type RawBuilder, sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Db } from '../../db/tables'
-import { isInRange, readSingleRow, type TimeRange, toBucketTable, toStudioTime } from './fragments'
+import {
+  isInRange,
+  readSingleRow,
+  type TimeRange,
+  toBucketTable,
+  toStudioTime,
+} from './sharedQueries'
 
 // Amounts are summed as `numeric` and cast to text, so JSON parsing never turns them into floats.
 const TOTAL_COLUMNS = sql`

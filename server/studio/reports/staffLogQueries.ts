@@ -1,13 +1,12 @@
-import type { ParsedInput, Reply } from '@nabda/core/contract'
-import { staffAction } from '@nabda/core/contract/studio/staffActions'
-import { ACTION_CATEGORIES, type StaffLogEntry } from '@nabda/core/contract/studio/staffLog'
+import type { StaffAction } from '@nabda/core/contract/studio/staffActions'
+import type { StaffLogEntry } from '@nabda/core/contract/studio/staffLog'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import { isoOf, rowsOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
-import { formatUserName } from './fragments'
+import { formatUserName } from './sharedQueries'
 
-const PAGE_SIZE = 50
+type EntryFilter = { actions: StaffAction[]; beforeId: number; limit: number }
 
 // The log stores the English name. The Arabic one is available until that name is edited.
 const ARABIC_SUBJECT = sql`case
@@ -31,14 +30,11 @@ function selectAccountJson(idColumn: string): RawBuilder<unknown> {
  * Merges the newest rows of each action from the `staff_log_action` index. The action is matched as
  * a range because, given an equality, the planner scans the whole primary key for a rare action.
  */
-export async function listStaffLog(
+export function readStaffLogEntries(
   db: Db,
-  { category, after = Number.MAX_SAFE_INTEGER }: ParsedInput<'listStaffLog'>['query'],
-): Promise<Reply<'listStaffLog'>> {
-  const actions = staffAction.options.filter(
-    (action) => !category || ACTION_CATEGORIES[action] === category,
-  )
-  const rows = await rowsOf(
+  { actions, beforeId, limit }: EntryFilter,
+): Promise<StaffLogEntry[]> {
+  return rowsOf(
     db,
     sql<StaffLogEntry>`
       select log.id::text, log.action, ${sql.raw(isoOf('log.created_at'))} as created_at,
@@ -47,11 +43,8 @@ export async function listStaffLog(
         coalesce(${ARABIC_SUBJECT}, '') as subject_ar, log.amount, log.note
       from unnest(${actions}::text[]) as selected(action) cross join lateral (
         select * from staff_log
-        where action >= selected.action and (action, id) < (selected.action, ${after})
-        order by action desc, id desc limit ${PAGE_SIZE + 1}) log
-      order by log.id desc limit ${PAGE_SIZE + 1}`,
+        where action >= selected.action and (action, id) < (selected.action, ${beforeId})
+        order by action desc, id desc limit ${limit}) log
+      order by log.id desc limit ${limit}`,
   )
-  const entries = rows.slice(0, PAGE_SIZE)
-  const hasNextPage = rows.length > PAGE_SIZE
-  return { entries, cursor: hasNextPage ? (entries.at(-1)?.id ?? null) : null }
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { isActive, isoOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
-import { formatUserName, isInRange, readSingleRow, type TimeRange } from './fragments'
+import { formatUserName, isInRange, readSingleRow, type TimeRange } from './sharedQueries'
 
 /** The cohort is the riders whose trial class started in `range`. A purchase counts at any date. */
 export function readTrials(db: Db, range: TimeRange): Promise<TrialReport> {

@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/connect'
-import { formatStudioDateTime, formatUserName, isInRange, type TimeRange } from '../fragments'
+import { formatStudioDateTime, formatUserName, isInRange, type TimeRange } from '../sharedQueries'
 import { generateCsv } from './csv'
 import {
   BOOKING_STATUS_LABELS,

@@ -5,7 +5,7 @@ import {
   formatUserName,
   isInRange,
   type TimeRange,
-} from '../fragments'
+} from '../sharedQueries'
 import { generateCsv } from './csv'
 import { DELETED_ACCOUNT, formatBoolean, LEDGER_KIND_LABELS, LOT_REASON_LABELS } from './labels'
 

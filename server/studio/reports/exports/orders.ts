@@ -2,7 +2,7 @@ import { providerName } from '@nabda/core/format/providers'
 import { UNLIMITED } from '@nabda/core/rules/orders'
 import { sql } from 'kysely'
 import type { Database } from '../../../db/connect'
-import { formatStudioDateTime, formatUserName, isInRange, type TimeRange } from '../fragments'
+import { formatStudioDateTime, formatUserName, isInRange, type TimeRange } from '../sharedQueries'
 import { generateCsv } from './csv'
 import { DELETED_ACCOUNT, formatBoolean, ORDER_STATUS_LABELS } from './labels'
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { isActive } from '../../../db/fragments'
 import type { Database } from '../../../db/connect'
-import { formatStudioDate } from '../fragments'
+import { formatStudioDate } from '../sharedQueries'
 import { generateCsv } from './csv'
 import { ROLE_LABELS } from './labels'
 
