@@ -14,7 +14,7 @@ export default function FieldsProduct({ form: { control, setValue } }: Props): R
   const kind = useWatch({ control, name: 'kind' })
   return (
     <>
-      <FieldText control={control} name="name" label={t('sales.products.name')} />
+      <FieldText control={control} name="name" direction="ltr" label={t('sales.products.name')} />
       <FieldText control={control} name="nameAr" kind="arabic" label={t('sales.products.nameAr')} />
       <InputSelect
         look="chips"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../../global/hooks/useFormat'
+import { useLayout } from '../../global/hooks/useLayout'
 import Row from '../common/Row'
 import Text from '../common/Text'
 import { lotName } from './wording'
@@ -15,6 +16,7 @@ const EXPLAINED_STATUSES = ['late_cancelled', 'no_show', 'moved'] as const
 export default function RowStatement({ entry }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const { cramped } = useLayout()
   const { kind, reason, delta, booking, note } = entry
   const name = lotName(entry, t, format)
   const type = booking ? format.pick(booking, 'type') : ''
@@ -37,7 +39,7 @@ export default function RowStatement({ entry }: Props): ReactElement {
   const namesLot = ['added', 'voided', 'reinstated'].includes(kind)
   // A membership is never counted.
   const figures = entry.unlimited ? null : (
-    <View style={styles.figures}>
+    <View style={cramped ? styles.inlineFigures : styles.figures}>
       <Text variant="heading" color={delta > 0 ? 'accent' : 'ink'}>
         {isolate(delta > 0 ? `+${delta}` : String(delta).replace('-', '−'))}
       </Text>
@@ -51,7 +53,10 @@ export default function RowStatement({ entry }: Props): ReactElement {
       title={explanation()}
       detail={
         booking
-          ? format.join(format.dayTime(booking.startsAt), describeBookingStatus())
+          ? format.join(
+              t('wallet.statement.classTime', { time: format.dayTime(booking.startsAt) }),
+              describeBookingStatus(),
+            )
           : (note ?? undefined)
       }
       trailing={figures}>
@@ -62,4 +67,7 @@ export default function RowStatement({ entry }: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } })
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+  inlineFigures: { alignItems: 'baseline', flexDirection: 'row', gap: 12 },
+})

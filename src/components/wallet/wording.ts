@@ -1,5 +1,5 @@
 import type { Order } from '@nabda/core/contract/orders'
-import type { LotSource } from '@nabda/core/contract/wallet'
+import type { LotSource, Wallet } from '@nabda/core/contract/wallet'
 import { amountPaid, UNLIMITED } from '@nabda/core/rules/orders'
 import type { TFunction } from 'i18next'
 import type { Format } from '../../global/format'
@@ -11,6 +11,21 @@ export function lotName(lot: LotSource, t: TFunction, format: Format): string {
 
 export function ridesText({ credits }: { credits: number }, t: TFunction): string {
   return credits === UNLIMITED ? t('wallet.unlimitedRides') : t('wallet.rides', { count: credits })
+}
+
+/** A short summary of what would pay for her next booking. */
+export function formatBalance(
+  {
+    balance,
+    membershipEndsAt,
+    trialAvailable,
+  }: Pick<Wallet, 'balance' | 'membershipEndsAt' | 'trialAvailable'>,
+  t: TFunction,
+  format: Format,
+): string {
+  if (membershipEndsAt) return t('account.memberUntil', { date: format.dayMonth(membershipEndsAt) })
+  if (balance === 0 && trialAvailable) return t('account.trialAvailable')
+  return t('common.credits', { count: balance })
 }
 
 export function amountText(order: Order, format: Format): string {

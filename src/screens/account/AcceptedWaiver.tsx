@@ -5,6 +5,7 @@ import Loaded from '../../components/common/Loaded'
 import Note from '../../components/common/Note'
 import Prose from '../../components/common/Prose'
 import Screen from '../../components/common/Screen'
+import StateLoadingText from '../../components/common/StateLoadingText'
 import NoteWaiver from '../../components/signIn/NoteWaiver'
 import { useFormat } from '../../global/hooks/useFormat'
 import type { ScreenProps } from '../../global/routes'
@@ -31,7 +32,7 @@ export default function AcceptedWaiver({
           />
         )
       }>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<StateLoadingText />}>
         {({ accepted }) => (
           <>
             <NoteWaiver current acceptedAt={accepted?.acceptedAt ?? null} />

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import Divider from '../../components/common/Divider'
 import Row from '../../components/common/Row'
 import SectionTitle from '../../components/common/SectionTitle'
+import { formatBalance } from '../../components/wallet/wording'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useUser } from '../../redux/session/useUser'
@@ -19,16 +20,6 @@ export default function MenuRiding(): ReactElement {
   const format = useFormat()
   const { ownShoes, shoeSize, saddleHeight } = useUser()
   const { data: wallet } = useReadWalletQuery()
-
-  function formatBalance(): string | undefined {
-    if (!wallet) return undefined
-    const { membershipEndsAt, balance, trialAvailable } = wallet
-    if (membershipEndsAt)
-      return t('account.memberUntil', { date: format.dayMonth(membershipEndsAt) })
-    if (balance === 0 && trialAvailable) return t('account.trialAvailable')
-    return t('common.credits', { count: balance })
-  }
-
   const fit = format.join(
     ownShoes
       ? t('account.fit.ownShoesShort')
@@ -41,7 +32,7 @@ export default function MenuRiding(): ReactElement {
       <Row
         icon={Wallet}
         title={t('account.wallet')}
-        value={formatBalance()}
+        value={wallet && formatBalance(wallet, t, format)}
         onPress={() => navigation.navigate('Wallet')}
       />
       <Row

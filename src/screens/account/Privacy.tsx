@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import Loaded from '../../components/common/Loaded'
 import Prose from '../../components/common/Prose'
 import Screen from '../../components/common/Screen'
+import StateLoadingText from '../../components/common/StateLoadingText'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useReadStudioInfoQuery } from '../../redux/session/endpoints'
 
@@ -12,7 +13,7 @@ export default function Privacy(): ReactElement {
   const query = useReadStudioInfoQuery()
   return (
     <Screen title={t('account.privacy')} query={query}>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<StateLoadingText />}>
         {(studio) => <Prose text={format.pick(studio, 'privacyText')} />}
       </Loaded>
     </Screen>

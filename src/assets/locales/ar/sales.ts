@@ -20,7 +20,7 @@ export default {
     starterSave: 'اعرضيها للبيع',
     starterNeeded: 'حدّدي سعر منتج واحد على الأقل.',
     starterDone: 'أسعاركِ في المتجر الآن.',
-    name: 'الاسم',
+    name: 'الاسم بالإنجليزية',
     nameAr: 'الاسم بالعربية (اختياري)',
     kind: 'النوع',
     kinds: { single: 'جولة واحدة', pack: 'باقة', membership: 'عضوية' },

@@ -85,6 +85,7 @@ export default {
     import: 'مُرحَّل من نظام الحجز السابق',
     complimentary: 'بدلًا من الحصة التجريبية المجانية',
     spent: 'حجز حصة {{type}}',
+    classTime: 'موعد الحصة: {{time}}',
     bookingStatus: {
       late_cancelled: 'إلغاء متأخر',
       no_show: 'غياب',

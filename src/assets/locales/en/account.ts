@@ -78,7 +78,7 @@ export default {
     credits_one: 'You lose {{count}} credit',
     credits_other: 'You lose {{count}} credits',
     membership: 'You lose your membership, which runs until {{date}}',
-    includesBooked: 'That includes what your upcoming bookings return.',
+    includesBooked: 'That includes credits spent on upcoming bookings.',
     pendingOrder: 'A payment is still processing',
     pendingOrderDetail:
       'The store may yet charge you for it. It is safer to wait until it has settled.',

@@ -71,6 +71,7 @@ export default {
     import: 'Carried over from the earlier booking system',
     complimentary: 'Given in place of the free trial',
     spent: 'Booked {{type}}',
+    classTime: 'Class on {{time}}',
     bookingStatus: {
       late_cancelled: 'Cancelled late',
       no_show: 'Missed',
