@@ -31,7 +31,10 @@ export function claimRidesStarting(db: Db, now: Date, until: Date): Promise<DueR
 
 type DueLots = { userId: string; credits: number; unlimited: boolean; expiresAt: string }
 
-/** Leaves out what she got only in the last day, and a membership that she has renewed. */
+/**
+ * Excludes lots created in the last 24 hours, renewed memberships, and accounts with no `set_up_at`,
+ * whose imported e-mail address may be unverified.
+ */
 export function claimLotsExpiring(db: Db, now: Date, until: Date): Promise<DueLots[]> {
   return rowsOf(
     db,
@@ -41,7 +44,7 @@ export function claimLotsExpiring(db: Db, now: Date, until: Date): Promise<DueLo
         select l.id, l.expires_at from credit_lots l join users u on u.id = l.user_id
         where l.expires_at > ${now} and l.expires_at <= ${until} and l.voided_at is null
           and l.created_at <= ${now}::timestamptz - interval '24 hours'
-          and u.deleted_at is null and u.deactivated_at is null
+          and u.set_up_at is not null and u.deleted_at is null and u.deactivated_at is null
           and (l.remaining > 0 or l.unlimited and not exists (
             select from credit_lots later
             where later.user_id = l.user_id and later.expires_at > l.expires_at

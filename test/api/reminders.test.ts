@@ -133,6 +133,12 @@ describe('the warning of expiry', () => {
     expect(mailsTo(studio, rider)).toHaveLength(1)
   })
 
+  test('is not sent to an account that was never set up', async () => {
+    const rider = await studio.addRider({ blank: true, credits: 2, validityDays: 4 })
+    await sweepDaily(1)
+    expect(mailsTo(studio, rider)).toEqual([])
+  })
+
   test('is not sent for credits that are spent, or a membership that is renewed', async () => {
     const spent = await studio.addRider({ credits: 1, validityDays: 4 })
     await spent.book(await studio.addClass({ inHours: 200 }))
