@@ -1,6 +1,6 @@
 import type { User } from '@nabda/core/contract/account'
 import type { Booking } from '@nabda/core/contract/bookings'
-import type { WaitlistEntry } from '@nabda/core/contract/waitlist'
+import { skipReason, type WaitlistEntry } from '@nabda/core/contract/waitlist'
 import {
   bikeObstacle,
   decideBooking,
@@ -9,14 +9,12 @@ import {
   paymentOf,
 } from '@nabda/core/rules/booking'
 import { cancelPhase } from '@nabda/core/rules/cancellation'
-import { payingLot } from '@nabda/core/rules/credits'
 import { endOf, isBefore } from '@nabda/core/rules/time'
-import { joinObstacle } from '@nabda/core/rules/waitlist'
+import { findPromotionObstacle, joinObstacle } from '@nabda/core/rules/waitlist'
 import { Refusal } from '../../server/refusal'
 import { classSeenBy } from './classes'
 import { entryFacts, leaveQueue, place, promote, refund, seatFacts } from './seats'
 import { byId, type FakeRoutes, type FakeState, newId } from './state'
-import { meansOf } from './wallet'
 
 function ownBooking(state: FakeState, id: string, me: User): [Booking, isLate: boolean] {
   const booking = byId(
@@ -31,14 +29,13 @@ function ownBooking(state: FakeState, id: string, me: User): [Booking, isLate: b
 
 function describe(state: FakeState, entry: FakeState['waiting'][number], me: User): WaitlistEntry {
   const listed = classSeenBy(state, entry.classId, me)
+  const obstacle = findPromotionObstacle(entryFacts(state, entry), state.now)
   return {
     ...entry,
     class: listed,
     position: listed.myWaitlistPosition ?? 0,
     cancelBy: listed.cancelBy,
-    obstacle: payingLot(meansOf(state, me.id).lots, listed.startsAt, state.now)
-      ? null
-      : 'no_credit',
+    obstacle: skipReason.safeParse(obstacle).data ?? null,
     bikeIsFree: listed.spotsLeft > 0,
   }
 }

@@ -114,5 +114,15 @@ export async function foundStudio(ctx: Context, unit: Unit): Promise<void> {
     await addProduct(unit, { ...product, priceQar: PRICES[product.storeId] }, await idOf(manager))
   }
   await addRoom(unit)
+  const favouriteBikes = await db
+    .selectFrom('bikes')
+    .select('id')
+    .where('number', 'in', [9, 10])
+    .execute()
+  await db
+    .updateTable('users')
+    .set({ favouriteBikeIds: favouriteBikes.map(({ id }) => id) })
+    .where('email', '=', member.email)
+    .execute()
   await db.updateTable('settings').set(details).execute()
 }

@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely'
 import pg from 'pg'
-import Cursor from 'pg-cursor'
 import type { Logger } from 'pino'
 import type { Db, Tables } from './tables'
 
@@ -28,11 +27,9 @@ function statementName(text: string, parameters: number): string | undefined {
 }
 
 /** Kysely sends statements unnamed, which PostgreSQL plans anew each time. A name prepares them. */
-function preparing(client: pg.PoolClient): PostgresPoolClient {
-  const query = (statement: string | Cursor, values: unknown[] = []): unknown =>
-    typeof statement === 'string'
-      ? client.query({ name: statementName(statement, values.length), text: statement, values })
-      : client.query(statement)
+function enablePreparedStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): unknown =>
+    client.query({ name: statementName(text, values.length), text, values })
   return { query: query as PostgresPoolClient['query'], release: () => client.release() }
 }
 
@@ -53,8 +50,10 @@ export function connect(url: string, poolSize: number, log: Logger): Database {
     client.on('error', (error) => log.warn({ err: error }, 'database connection lost')),
   )
   const dialect = new PostgresDialect({
-    cursor: Cursor,
-    pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
+    pool: {
+      connect: async () => enablePreparedStatements(await pool.connect()),
+      end: () => pool.end(),
+    },
   })
   const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })]
   return { db: new Kysely<Tables>({ dialect, plugins }), pool }

@@ -9,7 +9,7 @@ const problems: Record<string, string> = fieldProblems
 const pathIds = z.record(z.string(), id)
 
 /** The checked value, or a 400 that names the first wrong field. */
-export function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const parsed = schema.safeParse(value)
   if (parsed.success) return parsed.data
   const { path = [], message = '' } = parsed.error.issues[0] ?? {}

@@ -1,10 +1,13 @@
 import type { ParsedInput } from '@nabda/core/contract'
 import { skipReason, type WaitlistEntry } from '@nabda/core/contract/waitlist'
-import { entryObstacle } from '@nabda/core/rules/booking'
 import { cancelPhase, termsOf } from '@nabda/core/rules/cancellation'
-import { payingLot } from '@nabda/core/rules/credits'
 import { toIso } from '@nabda/core/rules/time'
-import { isStillWaiting, joinObstacle, underEntryWindow } from '@nabda/core/rules/waitlist'
+import {
+  findPromotionObstacle,
+  isStillWaiting,
+  joinObstacle,
+  underEntryWindow,
+} from '@nabda/core/rules/waitlist'
 import { readEntryFacts } from '../bookings/factQueries'
 import { freeBikesOf } from '../classes/freeBikes'
 import { readSeating } from '../classes/queries'
@@ -19,8 +22,7 @@ type Reader = Pick<Unit, 'db' | 'now'>
 async function describe(reader: Reader, entry: QueuedRider): Promise<WaitlistEntry> {
   const { id, userId: riderId, classId, position, onlyWhileRefundable } = entry
   const facts = underEntryWindow(await readEntryFacts(reader, { riderId, classId }), entry)
-  const canPay = payingLot(facts.lots, facts.class.startsAt, reader.now)
-  const obstacle = entryObstacle(facts, reader.now) ?? (canPay ? null : 'no_credit')
+  const obstacle = findPromotionObstacle(facts, reader.now)
   return {
     id,
     classId,

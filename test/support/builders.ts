@@ -21,7 +21,6 @@ type RiderOptions = Updateable<Tables['users']> & {
 
 export type Builders = ReturnType<typeof createBuilders>
 export type TestRider = Awaited<ReturnType<Builders['addRider']>>
-export type TestRoom = Awaited<ReturnType<Builders['addRoom']>>
 export type TestClass = Awaited<ReturnType<Builders['addClass']>>
 
 /** Starting states, written straight to the database. */

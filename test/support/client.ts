@@ -7,8 +7,6 @@ type Send = (url: string, init: RequestInit) => Promise<Response>
 type Options = { key?: string; headers?: Record<string, string> }
 type LooseInput = { params?: object; query?: object; body?: unknown }
 
-export type Client = ReturnType<typeof createClient>
-
 /** Calls routes by name, and holds every answer to the contract: no field or refusal beyond it. */
 export function createClient(baseUrl: string, token?: string, send: Send = fetch) {
   async function attempt(name: RouteName, input: LooseInput = {}, options: Options = {}) {
