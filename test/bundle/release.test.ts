@@ -59,6 +59,26 @@ describe.each(['android', 'ios'] as const)('the %s release bundle', (platform) =
     await expect.poll(() => restart.mock.calls).toEqual([['rtl']])
   })
 
+  test('writes a downloaded file to the device', async () => {
+    const { token } = await studio.addRider({ firstName: 'نورة' })
+    const writeFile = vi.fn()
+    const nativeModules = {
+      FileAccess: { getConstants: () => ({ CacheDir: '/cache' }), writeFile },
+      RNDocumentPicker: {
+        saveDocument: async () => ({ uri: 'content://saved' }),
+        writeDocuments: async () => [{ uri: 'content://saved' }],
+      },
+    }
+    const app = launchBundle({ platform, serverUrl: studio.url, token, nativeModules })
+
+    await app.pressView(/^Account/)
+    await app.pressView(/^Save a copy of my data/)
+
+    await expect.poll(app.listNames).toContain('The copy of your data is saved.')
+    const [, base64] = writeFile.mock.lastCall
+    expect(Buffer.from(base64, 'base64').toString()).toContain('نورة')
+  })
+
   test('announces a lost connection once with two screens mounted', async () => {
     const { token } = await studio.addRider()
     const app = launchBundle({ platform, serverUrl: studio.url, token })
