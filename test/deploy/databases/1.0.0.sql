@@ -914,292 +914,292 @@ CREATE TABLE public.waivers (
 );
 
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(10, NULL, 2, '{}', 0, '2027-01-09 03:42:25.689076+00', 0, 25, NULL, '2027-01-09 03:42:25.689076+00', '2027-01-09 03:42:25.689076+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(11, NULL, 2, '{}', 0, '2027-01-09 03:42:25.714228+00', 0, 25, NULL, '2027-01-09 03:42:25.714228+00', '2027-01-09 03:42:25.714228+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(12, NULL, 1, '{}', 0, '2027-01-09 03:42:25.749732+00', 0, 25, NULL, '2027-01-09 03:42:25.749732+00', '2027-01-09 03:42:25.749732+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(13, NULL, 2, '{}', 0, '2027-01-09 03:42:25.930965+00', 0, 25, NULL, '2027-01-09 03:42:25.930965+00', '2027-01-09 03:42:25.930965+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(10, NULL, 2, '{}', 0, '2027-01-09 03:59:38.422792+00', 0, 25, NULL, '2027-01-09 03:59:38.422792+00', '2027-01-09 03:59:38.422792+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(11, NULL, 2, '{}', 0, '2027-01-09 03:59:38.443774+00', 0, 25, NULL, '2027-01-09 03:59:38.443774+00', '2027-01-09 03:59:38.443774+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(12, NULL, 1, '{}', 0, '2027-01-09 03:59:38.466179+00', 0, 25, NULL, '2027-01-09 03:59:38.466179+00', '2027-01-09 03:59:38.466179+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(13, NULL, 2, '{}', 0, '2027-01-09 03:59:38.652479+00', 0, 25, NULL, '2027-01-09 03:59:38.652479+00', '2027-01-09 03:59:38.652479+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'sendMail'),
 	(2, 'deliverNotices');
 
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-09 03:42:24.236504+00', true),
-	(2, '2027-01-09 03:42:24.252955+00', false),
-	(3, '2027-01-09 03:42:24.259349+00', true),
-	(4, '2027-01-09 03:42:24.261576+00', false),
-	(5, '2027-01-09 03:42:24.263263+00', false),
-	(6, '2027-01-09 03:42:24.265353+00', false),
-	(7, '2027-01-09 03:42:24.268086+00', false),
-	(8, '2027-01-09 03:42:24.271553+00', false),
-	(9, '2027-01-09 03:42:24.274581+00', false),
-	(10, '2027-01-09 03:42:24.275863+00', false),
-	(11, '2027-01-09 03:42:24.276677+00', true),
-	(12, '2027-01-09 03:42:24.309785+00', false),
-	(13, '2027-01-09 03:42:24.315314+00', true),
-	(14, '2027-01-09 03:42:24.323191+00', true),
-	(15, '2027-01-09 03:42:24.326644+00', false),
-	(16, '2027-01-09 03:42:24.333837+00', true),
-	(17, '2027-01-09 03:42:24.338342+00', false),
-	(18, '2027-01-09 03:42:24.340763+00', false),
-	(19, '2027-01-09 03:42:24.34283+00', true);
+	(1, '2027-01-09 03:59:37.172003+00', true),
+	(2, '2027-01-09 03:59:37.180576+00', false),
+	(3, '2027-01-09 03:59:37.184215+00', true),
+	(4, '2027-01-09 03:59:37.186387+00', false),
+	(5, '2027-01-09 03:59:37.18815+00', false),
+	(6, '2027-01-09 03:59:37.190102+00', false),
+	(7, '2027-01-09 03:59:37.192918+00', false),
+	(8, '2027-01-09 03:59:37.19452+00', false),
+	(9, '2027-01-09 03:59:37.198039+00', false),
+	(10, '2027-01-09 03:59:37.199254+00', false),
+	(11, '2027-01-09 03:59:37.200015+00', true),
+	(12, '2027-01-09 03:59:37.225535+00', false),
+	(13, '2027-01-09 03:59:37.22847+00', true),
+	(14, '2027-01-09 03:59:37.230907+00', true),
+	(15, '2027-01-09 03:59:37.232553+00', false),
+	(16, '2027-01-09 03:59:37.233806+00', true),
+	(17, '2027-01-09 03:59:37.23851+00', false),
+	(18, '2027-01-09 03:59:37.241088+00', false),
+	(19, '2027-01-09 03:59:37.242935+00', true);
 
 INSERT INTO public.bikes VALUES
-	('1a57f3b9-86f4-4574-af70-bceaceccd3c9', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 1, 0, 1, 'fan', true, NULL, NULL),
-	('39178db3-7fb2-47a8-b290-112c111d6a95', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 2, 1, 1, 'fan', true, NULL, NULL),
-	('94b578a0-2157-4c70-9992-a596286042b8', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 3, 2, 1, 'front', true, NULL, NULL),
-	('de7865e5-0507-45e6-a7af-30909f4a16c8', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 4, 3, 1, 'front', true, NULL, NULL),
-	('937056a0-f185-4f77-8aae-763c6e4d3650', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 5, 4, 1, 'fan', true, NULL, NULL),
-	('32d36773-f007-4c60-8708-44367614a59c', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 6, 5, 1, 'fan', true, NULL, NULL),
-	('8b392a8a-69b1-4872-be46-22bda8382274', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 7, 0, 2, 'none', true, NULL, NULL),
-	('f2138701-a21d-4c22-a1cf-6a50391ef45b', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 8, 1, 2, 'none', true, NULL, NULL),
-	('a18d9730-3b39-4520-81d0-ed6c52b47d98', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 9, 2, 2, 'none', true, NULL, NULL),
-	('810a627a-36ba-4b11-8772-a4269fea6146', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 10, 3, 2, 'none', true, NULL, NULL),
-	('8936dc62-6e4f-43e7-89bf-2e52e3724a57', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 11, 4, 2, 'none', true, NULL, NULL),
-	('c62856c6-08ba-40d5-a65e-2cca594eff0b', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 12, 5, 2, 'none', true, NULL, NULL),
-	('e9d601fd-6adf-4ef4-920e-d45f8dd2f982', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 13, 0, 3, 'none', true, NULL, NULL),
-	('351181b6-75c4-424a-9c7a-b0b5fd968132', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 14, 1, 3, 'none', true, NULL, NULL),
-	('ba1bce4e-f0b7-4ff0-abb5-514edf248472', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 15, 2, 3, 'none', true, NULL, NULL),
-	('6b84f769-3638-40b8-af6a-a38e0657aca7', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 16, 3, 3, 'none', true, NULL, NULL),
-	('56ee7a59-59a4-4adc-bfba-dc59b774d473', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 17, 4, 3, 'none', true, NULL, NULL),
-	('2a434c51-21c4-47b2-8f2e-17cd524dc936', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 18, 5, 3, 'none', true, NULL, NULL),
-	('5bd5fe51-8fe8-437d-a2ce-800d69e4f06d', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 19, 0, 4, 'door', true, NULL, NULL),
-	('05d72d44-19f7-4654-8b6f-1872424df4c1', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 20, 1, 4, 'door', true, NULL, NULL),
-	('fe0b9a05-3c9a-4d6c-8f07-075058a7ae38', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 21, 2, 4, 'none', true, NULL, NULL),
-	('edd54983-4b64-4673-a308-9070bab13eb5', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 22, 3, 4, 'none', true, NULL, NULL),
-	('a86b87d1-8c7c-443b-b71c-ebf5272fb6b9', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 23, 4, 4, 'none', true, NULL, NULL),
-	('a41c8b05-7bc2-494b-ab02-113eaad95cd5', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 24, 5, 4, 'none', true, NULL, NULL),
-	('f2d2dc29-2af3-41e6-917e-18badeba1641', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 1, 0, 1, 'fan', true, NULL, NULL),
-	('982b079f-5899-4622-9a8d-1ba7a6a000bb', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 2, 1, 1, 'fan', true, NULL, NULL),
-	('00ed36fa-9102-465d-9393-d1c1234debc3', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 3, 2, 1, 'front', true, NULL, NULL),
-	('068e1290-885c-4816-b3fb-d519aa0164a3', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 4, 3, 1, 'front', true, NULL, NULL),
-	('346ea808-3e75-4952-936c-cdaf0e37e427', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 5, 4, 1, 'fan', true, NULL, NULL),
-	('9fe8f536-885c-4f23-b3f6-427fd47966d9', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 6, 5, 1, 'fan', true, NULL, NULL),
-	('74ceaa60-86f5-4930-ae01-d9b9c77a7d81', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 7, 0, 2, 'none', true, NULL, NULL),
-	('30886ca3-f591-4d79-b8e0-f74e3b6d28ec', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 8, 1, 2, 'none', true, NULL, NULL),
-	('4d71c251-276c-45d2-8562-22688d84b88d', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 9, 2, 2, 'none', true, NULL, NULL),
-	('954f2e6a-b33d-41d5-9e87-774cbd09074b', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 10, 3, 2, 'none', true, NULL, NULL),
-	('1494938e-680b-4eaf-a447-5c0b8e57d5c1', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 11, 4, 2, 'none', true, NULL, NULL),
-	('b60b23f0-b4ed-489a-b789-87b0be4e4f5f', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 12, 5, 2, 'none', true, NULL, NULL),
-	('e6c4f7b7-37d0-416c-bd9a-0c936c2b616f', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 13, 0, 3, 'none', true, NULL, NULL),
-	('6dadc6a4-7633-4dd9-b693-85084cb5e040', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 14, 1, 3, 'none', true, NULL, NULL),
-	('dfcbf7aa-a39e-4040-aca6-7aa157075661', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 15, 2, 3, 'none', true, NULL, NULL),
-	('62a64126-1904-4476-a523-22c200bbfc99', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 16, 3, 3, 'none', true, NULL, NULL),
-	('a28cfdce-acdd-4c65-8f38-48c76c83c3e1', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 17, 4, 3, 'none', true, NULL, NULL),
-	('621b3917-090e-4d64-a562-c996da9ec19a', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 18, 5, 3, 'none', true, NULL, NULL),
-	('4f5df31c-bca6-4b40-8cbc-420eb534196e', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 19, 0, 4, 'door', true, NULL, NULL),
-	('1cf5f67a-965d-4c5e-9377-910d7acd2e9a', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 20, 1, 4, 'door', true, NULL, NULL),
-	('e4763678-0f69-4fba-9d38-cb9db4d82284', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 21, 2, 4, 'none', true, NULL, NULL),
-	('29f82ced-43e0-4e39-98d1-fb29156ec48d', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 22, 3, 4, 'none', true, NULL, NULL),
-	('4d2b318d-9bdf-4414-8712-4cd2c8bd3cfd', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 23, 4, 4, 'none', true, NULL, NULL),
-	('0e55e82f-b28f-4645-9ced-95869d8433ab', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 24, 5, 4, 'none', true, NULL, NULL),
-	('bff6d896-59e3-457a-bcc6-2f0705aec7f5', '50b51b94-12c0-41eb-9fc7-2c3599aa16a7', 1, 0, 1, 'fan', true, NULL, NULL),
-	('c3d46bbb-73bf-44d4-8ed1-70928b935d29', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 1, 0, 1, 'fan', true, NULL, NULL),
-	('57819ea9-6218-4ad5-9580-4ccbe43e8a7e', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 2, 1, 1, 'fan', true, NULL, NULL),
-	('17853e8b-b506-4c6b-87b2-51615d6eda7c', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 3, 2, 1, 'front', true, NULL, NULL),
-	('0beffafc-383e-4bbf-8d1b-483dc32dbba1', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 4, 3, 1, 'front', true, NULL, NULL),
-	('31decba5-12b7-4f6f-8ba6-801f215d81df', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 5, 4, 1, 'fan', true, NULL, NULL),
-	('50e48aa5-a083-45bf-ab76-5970250953c3', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 6, 5, 1, 'fan', true, NULL, NULL),
-	('a887380a-51d4-444c-a653-c35503a71538', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 7, 0, 2, 'none', true, NULL, NULL),
-	('5cbcdc01-0a57-4078-a587-cea521ad4784', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 8, 1, 2, 'none', true, NULL, NULL),
-	('efefad0d-02c7-4b40-b719-82e96970a277', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 9, 2, 2, 'none', true, NULL, NULL),
-	('cc5ae80b-9158-4191-b033-11b13290755a', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 10, 3, 2, 'none', true, NULL, NULL),
-	('693628b3-dc6b-4536-8b6f-811f58aed7b3', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 11, 4, 2, 'none', true, NULL, NULL),
-	('b875e46c-dfd6-4efd-ac7e-2e9d36036599', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 12, 5, 2, 'none', true, NULL, NULL),
-	('ebd452ed-2b5d-4bad-8725-7e70b646207d', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 13, 0, 3, 'none', true, NULL, NULL),
-	('50709b7e-5da1-40bc-b3db-1cfa8d488e77', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 14, 1, 3, 'none', true, NULL, NULL),
-	('0690a54d-0e79-4b37-b7e7-d763f178351f', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 15, 2, 3, 'none', true, NULL, NULL),
-	('498e4985-0c72-4a00-971e-27adce3cd6cf', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 16, 3, 3, 'none', true, NULL, NULL),
-	('2ce8ffe6-8cfc-4bea-a951-f47246d39a79', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 17, 4, 3, 'none', true, NULL, NULL),
-	('b8a3aa7b-459a-4318-83e3-599e8081ac09', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 18, 5, 3, 'none', true, NULL, NULL),
-	('8db6bf3f-6dd4-4f22-942e-99101ba377c8', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 19, 0, 4, 'door', true, NULL, NULL),
-	('19afaf86-da69-4e4e-bf83-25b3cef528ed', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 20, 1, 4, 'door', true, NULL, NULL),
-	('e03e3d01-e478-4db4-b9c6-582ce831e92e', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 21, 2, 4, 'none', true, NULL, NULL),
-	('3944648f-f27f-42dd-9090-b1d87da2dbd6', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 22, 3, 4, 'none', true, NULL, NULL),
-	('4ed95762-43e0-45b9-8955-865d7e9a9592', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 23, 4, 4, 'none', true, NULL, NULL),
-	('b8244442-10b5-41d7-a488-d445c17d3bc1', '76917187-0cb2-41a4-9b53-8d41ea8eb019', 24, 5, 4, 'none', true, NULL, NULL),
-	('f451c9b0-cbd7-4d82-bdff-e745ef606e89', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 1, 0, 1, 'fan', true, NULL, NULL),
-	('5be2dfe1-fb60-414b-8cab-4de9ba2bc420', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 2, 1, 1, 'fan', true, NULL, NULL),
-	('752cd316-f8a2-471a-ab13-d8cc6c306399', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 3, 2, 1, 'front', true, NULL, NULL),
-	('8df691bd-08da-40d9-ab2d-182f565e3bdd', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 4, 3, 1, 'front', true, NULL, NULL),
-	('735e46da-fa9d-496d-9e2a-da767a145aa4', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 5, 4, 1, 'fan', true, NULL, NULL),
-	('e8124d80-c906-4a27-984b-4cf720481ecf', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 6, 5, 1, 'fan', true, NULL, NULL),
-	('ec1a2925-e90f-47b0-a1bb-ef52be1abec1', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 7, 0, 2, 'none', true, NULL, NULL),
-	('715a0290-5e35-41f9-9543-1f1cea7f4dfe', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 8, 1, 2, 'none', true, NULL, NULL),
-	('60b12b64-bc37-4853-ae49-ff400da83986', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 9, 2, 2, 'none', true, NULL, NULL),
-	('95dd4fc2-409d-4d8f-9a7e-3b2bf8ea8ec8', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 10, 3, 2, 'none', true, NULL, NULL),
-	('10fc4553-b2c7-47a7-a536-7a27da295f3d', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 11, 4, 2, 'none', true, NULL, NULL),
-	('c686fd0d-97b2-4e3e-ae66-f2a8b61991b4', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 12, 5, 2, 'none', true, NULL, NULL),
-	('55494943-e58e-46ec-a91c-a4ba3c096c71', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 13, 0, 3, 'none', true, NULL, NULL),
-	('8bc0b6a1-2041-4f89-862a-fcee2f228cd3', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 14, 1, 3, 'none', true, NULL, NULL),
-	('f253c8c9-5bbf-4fce-877a-14446d49c502', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 15, 2, 3, 'none', true, NULL, NULL),
-	('e646cdea-382a-487c-94cd-f4104add1e13', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 16, 3, 3, 'none', true, NULL, NULL),
-	('59a0b767-3a0c-4c9f-a366-66719e4bad2a', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 17, 4, 3, 'none', true, NULL, NULL),
-	('1a187efc-7ecd-45fa-82a8-858b56667596', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 18, 5, 3, 'none', true, NULL, NULL),
-	('8969b8b2-1aa2-4bd5-a013-4ee41c8e2f65', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 19, 0, 4, 'door', true, NULL, NULL),
-	('ae6cd0a6-cc06-417c-8db3-9ef35dc89e64', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 20, 1, 4, 'door', true, NULL, NULL),
-	('c399656f-bb24-4b76-955a-cc2d12e30473', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 21, 2, 4, 'none', true, NULL, NULL),
-	('91a391aa-335a-46a1-a587-3d40e76550d8', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 22, 3, 4, 'none', true, NULL, NULL),
-	('ea3a429c-2c40-4099-a63f-642247c18fbf', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 23, 4, 4, 'none', true, NULL, NULL),
-	('1cfd2a7b-407d-4ba3-95c7-5e3d09efa303', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 24, 5, 4, 'none', true, NULL, NULL);
+	('2f38afe7-d728-4349-bf6b-046166fbcbae', '7784c1e9-7e04-4bce-948b-72572398d303', 1, 0, 1, 'fan', true, NULL, NULL),
+	('6cb4f9bf-958e-40ae-b978-af1f5be5432f', '7784c1e9-7e04-4bce-948b-72572398d303', 2, 1, 1, 'fan', true, NULL, NULL),
+	('dea46531-f889-4937-a046-fbc19882e388', '7784c1e9-7e04-4bce-948b-72572398d303', 3, 2, 1, 'front', true, NULL, NULL),
+	('97d6d7e6-52b3-4771-99e7-c4c6061158e8', '7784c1e9-7e04-4bce-948b-72572398d303', 4, 3, 1, 'front', true, NULL, NULL),
+	('6df6a59c-cab6-4e47-8e1a-2b06e021abaa', '7784c1e9-7e04-4bce-948b-72572398d303', 5, 4, 1, 'fan', true, NULL, NULL),
+	('7a293d9f-897b-47ff-b135-2bb339b8a6c6', '7784c1e9-7e04-4bce-948b-72572398d303', 6, 5, 1, 'fan', true, NULL, NULL),
+	('c527b614-e539-4c5d-afce-be4be13aa8bb', '7784c1e9-7e04-4bce-948b-72572398d303', 7, 0, 2, 'none', true, NULL, NULL),
+	('b6fa1938-cd0d-4d05-a17d-ab5ea49480c4', '7784c1e9-7e04-4bce-948b-72572398d303', 8, 1, 2, 'none', true, NULL, NULL),
+	('6908fef8-b2bf-4e70-a6f5-670056a512e5', '7784c1e9-7e04-4bce-948b-72572398d303', 9, 2, 2, 'none', true, NULL, NULL),
+	('0a3ba617-c6c8-4471-9e45-0ab58f11b186', '7784c1e9-7e04-4bce-948b-72572398d303', 10, 3, 2, 'none', true, NULL, NULL),
+	('6670523b-ce89-4640-a699-613cffd4f761', '7784c1e9-7e04-4bce-948b-72572398d303', 11, 4, 2, 'none', true, NULL, NULL),
+	('8d8998c4-1bf9-4eda-925f-39d510bc5103', '7784c1e9-7e04-4bce-948b-72572398d303', 12, 5, 2, 'none', true, NULL, NULL),
+	('5d1dbf5b-aa12-4a99-b115-c0bdabaf3c67', '7784c1e9-7e04-4bce-948b-72572398d303', 13, 0, 3, 'none', true, NULL, NULL),
+	('90190c0f-ad58-426e-83d4-616a7de2e4e6', '7784c1e9-7e04-4bce-948b-72572398d303', 14, 1, 3, 'none', true, NULL, NULL),
+	('29dd73af-9aa3-4945-91c9-5878773e731f', '7784c1e9-7e04-4bce-948b-72572398d303', 15, 2, 3, 'none', true, NULL, NULL),
+	('aa684ff0-ce03-4085-9786-e4745363bafc', '7784c1e9-7e04-4bce-948b-72572398d303', 16, 3, 3, 'none', true, NULL, NULL),
+	('c1147fba-ba79-46a8-a060-8405b403486d', '7784c1e9-7e04-4bce-948b-72572398d303', 17, 4, 3, 'none', true, NULL, NULL),
+	('95060acc-4fff-4013-a4db-5a118c8fef47', '7784c1e9-7e04-4bce-948b-72572398d303', 18, 5, 3, 'none', true, NULL, NULL),
+	('cfd540d7-17aa-41c0-a108-a3289e2e51c7', '7784c1e9-7e04-4bce-948b-72572398d303', 19, 0, 4, 'door', true, NULL, NULL),
+	('dd532065-7bfc-43a4-89d6-4afbc44fa033', '7784c1e9-7e04-4bce-948b-72572398d303', 20, 1, 4, 'door', true, NULL, NULL),
+	('ad12c0cd-9700-4590-87da-56c1abaf5bb7', '7784c1e9-7e04-4bce-948b-72572398d303', 21, 2, 4, 'none', true, NULL, NULL),
+	('fa5826a3-cb41-4739-b129-e4f61263c9f3', '7784c1e9-7e04-4bce-948b-72572398d303', 22, 3, 4, 'none', true, NULL, NULL),
+	('5fb9615e-92ca-4b6b-9f49-6a0ea07ba271', '7784c1e9-7e04-4bce-948b-72572398d303', 23, 4, 4, 'none', true, NULL, NULL),
+	('38b7fb54-b974-4988-a138-8dcec47c226b', '7784c1e9-7e04-4bce-948b-72572398d303', 24, 5, 4, 'none', true, NULL, NULL),
+	('227e14d1-9fa3-49b0-8153-16fd652c41d0', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 1, 0, 1, 'fan', true, NULL, NULL),
+	('13932fb5-8bdd-45d0-8087-11b267214800', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 2, 1, 1, 'fan', true, NULL, NULL),
+	('095081ff-d4a5-45e3-96fa-e5aa7b08e786', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 3, 2, 1, 'front', true, NULL, NULL),
+	('2ffe4cf1-a027-4629-96f6-1151c947cf19', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 4, 3, 1, 'front', true, NULL, NULL),
+	('c7b06729-8455-43d9-8de7-0257af76abc1', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 5, 4, 1, 'fan', true, NULL, NULL),
+	('72ac3601-79a5-41a8-8d60-7e68887a1cfc', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 6, 5, 1, 'fan', true, NULL, NULL),
+	('0305794b-b6ab-48c6-832d-63a5d7bd0946', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 7, 0, 2, 'none', true, NULL, NULL),
+	('66884011-df60-4f0d-b1c3-b730d880ad55', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 8, 1, 2, 'none', true, NULL, NULL),
+	('4fc54216-3d63-4a8a-b74f-af23ceb457ec', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 9, 2, 2, 'none', true, NULL, NULL),
+	('185cd4d7-f534-493b-9b20-76190991e96c', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 10, 3, 2, 'none', true, NULL, NULL),
+	('7cfddfd7-27e1-4a39-90a8-b80bd03940b9', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 11, 4, 2, 'none', true, NULL, NULL),
+	('270b6f8a-e4cb-4858-8152-4ce1dc721fd2', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 12, 5, 2, 'none', true, NULL, NULL),
+	('be4e57b2-37e6-496b-b10f-52cbbf1ac783', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 13, 0, 3, 'none', true, NULL, NULL),
+	('ce5725af-ed85-4d0e-aba2-c88d27975b39', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 14, 1, 3, 'none', true, NULL, NULL),
+	('96388276-750e-4deb-adc1-19184ca3cc28', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 15, 2, 3, 'none', true, NULL, NULL),
+	('9d5b55cc-62f6-4d3b-a8d7-52555ce0bed8', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 16, 3, 3, 'none', true, NULL, NULL),
+	('71349fae-9511-4729-9ab1-84037bb8da81', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 17, 4, 3, 'none', true, NULL, NULL),
+	('39bec935-1809-4a1e-9c29-a5a18d0acb82', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 18, 5, 3, 'none', true, NULL, NULL),
+	('0f222fa4-8e72-445f-b9d9-4c24d2ee80ca', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 19, 0, 4, 'door', true, NULL, NULL),
+	('ace61872-43bf-4eac-a517-b1a96cc907b1', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 20, 1, 4, 'door', true, NULL, NULL),
+	('1421f0ec-3a06-4dc9-a8e1-41135c68047a', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 21, 2, 4, 'none', true, NULL, NULL),
+	('b106337b-4358-4fcc-bbc3-a813af18c5bb', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 22, 3, 4, 'none', true, NULL, NULL),
+	('d9be8f66-d320-4656-a4af-aaf3f8af8209', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 23, 4, 4, 'none', true, NULL, NULL),
+	('ec5d6c9a-3cc8-4387-a2fc-7da305c6d217', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 24, 5, 4, 'none', true, NULL, NULL),
+	('381d64a1-4540-4f2c-94f9-d73c59ec3ede', '287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', 1, 0, 1, 'fan', true, NULL, NULL),
+	('f40abc47-5ecb-4117-877e-5ddb74985aa2', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 1, 0, 1, 'fan', true, NULL, NULL),
+	('ed9c5350-20a6-4a17-97e6-a2d3838b4720', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 2, 1, 1, 'fan', true, NULL, NULL),
+	('f467d072-b82e-4b97-84cb-4bdab1c86abd', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 3, 2, 1, 'front', true, NULL, NULL),
+	('a0c504da-cbbe-4b3f-a946-7809be2a758a', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 4, 3, 1, 'front', true, NULL, NULL),
+	('0ae14b97-48e9-4108-ac53-82a3719c320d', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 5, 4, 1, 'fan', true, NULL, NULL),
+	('9a668335-9cc5-4654-8cd3-af801b61eea3', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 6, 5, 1, 'fan', true, NULL, NULL),
+	('bf3cf8b3-30e9-4b86-aaa2-077f51f794a8', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 7, 0, 2, 'none', true, NULL, NULL),
+	('650150ac-9f1f-4b01-9759-01b64fc6cccc', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 8, 1, 2, 'none', true, NULL, NULL),
+	('d440acf7-3f0e-45e3-8a8b-49946067bea0', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 9, 2, 2, 'none', true, NULL, NULL),
+	('920443de-feea-435c-b940-327a567513cc', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 10, 3, 2, 'none', true, NULL, NULL),
+	('a937b47d-d9c1-4189-86ea-7314b4b9032f', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 11, 4, 2, 'none', true, NULL, NULL),
+	('4631eed3-83b3-44cc-a17d-dd1dd9c6d995', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 12, 5, 2, 'none', true, NULL, NULL),
+	('bfe0a3f5-03e2-4f1b-9813-0321d768b0e7', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 13, 0, 3, 'none', true, NULL, NULL),
+	('8e8676c2-fcb6-42d9-829a-29b9e959b461', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 14, 1, 3, 'none', true, NULL, NULL),
+	('6b14b6e4-b5da-4e90-9726-96b5a2622ce1', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 15, 2, 3, 'none', true, NULL, NULL),
+	('8eadf82a-bd81-4800-bb55-974c443658f4', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 16, 3, 3, 'none', true, NULL, NULL),
+	('9c0e5523-a6d2-47d0-802b-769dbef673df', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 17, 4, 3, 'none', true, NULL, NULL),
+	('7c5daadb-1178-473d-809f-cb74f2c1f05e', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 18, 5, 3, 'none', true, NULL, NULL),
+	('19a64b12-b4d2-4de1-bac3-0a6cc3c5c085', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 19, 0, 4, 'door', true, NULL, NULL),
+	('344215a0-2225-42e9-9071-35266ed2ee57', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 20, 1, 4, 'door', true, NULL, NULL),
+	('84325e86-5347-4bf5-adcf-d783c5d98824', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 21, 2, 4, 'none', true, NULL, NULL),
+	('c344d51b-687c-42ea-9e5a-f5b726de7a27', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 22, 3, 4, 'none', true, NULL, NULL),
+	('8981db3a-5719-49d5-a4c9-01f783423ff8', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 23, 4, 4, 'none', true, NULL, NULL),
+	('6ce9443f-bfde-4648-8de8-806841d41a74', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 24, 5, 4, 'none', true, NULL, NULL),
+	('1d90b54e-17ed-49eb-9e71-1ad27e3fb64d', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 1, 0, 1, 'fan', true, NULL, NULL),
+	('0180c1bd-2d28-4f72-b9e9-77bc797b3ebd', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 2, 1, 1, 'fan', true, NULL, NULL),
+	('984bca69-1038-4174-aa02-4dfc39827715', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 3, 2, 1, 'front', true, NULL, NULL),
+	('b24ab01e-27b1-498c-9155-f36d34bdfd73', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 4, 3, 1, 'front', true, NULL, NULL),
+	('892101e9-e98b-45e9-8b1c-c542abce78a0', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 5, 4, 1, 'fan', true, NULL, NULL),
+	('df6685f1-0387-4ef1-a5eb-9541e85233df', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 6, 5, 1, 'fan', true, NULL, NULL),
+	('b9a9470f-c2fe-4535-820f-089b4ef02ff1', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 7, 0, 2, 'none', true, NULL, NULL),
+	('922726aa-6f00-4e85-859c-9755115ba91c', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 8, 1, 2, 'none', true, NULL, NULL),
+	('a7a582f7-946c-49df-bb7c-53c2256e9c00', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 9, 2, 2, 'none', true, NULL, NULL),
+	('93f2e1a9-7cad-418c-9fcc-f4890887ba63', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 10, 3, 2, 'none', true, NULL, NULL),
+	('db2c5c35-25b9-4c1c-b2d9-f590ed4f6db8', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 11, 4, 2, 'none', true, NULL, NULL),
+	('a044ce6e-d8d2-460e-83dc-a7f2f8e31e08', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 12, 5, 2, 'none', true, NULL, NULL),
+	('97d90825-62e3-42ee-b84f-e785dd8b7547', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 13, 0, 3, 'none', true, NULL, NULL),
+	('dc1f2442-0c90-4111-9b12-f1763d6d9858', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 14, 1, 3, 'none', true, NULL, NULL),
+	('fa66f14b-daa3-4d04-b535-da5414b4c72e', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 15, 2, 3, 'none', true, NULL, NULL),
+	('ef694256-ac4a-4e99-9516-d56b708abe1c', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 16, 3, 3, 'none', true, NULL, NULL),
+	('5d09b1f1-a310-47e9-beae-d0277569c8bf', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 17, 4, 3, 'none', true, NULL, NULL),
+	('99aee246-164f-4422-8edb-71d3bed2e409', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 18, 5, 3, 'none', true, NULL, NULL),
+	('afcbce5a-83ae-49f6-beba-67eaded21f57', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 19, 0, 4, 'door', true, NULL, NULL),
+	('1346473d-99e0-4eab-ae11-ae543fc5e94b', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 20, 1, 4, 'door', true, NULL, NULL),
+	('10192291-4fed-4e92-b8fe-8265e4341e25', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 21, 2, 4, 'none', true, NULL, NULL),
+	('48f4cf56-644c-4d02-b161-e5f739799601', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 22, 3, 4, 'none', true, NULL, NULL),
+	('27d9aec7-985d-41e9-9369-52b93626a808', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 23, 4, 4, 'none', true, NULL, NULL),
+	('48374af3-d394-42e4-9c63-59071778377e', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 24, 5, 4, 'none', true, NULL, NULL);
 
 INSERT INTO public.bookings VALUES
-	('2b2de445-c6d9-42b7-9b84-a28a4689ee88', '861965ea-4180-4891-bed8-9c8e254377f8', '2fb0b683-d0c8-43db-9e8e-0cd9f5f50461', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', '1a57f3b9-86f4-4574-af70-bceaceccd3c9', 'credit', 'd4346053-fa48-4a13-8d19-6bfe00655bbd', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('fdd78e3a-bec0-4ce2-92f6-c7e0652b0f0c', '861965ea-4180-4891-bed8-9c8e254377f8', '31aaefaa-9076-4ef1-8256-7c447ad461f2', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', '74ceaa60-86f5-4930-ae01-d9b9c77a7d81', 'credit', 'd4346053-fa48-4a13-8d19-6bfe00655bbd', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('1f565ba3-718a-4144-b025-a5e1457fcc59', '53a98314-6c84-4623-b58d-7b63c2677c65', '0806d804-8a50-4990-a8ed-087c7608918d', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', 'bff6d896-59e3-457a-bcc6-2f0705aec7f5', 'credit', '3970c298-d209-4f86-ae94-2556da8ccb29', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('5055bcb2-2eaf-4884-861a-6e9826b6e255', 'e75bb5df-9476-49f0-bf90-14fb6a33f717', '1ca4ff62-ffed-4845-b461-74bb7b430562', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', 'c3d46bbb-73bf-44d4-8ed1-70928b935d29', 'membership', '7f70e90d-4ca3-497a-a7c6-1463e52c9ae6', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
-	('2018960c-c31d-476f-ad29-e2d6c4beedc4', '6adf9ece-8d80-42b1-9fc4-79d3b62afda7', 'ae762d48-fee4-4fdf-b6aa-36ab27e9a413', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', 'f451c9b0-cbd7-4d82-bdff-e745ef606e89', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
+	('3629c315-20fe-4772-9ea4-d455a00d2e8f', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '1a24eb1e-846f-4e34-ab59-47b44156b601', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', '2f38afe7-d728-4349-bf6b-046166fbcbae', 'credit', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('6dab4ad9-9f49-473c-85f6-b245e4652bc2', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', '0305794b-b6ab-48c6-832d-63a5d7bd0946', 'credit', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('231f0f00-31d0-4e28-95de-1887d580f10a', 'b1089585-160e-454b-a18b-821f9d3a1286', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', '381d64a1-4540-4f2c-94f9-d73c59ec3ede', 'credit', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('5a5ba38a-5a35-44ef-bd17-b80166861e13', '90f0ba16-15ea-473d-9046-61eb260e57c6', 'c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', 'f40abc47-5ecb-4117-877e-5ddb74985aa2', 'membership', 'e5b1213d-3b0b-414a-ac29-86113e8f96ad', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
+	('417d8f71-1951-49b5-a6e5-d67da5a96278', 'b2f6933c-f222-4956-885e-5ea219c17c9e', '9e0d4888-6918-436b-815a-334f433a3658', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', '1d90b54e-17ed-49eb-9e71-1ad27e3fb64d', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
 
 INSERT INTO public.classes VALUES
-	('2fb0b683-d0c8-43db-9e8e-0cd9f5f50461', '90d734cf-3610-4f9f-93fa-3fe0b9fdd415', '931fc4c9-161d-487f-be3b-157b7c03339b', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('0806d804-8a50-4990-a8ed-087c7608918d', '50b51b94-12c0-41eb-9fc7-2c3599aa16a7', '165995dd-abd1-4161-98cc-49fcb28afed0', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('31aaefaa-9076-4ef1-8256-7c447ad461f2', '3ac7db01-c022-44e7-a2c5-98eebce3f43a', 'a65caf3d-0f5e-4c83-aa86-65086bfb3add', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('1ca4ff62-ffed-4845-b461-74bb7b430562', '76917187-0cb2-41a4-9b53-8d41ea8eb019', '3d95eb52-af30-4f59-ba78-4273fcd46d31', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('ae762d48-fee4-4fdf-b6aa-36ab27e9a413', '3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 'f8c913dd-3da3-464e-a345-ec3458d243fa', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
+	('1a24eb1e-846f-4e34-ab59-47b44156b601', '7784c1e9-7e04-4bce-948b-72572398d303', '97a15c3b-b086-49fb-b068-4be9cb7a1550', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('c7f20325-ac3c-45cb-ac02-fd0300a23683', '287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', '2160066c-b907-400c-9b70-56402d05b410', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 'd62626f3-572c-44a1-af85-3c90b185f41d', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 'ff7792b5-ff09-4853-ae67-d4accde9b886', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('9e0d4888-6918-436b-815a-334f433a3658', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', '8b1af2ac-22db-4d5e-a0d6-7b9936f1ed75', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
 
 INSERT INTO public.closed_days VALUES
 	('2027-01-27');
 
 INSERT INTO public.credit_lots VALUES
-	('3daccb2c-b0cc-4ab6-a20f-547332ea587e', '861965ea-4180-4891-bed8-9c8e254377f8', '83b2e334-d15c-43cf-98c5-52b801beb234', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
-	('d4346053-fa48-4a13-8d19-6bfe00655bbd', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('e5b3d651-57e2-4645-8046-c676efcfd8b6', '58895d4e-ea6f-4947-95d9-8e459e059617', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('ae765357-08d6-4381-81e1-14d069b72c53', '1b04f48f-f6aa-4ea6-9d67-6847784a6b88', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('47ef1b92-7859-4477-9ca7-2d697c0e3ade', 'c5a80da0-801f-42ee-bd41-c24c1e54ea28', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('3970c298-d209-4f86-ae94-2556da8ccb29', '53a98314-6c84-4623-b58d-7b63c2677c65', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('039f276f-a8a9-4157-a1b2-d52eff6414c6', '861965ea-4180-4891-bed8-9c8e254377f8', '77439a65-8a42-4092-ab19-6d2e43c8a604', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
-	('7f70e90d-4ca3-497a-a7c6-1463e52c9ae6', 'e75bb5df-9476-49f0-bf90-14fb6a33f717', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('5f7f3226-e0b1-400c-849e-43d0bf9136b9', 'ab125b10-29bb-4936-b746-edcb9106edb8', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
+	('4d86a03c-2019-455f-9e03-6ec9cdc1b635', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '3d77a779-29ee-4387-ab71-35465f114a16', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
+	('62dbbe14-0eb4-4c21-9280-9bbcee1715ae', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('da1c252c-e269-49fc-b0b5-00b4a7276e7b', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('f5ad3658-72bf-4915-aa18-5f86cc6cf289', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('346e2ea1-2917-468c-80d4-8a08ef4c7ff5', 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('f731aadb-8230-4b84-95ca-be182452d9ad', 'b1089585-160e-454b-a18b-821f9d3a1286', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('d6636370-9f39-4037-8713-392f993c16a2', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'd5dc2c62-7fcb-43d5-a261-8d262c9d49eb', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
+	('e5b1213d-3b0b-414a-ac29-86113e8f96ad', '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('fb3a3837-1332-427f-8f55-64c393f6123c', 'ee3cbe6f-da7a-4595-8eb6-083de904422d', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
 
 INSERT INTO public.departed_addresses VALUES
-	('\xc1bbe31e7584b5a9b6fd63d4d1ca20fd20111feda3fa4cfe7be3dd1592d4930c', true, false);
+	('\x7e52f8a52030764f4713038d69e871259f8b3694676724e1b311dc1c453d9741', true, false);
 
 INSERT INTO public.former_terms OVERRIDING SYSTEM VALUE VALUES
-	(1, '83c02bb5-06fd-4fcb-9be1-fadd6214e34f', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
+	(1, '01395c11-9527-49d2-acf6-e5b47a8cf6b6', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.friend_barriers VALUES
-	('861965ea-4180-4891-bed8-9c8e254377f8', '58895d4e-ea6f-4947-95d9-8e459e059617', 'blocked'),
-	('c5a80da0-801f-42ee-bd41-c24c1e54ea28', '861965ea-4180-4891-bed8-9c8e254377f8', 'blocked');
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'blocked'),
+	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'blocked');
 
 INSERT INTO public.friendships VALUES
-	('37f42fed-1288-447f-a7da-cbf71fc1466b', '53a98314-6c84-4623-b58d-7b63c2677c65', '861965ea-4180-4891-bed8-9c8e254377f8', 'accepted', '2027-01-07 06:00:00+00'),
-	('d99f95fc-2d39-4c75-a67a-a30a91c8c0bd', '861965ea-4180-4891-bed8-9c8e254377f8', '1b04f48f-f6aa-4ea6-9d67-6847784a6b88', 'pending', '2027-01-07 06:00:00+00');
+	('c541c5ef-e8d7-4e92-9548-c1940bc72065', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'accepted', '2027-01-07 06:00:00+00'),
+	('3b17f4e2-1257-4c69-b182-4d09b5e23f73', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', 'pending', '2027-01-07 06:00:00+00');
 
 INSERT INTO public.instructor_photos VALUES
-	('c207c310-5191-47c5-aa8b-7b28824079c4', '4c516971-2218-4288-a4a8-19e42fdbaabd', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
+	('8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98', 'ca5a5375-367f-405b-ac90-29955370a3d0', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
 
 INSERT INTO public.instructors VALUES
-	('33b7ddbc-1d0e-4811-86f7-046c21f68665', '861965ea-4180-4891-bed8-9c8e254377f8', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('931fc4c9-161d-487f-be3b-157b7c03339b', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('165995dd-abd1-4161-98cc-49fcb28afed0', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('a65caf3d-0f5e-4c83-aa86-65086bfb3add', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('3d95eb52-af30-4f59-ba78-4273fcd46d31', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('f8c913dd-3da3-464e-a345-ec3458d243fa', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('4c516971-2218-4288-a4a8-19e42fdbaabd', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/c207c310-5191-47c5-aa8b-7b28824079c4', NULL);
+	('b7bf0921-6de6-46f8-a613-58f24e999758', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('97a15c3b-b086-49fb-b068-4be9cb7a1550', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('2160066c-b907-400c-9b70-56402d05b410', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('d62626f3-572c-44a1-af85-3c90b185f41d', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('ff7792b5-ff09-4853-ae67-d4accde9b886', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('8b1af2ac-22db-4d5e-a0d6-7b9936f1ed75', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('ca5a5375-367f-405b-ac90-29955370a3d0', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98', NULL);
 
 INSERT INTO public.invites VALUES
-	('eaeb19bd-f4b1-4a5f-94d4-d89f2cebc4f4', '53a98314-6c84-4623-b58d-7b63c2677c65', '861965ea-4180-4891-bed8-9c8e254377f8', '31aaefaa-9076-4ef1-8256-7c447ad461f2', 'booked', false, '2027-01-07 06:00:00+00'),
-	('92ae7b8a-1bdd-4c07-9e31-3c585a9af411', '861965ea-4180-4891-bed8-9c8e254377f8', '53a98314-6c84-4623-b58d-7b63c2677c65', '31aaefaa-9076-4ef1-8256-7c447ad461f2', 'sent', false, '2027-01-07 09:00:00+00'),
-	('40a630e9-7e61-4a29-bf3b-b7e14d902048', '53a98314-6c84-4623-b58d-7b63c2677c65', '861965ea-4180-4891-bed8-9c8e254377f8', '0806d804-8a50-4990-a8ed-087c7608918d', 'sent', false, '2027-01-07 09:00:00+00');
+	('faca54ec-54a7-4e0f-90de-0c1fddfe1fed', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'booked', false, '2027-01-07 06:00:00+00'),
+	('086e2bca-06f0-453d-bb71-bbdb3d5dd913', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'sent', false, '2027-01-07 09:00:00+00'),
+	('6da6ac5c-a8c1-4e1b-ace3-bc2479b19654', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', 'sent', false, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-09T03:42:24.013Z'),
-	('002-studio', '2027-01-09T03:42:24.028Z'),
-	('003-schedule', '2027-01-09T03:42:24.083Z'),
-	('004-shop', '2027-01-09T03:42:24.114Z'),
-	('005-bookings', '2027-01-09T03:42:24.147Z'),
-	('006-friends', '2027-01-09T03:42:24.171Z'),
-	('007-notices', '2027-01-09T03:42:24.188Z'),
-	('008-staff', '2027-01-09T03:42:24.194Z'),
-	('009-passkeys', '2027-01-09T03:42:24.200Z'),
-	('010-desk', '2027-01-09T03:42:24.214Z'),
-	('011-reports', '2027-01-09T03:42:24.220Z'),
-	('012-imports', '2027-01-09T03:42:24.222Z');
+	('001-accounts', '2027-01-09T03:59:36.947Z'),
+	('002-studio', '2027-01-09T03:59:36.968Z'),
+	('003-schedule', '2027-01-09T03:59:37.025Z'),
+	('004-shop', '2027-01-09T03:59:37.046Z'),
+	('005-bookings', '2027-01-09T03:59:37.072Z'),
+	('006-friends', '2027-01-09T03:59:37.087Z'),
+	('007-notices', '2027-01-09T03:59:37.123Z'),
+	('008-staff', '2027-01-09T03:59:37.130Z'),
+	('009-passkeys', '2027-01-09T03:59:37.138Z'),
+	('010-desk', '2027-01-09T03:59:37.151Z'),
+	('011-reports', '2027-01-09T03:59:37.158Z'),
+	('012-imports', '2027-01-09T03:59:37.159Z');
 
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 
 INSERT INTO public.ledger OVERRIDING SYSTEM VALUE VALUES
-	(1, '861965ea-4180-4891-bed8-9c8e254377f8', 'd4346053-fa48-4a13-8d19-6bfe00655bbd', 'added', 2, '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(2, '861965ea-4180-4891-bed8-9c8e254377f8', '3daccb2c-b0cc-4ab6-a20f-547332ea587e', 'added', 5, '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, '83b2e334-d15c-43cf-98c5-52b801beb234', NULL, '2027-01-07 06:00:00+00'),
-	(3, '861965ea-4180-4891-bed8-9c8e254377f8', '3daccb2c-b0cc-4ab6-a20f-547332ea587e', 'voided', -5, '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, '83b2e334-d15c-43cf-98c5-52b801beb234', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(4, '861965ea-4180-4891-bed8-9c8e254377f8', 'd4346053-fa48-4a13-8d19-6bfe00655bbd', 'spent', -1, '861965ea-4180-4891-bed8-9c8e254377f8', '2b2de445-c6d9-42b7-9b84-a28a4689ee88', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '861965ea-4180-4891-bed8-9c8e254377f8', 'd4346053-fa48-4a13-8d19-6bfe00655bbd', 'spent', -1, '861965ea-4180-4891-bed8-9c8e254377f8', 'fdd78e3a-bec0-4ce2-92f6-c7e0652b0f0c', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(6, '53a98314-6c84-4623-b58d-7b63c2677c65', '3970c298-d209-4f86-ae94-2556da8ccb29', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(7, '58895d4e-ea6f-4947-95d9-8e459e059617', 'e5b3d651-57e2-4645-8046-c676efcfd8b6', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(8, '1b04f48f-f6aa-4ea6-9d67-6847784a6b88', 'ae765357-08d6-4381-81e1-14d069b72c53', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(9, 'c5a80da0-801f-42ee-bd41-c24c1e54ea28', '47ef1b92-7859-4477-9ca7-2d697c0e3ade', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(10, '53a98314-6c84-4623-b58d-7b63c2677c65', '3970c298-d209-4f86-ae94-2556da8ccb29', 'spent', -1, '53a98314-6c84-4623-b58d-7b63c2677c65', '1f565ba3-718a-4144-b025-a5e1457fcc59', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(11, '861965ea-4180-4891-bed8-9c8e254377f8', '039f276f-a8a9-4157-a1b2-d52eff6414c6', 'added', 5, '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, '77439a65-8a42-4092-ab19-6d2e43c8a604', NULL, '2027-01-07 09:00:00+00'),
-	(12, 'e75bb5df-9476-49f0-bf90-14fb6a33f717', '7f70e90d-4ca3-497a-a7c6-1463e52c9ae6', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
-	(13, 'ab125b10-29bb-4936-b746-edcb9106edb8', '5f7f3226-e0b1-400c-849e-43d0bf9136b9', 'added', 4, '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
+	(1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'added', 2, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(2, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '4d86a03c-2019-455f-9e03-6ec9cdc1b635', 'added', 5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '3d77a779-29ee-4387-ab71-35465f114a16', NULL, '2027-01-07 06:00:00+00'),
+	(3, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '4d86a03c-2019-455f-9e03-6ec9cdc1b635', 'voided', -5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '3d77a779-29ee-4387-ab71-35465f114a16', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(4, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'spent', -1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '3629c315-20fe-4772-9ea4-d455a00d2e8f', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'spent', -1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '6dab4ad9-9f49-473c-85f6-b245e4652bc2', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(6, 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'f5ad3658-72bf-4915-aa18-5f86cc6cf289', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(7, 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', 'da1c252c-e269-49fc-b0b5-00b4a7276e7b', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(8, 'b1089585-160e-454b-a18b-821f9d3a1286', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(9, 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '346e2ea1-2917-468c-80d4-8a08ef4c7ff5', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(10, 'b1089585-160e-454b-a18b-821f9d3a1286', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'spent', -1, 'b1089585-160e-454b-a18b-821f9d3a1286', '231f0f00-31d0-4e28-95de-1887d580f10a', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(11, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'd6636370-9f39-4037-8713-392f993c16a2', 'added', 5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, 'd5dc2c62-7fcb-43d5-a261-8d262c9d49eb', NULL, '2027-01-07 09:00:00+00'),
+	(12, '90f0ba16-15ea-473d-9046-61eb260e57c6', 'e5b1213d-3b0b-414a-ac29-86113e8f96ad', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
+	(13, 'ee3cbe6f-da7a-4595-8eb6-083de904422d', 'fb3a3837-1332-427f-8f55-64c393f6123c', 'added', 4, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.mail_outbox OVERRIDING SYSTEM VALUE VALUES
-	('bb1cb000-7d03-4617-8892-e69dc50b6a6e', 4, '861965ea-4180-4891-bed8-9c8e254377f8', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
+	('17cb62df-9fe4-45f8-9f0a-3dae1f4ca6cf', 4, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
 
 INSERT INTO public.notice_marks VALUES
-	('5055bcb2-2eaf-4884-861a-6e9826b6e255', '2027-01-07 12:00:00+00');
+	('5a5ba38a-5a35-44ef-bd17-b80166861e13', '2027-01-07 12:00:00+00');
 
 INSERT INTO public.notice_outbox OVERRIDING SYSTEM VALUE VALUES
-	('41a4e2fa-8928-476c-8aaf-ef752d5b0329', 7, '53a98314-6c84-4623-b58d-7b63c2677c65', '861965ea-4180-4891-bed8-9c8e254377f8', '{"kind": "invite", "class": {"id": "31aaefaa-9076-4ef1-8256-7c447ad461f2", "type": "Climb", "roomId": "3ac7db01-c022-44e7-a2c5-98eebce3f43a", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "a65caf3d-0f5e-4c83-aa86-65086bfb3add"}, "friendId": "861965ea-4180-4891-bed8-9c8e254377f8", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
-	('bfad0007-cbaa-4dab-9710-cfc7243d8546', 8, '861965ea-4180-4891-bed8-9c8e254377f8', '53a98314-6c84-4623-b58d-7b63c2677c65', '{"kind": "invite", "class": {"id": "0806d804-8a50-4990-a8ed-087c7608918d", "type": "Climb", "roomId": "50b51b94-12c0-41eb-9fc7-2c3599aa16a7", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "165995dd-abd1-4161-98cc-49fcb28afed0"}, "friendId": "53a98314-6c84-4623-b58d-7b63c2677c65", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
-	('a653cff3-2477-481e-a796-b31c7a1ab70e', 9, 'e75bb5df-9476-49f0-bf90-14fb6a33f717', NULL, '{"kind": "reminder", "class": {"id": "1ca4ff62-ffed-4845-b461-74bb7b430562", "type": "Climb", "roomId": "76917187-0cb2-41a4-9b53-8d41ea8eb019", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "3d95eb52-af30-4f59-ba78-4273fcd46d31"}, "bookingId": "5055bcb2-2eaf-4884-861a-6e9826b6e255", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
+	('18b62eb0-ebb0-4867-a5a4-608137eba83c', 7, 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '{"kind": "invite", "class": {"id": "5f20644c-8c4a-49ea-8de1-edec78c1bdb2", "type": "Climb", "roomId": "cfa0e582-f303-44d7-9a50-e5a75e941921", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "d62626f3-572c-44a1-af85-3c90b185f41d"}, "friendId": "5b2cb4f8-5f22-4035-b067-e0f661181f34", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
+	('63406d8b-8ca8-4dcb-abd2-a426ff55e58a', 8, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', '{"kind": "invite", "class": {"id": "c7f20325-ac3c-45cb-ac02-fd0300a23683", "type": "Climb", "roomId": "287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "2160066c-b907-400c-9b70-56402d05b410"}, "friendId": "b1089585-160e-454b-a18b-821f9d3a1286", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
+	('61d9e1de-22c5-4d02-b790-b15477262ac3', 9, '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, '{"kind": "reminder", "class": {"id": "c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4", "type": "Climb", "roomId": "67470bb8-6c5e-40b8-9276-1f801f0f7d6f", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "ff7792b5-ff09-4853-ae67-d4accde9b886"}, "bookingId": "5a5ba38a-5a35-44ef-bd17-b80166861e13", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
 
 INSERT INTO public.notice_settings VALUES
-	('861965ea-4180-4891-bed8-9c8e254377f8', true, true, true);
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', true, true, true);
 
 INSERT INTO public.notifications VALUES
-	('62c02422-d4f0-4f73-9e04-9509ee7fdd4a', 1, '861965ea-4180-4891-bed8-9c8e254377f8', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('cbd715d0-c0d9-4a53-9b70-818d4781f68f', 2, '861965ea-4180-4891-bed8-9c8e254377f8', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('64cc10aa-4477-4e85-b0bd-2e9cc8bd8759', 3, '861965ea-4180-4891-bed8-9c8e254377f8', '53a98314-6c84-4623-b58d-7b63c2677c65', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('04dcdcbf-bff7-4ec4-a027-7a57e7043e07', 4, '53a98314-6c84-4623-b58d-7b63c2677c65', '861965ea-4180-4891-bed8-9c8e254377f8', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('fe8523bf-8eb6-4ec2-931f-41c0d274fca2', 5, '1b04f48f-f6aa-4ea6-9d67-6847784a6b88', '861965ea-4180-4891-bed8-9c8e254377f8', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('0f7e7fc5-9b02-4a05-ac29-8af3b5a6bfbf', 6, '861965ea-4180-4891-bed8-9c8e254377f8', '53a98314-6c84-4623-b58d-7b63c2677c65', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "31aaefaa-9076-4ef1-8256-7c447ad461f2", "friendId": "53a98314-6c84-4623-b58d-7b63c2677c65"}', '2027-01-07 06:00:00+00', NULL);
+	('9efa10c0-eae4-4e38-8aae-6f7f3ec5bca2', 1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('4df4e4b4-79d1-4969-b020-5d09eadbd889', 2, '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('bb8759df-0f34-461d-972f-dd4760602f9d', 3, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('af0990a7-73d7-4651-84e6-6c2227f2b12b', 4, 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('48c0618b-0e78-4b9e-aaa3-816343440c1c', 5, 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('6d5bbf4e-e5f3-4587-af35-f9ffca7ad5a5', 6, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "5f20644c-8c4a-49ea-8de1-edec78c1bdb2", "friendId": "b1089585-160e-454b-a18b-821f9d3a1286"}', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.one_time_codes VALUES
-	('\xb747572ae8572e91e60dbc645bea8f76a475a2446effb17c189e8920f2b0b2b1', 'sign_in', '\xdf5f0110827fcd9cabe11701fa9cc1918a4167a5065dcfac821c0464e87de3bc', 0, '2027-01-07 09:10:00+00');
+	('\x2a37671a7710b71a782ef8e5e7d7439896f6351f945d8aa58dc0fd3679ba833c', 'sign_in', '\xce0f7210b2a6b8db60733888af425fb6feb936699f0ccda905993cf8970a0ebc', 0, '2027-01-07 09:10:00+00');
 
 INSERT INTO public.orders OVERRIDING SYSTEM VALUE VALUES
-	('83b2e334-d15c-43cf-98c5-52b801beb234', 1001, '861965ea-4180-4891-bed8-9c8e254377f8', 'bf32dbf3-1639-4f09-bcf3-5b61f4c70c41', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '51c12130-302f-459c-82b7-85a8cb5f8b9d'),
-	('77439a65-8a42-4092-ab19-6d2e43c8a604', 1002, '861965ea-4180-4891-bed8-9c8e254377f8', '37ac6a1e-f061-4b83-9069-407dd8305ef7', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
+	('3d77a779-29ee-4387-ab71-35465f114a16', 1001, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c89cc885-40f0-4377-a41f-0685705ba001', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '9c091f8b-c392-4452-9456-5fabb3a03f39'),
+	('d5dc2c62-7fcb-43d5-a261-8d262c9d49eb', 1002, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b29f042a-e3d3-43c1-aa4a-f9a2e5b37551', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
 
 INSERT INTO public.passkey_challenges VALUES
-	('\x80beefc75cfc557dfe38e2cc21febfe9541bb76d2400137920c1053fd4592697', '861965ea-4180-4891-bed8-9c8e254377f8', '2027-01-07 06:05:00+00');
+	('\x1755075979b9cd5321595baa12c9454b5e17ab722df983513cdad491de4596cf', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '2027-01-07 06:05:00+00');
 
 INSERT INTO public.passkeys VALUES
-	('8d964493-2dd1-43e5-a241-0a0e0ec56d4e', '861965ea-4180-4891-bed8-9c8e254377f8', 'QNv-djLzeYojwgolpa9VOQ', '\xa5010203262001215820f453afd433eecdf24cd566e18a7fa2e5347d8fd24c30097a82d37263693c288e225820b4e1151105e55d2083f8608e32eb58f60c0bab7e9e300a2aa83512b55e978a27', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
+	('a454da86-bb09-433f-bd51-178445ec3380', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'EYBsKjEhu6cHDAGc09ZQlg', '\xa5010203262001215820d3d9cdaf05633783aeaf061307662b367c46c042c43b6e6e997246c817048fb52258201354f5d8eb46cecffead5e9de3ae490fff5c50b4dbcd618606a80fb67eff922d', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.products VALUES
-	('bf32dbf3-1639-4f09-bcf3-5b61f4c70c41', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_bf32dbf3'),
-	('37ac6a1e-f061-4b83-9069-407dd8305ef7', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_37ac6a1e'),
-	('83c02bb5-06fd-4fcb-9be1-fadd6214e34f', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
+	('c89cc885-40f0-4377-a41f-0685705ba001', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_c89cc885'),
+	('b29f042a-e3d3-43c1-aa4a-f9a2e5b37551', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_b29f042a'),
+	('01395c11-9527-49d2-acf6-e5b47a8cf6b6', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
 
 INSERT INTO public.rate_limits VALUES
-	('friend-searches:BzzZim-630Rx_BzqkdA3q7o6vw9jdgVcOhe_9mxmmbQ', 1, 1799469745067),
-	('friend-searches-day:BzzZim-630Rx_BzqkdA3q7o6vw9jdgVcOhe_9mxmmbQ', 1, 1799552545068),
-	('friend-searches:YHl9oJx92i3ppiG88JB7Jw8-UdKnPhfvreBdxlnP4hk', 1, 1799469745101),
-	('friend-searches-day:YHl9oJx92i3ppiG88JB7Jw8-UdKnPhfvreBdxlnP4hk', 1, 1799552545102),
-	('friend-searches:Xu7jEXM2W3SNgeYFPyj6YERn_GeJJS2F-ERoyX0DGJM', 1, 1799469745117),
-	('friend-searches-day:Xu7jEXM2W3SNgeYFPyj6YERn_GeJJS2F-ERoyX0DGJM', 1, 1799552545118),
-	('network-searches:lmfDkliQc3aQkfZu7Q0rvNOddDE3_SyW2G2IbvYfquo', 3, 1799469745069),
-	('network-sends:lmfDkliQc3aQkfZu7Q0rvNOddDE3_SyW2G2IbvYfquo', 1, 1799469745770),
-	('code-sends:t0dXKuhXLpHmDbxkW-qPdqR1okRu_7F8GJ6JIPKwsrE', 1, 1799467045771);
+	('friend-searches:c6AavYQxsOf945g_A-vLSlkz7bKdS6SJRc1Jaui2DVg', 1, 1799470777812),
+	('friend-searches-day:c6AavYQxsOf945g_A-vLSlkz7bKdS6SJRc1Jaui2DVg', 1, 1799553577822),
+	('friend-searches:baiKB6QD3VkoNSqExgoYVGLpxvRgjRO5hilRoaZU0cM', 1, 1799470777858),
+	('friend-searches-day:baiKB6QD3VkoNSqExgoYVGLpxvRgjRO5hilRoaZU0cM', 1, 1799553577860),
+	('friend-searches:g1jthfeVlDemT2_ByDSPl5K8D_x9ciWR4Jnw2GQfM9k', 1, 1799470777876),
+	('friend-searches-day:g1jthfeVlDemT2_ByDSPl5K8D_x9ciWR4Jnw2GQfM9k', 1, 1799553577878),
+	('network-searches:EiuvYr2ZM8FecHu8jy3UAEZKoIms4P3raWuoE-GmUH4', 3, 1799470777823),
+	('network-sends:EiuvYr2ZM8FecHu8jy3UAEZKoIms4P3raWuoE-GmUH4', 1, 1799470778482),
+	('code-sends:KjdnGncQtxp4Lvjl59dDmJb2NR-UXYqljcD9Nnm6gzw', 1, 1799468078486);
 
 INSERT INTO public.rooms VALUES
-	('90d734cf-3610-4f9f-93fa-3fe0b9fdd415', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('3ac7db01-c022-44e7-a2c5-98eebce3f43a', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('50b51b94-12c0-41eb-9fc7-2c3599aa16a7', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
-	('76917187-0cb2-41a4-9b53-8d41ea8eb019', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('3c1b5d87-0f5b-42bc-aae1-184336cdccf4', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
+	('7784c1e9-7e04-4bce-948b-72572398d303', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('cfa0e582-f303-44d7-9a50-e5a75e941921', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
+	('67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
 
 INSERT INTO public.sessions VALUES
-	('0557de85-654c-4070-9a7f-2f813b4e216d', '\xfdff9d3811e25a11dee2b1e7a3c056fec8048ff9363aaba0ec7f2f3e5af1e9e5', '51c12130-302f-459c-82b7-85a8cb5f8b9d', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('a6e5f7d7-d746-493c-ac5f-7864760c4fc5', '\x513f72b2c29d5878f5088a77c37739d63d553566684f66757b8f4ccda6b4ab81', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('2c8c229a-8be7-4e82-944b-baff8f0086b7', '\x1e4a8811b58fb7c2a138b6a28c4e5ab499c30f41d2ccb392858c570d60a69a4e', '53a98314-6c84-4623-b58d-7b63c2677c65', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('cc70259b-6851-4b99-8021-fba5ac708392', '\x862df456f871542e9db416982fbc6900563e4cd33a16fcaa4487e40fc25cbc11', '58895d4e-ea6f-4947-95d9-8e459e059617', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('ec57ac53-65ee-44af-8d4b-943ff5f0e57d', '\x3592195d66a6a7b2d50407989180a0da93f5bf7c506cd790876e25b18ccb4ef0', '1b04f48f-f6aa-4ea6-9d67-6847784a6b88', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('1220b25e-3a3c-429f-b22e-fc7029ec6334', '\x927d12eb4314c80f8549fee0f907c753cc7e6e755ddf536c108fb8e0eb8b96c5', 'c5a80da0-801f-42ee-bd41-c24c1e54ea28', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('82b28b3a-b7b6-40b7-9401-26bdd77ee200', '\x36761d67441badf1aff603df6e36f995b06022968ff66f8dfea84932c8dec85c', 'e75bb5df-9476-49f0-bf90-14fb6a33f717', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
+	('4b5e586e-09d3-48fc-97f5-22041edb7f58', '\xe483840721678b3ea2cc9fa9c867712ab27b6e4ac04a27ba8a0f33042f86afc2', '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('c6ae2194-5951-4e46-9a24-f927f05936c8', '\x0fc7c94ec3bc78daebbb79b79bfe7271dc480e30dd43e9a6861db7aad1d32fbf', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('ea29cf27-7172-4c5d-837a-1b485456b6c0', '\x9b0a0f1b3106f01d23b753cc6a5c162a17365e492ee1de8eb5c8e9c43ea56713', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('54d0e64a-8f6d-418c-93fb-e08f83c6fdf9', '\x079519962e60da5668ec03e958792d872d9747855e19ee51d0ff32baa1014f2f', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('d2bf5440-2a0a-40fa-a5e1-a91670910f09', '\xb6ee7153558a02574b10c1d685a029d64e20b6c4b660d6e8063ee6dae786744f', 'b1089585-160e-454b-a18b-821f9d3a1286', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('3e7dd6e6-745c-4de7-a546-9c7e8581cbfe', '\xd0c53ea85a2aaa09b25d1bcee69e56b687c43fb33e8f4cc58b5499743f6c6ec4', 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('0ffb024f-98a4-4cb6-9e6e-4f245aeef4e5', '\x6ab1fb1a39282244a390ad1f6be7a187bd508680bc2254035e247e89ca8a50fc', '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
 
 INSERT INTO public.settings VALUES
 	(true, 12, 14, 10, 'Nabda', 'نبضة', '', '', '', 'Come 15 minutes before your first class and we will fit the bike to you. Bring water and a towel.', 'احضري قبل حصتكِ الأولى بـ 15 دقيقة لنضبط الدراجة على مقاسكِ. أحضري معكِ ماءً ومنشفة.', 'We keep your name, e-mail address, phone number, date of birth, emergency contact, bike settings, bookings and purchases. We use them to run your bookings and to look after you in class. We ask no health questions, show no advertising and sell nothing about you.
@@ -1217,61 +1217,61 @@ You can get a copy of your data, or delete your account, under Account. Deletion
 يمكنكِ الحصول على نسخة من بياناتكِ أو حذف حسابكِ من «حسابي». يزيل الحذف بياناتكِ الشخصية، وتبقى الطلبات والحجوزات وسجلات الأرصدة لأغراض المحاسبة دون اسمكِ. نحتفظ أيضًا ببصمة مشفّرة بمفتاح لبريدكِ الإلكتروني لا يمكن قراءتها، حتى تُمنح الحصة التجريبية مرة واحدة ويبقى إيقاف الحساب ساريًا.');
 
 INSERT INTO public.staff_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'rider_edited', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(2, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'credits_adjusted', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(3, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(4, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'sale_recorded', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'sale_refunded', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(6, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(7, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'sale_recorded', '861965ea-4180-4891-bed8-9c8e254377f8', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(8, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(9, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(10, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(11, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
-	(12, '51c12130-302f-459c-82b7-85a8cb5f8b9d', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
+	(1, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'rider_edited', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(2, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'credits_adjusted', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(3, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(4, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_recorded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_refunded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(6, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(7, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_recorded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(8, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(9, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(10, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(11, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
+	(12, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.store_refunds VALUES
 	('app_store', '1000', true, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.stored_replies VALUES
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x4772f261f057c09b5d295ddd38127b5b76ad330a3ed2956c1901ee5c25161d5a', '{"id":"861965ea-4180-4891-bed8-9c8e254377f8","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"EUNJQRQY","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x6f7d37bbbf96beced26d911e77b88565775cc2c70713847067ea91a713e6a824', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x40e125d27880d1e42cacfbc01be8e97e3bab2a4f8b3ee240eba30278aa4df997', '{"id":"8d964493-2dd1-43e5-a241-0a0e0ec56d4e","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x171d9c2bd62a36d444ee01cd8186c7141587cf809edf525d9091acd5e0334335', '{"id":"861965ea-4180-4891-bed8-9c8e254377f8","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x6e36b3e88bf177688ca0af79ffe83d480c5cf6d4b52db3f34de4155ef0d3eaf1', '{"balance":2}', '2027-01-07 06:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\xba6c7c7a16213d4418927956ccb0081477009dd281de529fecb060fd6bceea50', '{"id":"bf32dbf3-1639-4f09-bcf3-5b61f4c70c41","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_bf32dbf3"}', '2027-01-07 06:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x4e62839363a83d0415cb552516ae1c1ee33731a6ba945cae990b761d0b4d67b8', '{"id":"83b2e334-d15c-43cf-98c5-52b801beb234","number":1001,"userId":"861965ea-4180-4891-bed8-9c8e254377f8","productId":"bf32dbf3-1639-4f09-bcf3-5b61f4c70c41","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x5248e6f6e754d0aaadfca2171d9124ee77a93a5900ec65917ceb72e910998284', '{"id":"83b2e334-d15c-43cf-98c5-52b801beb234","number":1001,"userId":"861965ea-4180-4891-bed8-9c8e254377f8","productId":"bf32dbf3-1639-4f09-bcf3-5b61f4c70c41","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\xa7bb42d2722fde661daed6ab42347332c7bcfba9e37be7df43ab9c02c5e45e23', '{"id":"861965ea-4180-4891-bed8-9c8e254377f8","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"EUNJQRQY","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('53a98314-6c84-4623-b58d-7b63c2677c65', '\x1cc02f1fe9e513a62857e3f004a25d7043208641659f7fb174a5aaeb093d9c29', '{"id":"37f42fed-1288-447f-a7da-cbf71fc1466b","status":"pending","rider":{"id":"861965ea-4180-4891-bed8-9c8e254377f8","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x06c96d85060589e945a81a1c7034872a950ee455a5ce0643cd1d92d76683a338', NULL, '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x354bca07aa500d7cf99d2aff3845c0ca2f601579e5487bbbe6c13e24d5da3451', '{"id":"d99f95fc-2d39-4c75-a67a-a30a91c8c0bd","status":"pending","rider":{"id":"1b04f48f-f6aa-4ea6-9d67-6847784a6b88","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x21ef11ee0969365f05fb499ef061556f38f84900db4b30271e5caa005f1ec64d', NULL, '2027-01-07 06:00:00+00'),
-	('c5a80da0-801f-42ee-bd41-c24c1e54ea28', '\x34cf1abe26ece29944ed6102915c23a6a18f34ada02d5aefd19df5b2030c7414', NULL, '2027-01-07 06:00:00+00'),
-	('53a98314-6c84-4623-b58d-7b63c2677c65', '\x050c2037c7d6dee164dbbfec8d3dde94069b2e93f070d04b742c759e7912d712', '{"id":"eaeb19bd-f4b1-4a5f-94d4-d89f2cebc4f4","fromUserId":"53a98314-6c84-4623-b58d-7b63c2677c65","toUserId":"861965ea-4180-4891-bed8-9c8e254377f8","classId":"31aaefaa-9076-4ef1-8256-7c447ad461f2","status":"booked"}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\x1725aaf4fd3477431d91c00ace5f9c35c120e2812da7b154de4b067c30cafb70', '{"id":"ddff8970-cb2d-45df-9e7f-bbfc44811ca6","classId":"0806d804-8a50-4990-a8ed-087c7608918d","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"0806d804-8a50-4990-a8ed-087c7608918d","roomId":"50b51b94-12c0-41eb-9fc7-2c3599aa16a7","instructorId":"165995dd-abd1-4161-98cc-49fcb28afed0","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '\xd3bbf4f63e4b935efc6845528cfb105d063f2927ca38b40a12e642c7828637e3', '{"id":"92ae7b8a-1bdd-4c07-9e31-3c585a9af411","fromUserId":"861965ea-4180-4891-bed8-9c8e254377f8","toUserId":"53a98314-6c84-4623-b58d-7b63c2677c65","classId":"31aaefaa-9076-4ef1-8256-7c447ad461f2","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('53a98314-6c84-4623-b58d-7b63c2677c65', '\x8e6210f2e8e03128843eec53a5f94dc3438674b6d5a191727a7189443f8cd22b', '{"id":"40a630e9-7e61-4a29-bf3b-b7e14d902048","fromUserId":"53a98314-6c84-4623-b58d-7b63c2677c65","toUserId":"861965ea-4180-4891-bed8-9c8e254377f8","classId":"0806d804-8a50-4990-a8ed-087c7608918d","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\xf7c88c2f5a2dc71ebaf7083fe09f2f12380d824ee3b38a1c819b29b7796e5dcb', '{"id":"37ac6a1e-f061-4b83-9069-407dd8305ef7","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_37ac6a1e"}', '2027-01-07 09:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\xd262f9be5bfcc320df0e7e1a5e0da2a8f127c743d08d68afdc5a6aed5f553c9c', '{"id":"77439a65-8a42-4092-ab19-6d2e43c8a604","number":1002,"userId":"861965ea-4180-4891-bed8-9c8e254377f8","productId":"37ac6a1e-f061-4b83-9069-407dd8305ef7","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x91a8906fec847362046a41dc44004ec79387d369259fb9727b44170a695f8baf', '{"id":"83c02bb5-06fd-4fcb-9be1-fadd6214e34f","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\xfef1835d6e0bc19b6e8508d23cc5532b8ff60f3e071881a511b801731ab81c9d', '{"id":"83c02bb5-06fd-4fcb-9be1-fadd6214e34f","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\x6b5dea723d0f310d3d7ebefe018c4e73601d333aa65bed4f62ff46e5d8d7f1f8', '{"id":"4c516971-2218-4288-a4a8-19e42fdbaabd","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/c207c310-5191-47c5-aa8b-7b28824079c4","comingClasses":0}', '2027-01-07 10:00:00+00'),
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', '\xeb37d234897b464a2158532ed88cb2796db0d11ca407a36f625255794deaf85a', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00');
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\xc2e638b8eb1d4fb414ec35c4bc308bf0980b30fb42257c716088ce96e42394db', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"QZREMB4M","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x6b86daaa64f5b710afbb6a2fcc0e29ab232708beca4b021ca3d000a29369703d', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x119b67f5e80111da1d26dac70b1a14cbe607d28fa96c9bd14cbfe1ad340f95c9', '{"id":"a454da86-bb09-433f-bd51-178445ec3380","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x2c06e0c43c0ba3e6e07d314712b70815f06c27a39ba0c1e3829848b0583caf00', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x0912565e102ae70292202b6aa1e4e038a043b6915709203460531407d1e598d8', '{"balance":2}', '2027-01-07 06:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x232a47ac9467919cb57f8458dcd2c9b9143da383aa724db7e76ce930f4681135', '{"id":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_c89cc885"}', '2027-01-07 06:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x5e74213bd7d0a3e741a977b0cd73e81f3b0807efe46a7221b1f27ef424004fa5', '{"id":"3d77a779-29ee-4387-ab71-35465f114a16","number":1001,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x07b69ffb2091218b687f92feec6616ed77a3ff72427310db846894f9ce3a756a', '{"id":"3d77a779-29ee-4387-ab71-35465f114a16","number":1001,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\xef74b7a49ae565498dcaef422ca05d705cc05080abd61a8c6bb0afeba97ab431', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"QZREMB4M","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('b1089585-160e-454b-a18b-821f9d3a1286', '\x22f0594e86ad660f66e4e86420afeb51a79ef7edd4df6435aac305266e823d1d', '{"id":"c541c5ef-e8d7-4e92-9548-c1940bc72065","status":"pending","rider":{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x26a2a548f39369a08fc77ff4236cf320c4341d930a05bb86a9418132dea52495', NULL, '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x8b535d0a35a2540f76828eb15091eb228a63e5d7f32312ecfa00fab585ec2838', '{"id":"3b17f4e2-1257-4c69-b182-4d09b5e23f73","status":"pending","rider":{"id":"bea5dba7-7bc3-493a-b38c-0a43b5e75051","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x2c5698057aa6ded9f2817cdd2165cae1992fcf96fe53040ca05974bb4d34f731', NULL, '2027-01-07 06:00:00+00'),
+	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '\x235543cfc95e50b789b6b1f4c20fa2f0cfce18f315afc537aaeda300a0fd7fdb', NULL, '2027-01-07 06:00:00+00'),
+	('b1089585-160e-454b-a18b-821f9d3a1286', '\x22a3f464ff0a0534aebb13e089a83b4ae6cf62f81c091a7061efdf0cd9fbedef', '{"id":"faca54ec-54a7-4e0f-90de-0c1fddfe1fed","fromUserId":"b1089585-160e-454b-a18b-821f9d3a1286","toUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","classId":"5f20644c-8c4a-49ea-8de1-edec78c1bdb2","status":"booked"}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x8bc9ae4679eee03842f3a3f3e4b1092562b80167f44a9a526e56303cd16c88ff', '{"id":"2cb73094-0cec-4a91-a903-fc5c5c5b7cc4","classId":"c7f20325-ac3c-45cb-ac02-fd0300a23683","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"c7f20325-ac3c-45cb-ac02-fd0300a23683","roomId":"287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d","instructorId":"2160066c-b907-400c-9b70-56402d05b410","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x24580e7ac538e5d9f493a568f71c04c811bf91f82652988ce37d199ea35cbed7', '{"id":"086e2bca-06f0-453d-bb71-bbdb3d5dd913","fromUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","toUserId":"b1089585-160e-454b-a18b-821f9d3a1286","classId":"5f20644c-8c4a-49ea-8de1-edec78c1bdb2","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('b1089585-160e-454b-a18b-821f9d3a1286', '\xa23b4574dd13b89dce750e16d1ca261adc8c1e9d082b08e68ec79b68b03a07eb', '{"id":"6da6ac5c-a8c1-4e1b-ace3-bc2479b19654","fromUserId":"b1089585-160e-454b-a18b-821f9d3a1286","toUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","classId":"c7f20325-ac3c-45cb-ac02-fd0300a23683","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xff42f7c728b6e749fb305f30faf959d8d62dc7013889f41e3811b7ffd5cb51b2', '{"id":"b29f042a-e3d3-43c1-aa4a-f9a2e5b37551","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_b29f042a"}', '2027-01-07 09:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xca3c59163c209688705e7fd94d73a28a334174f033e20d40315635ffd5f45b7b', '{"id":"d5dc2c62-7fcb-43d5-a261-8d262c9d49eb","number":1002,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"b29f042a-e3d3-43c1-aa4a-f9a2e5b37551","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xcce17d8042be9544a8b916c45a1e640a46f2f345617b21f9c8ef8d0f27ec3f10', '{"id":"01395c11-9527-49d2-acf6-e5b47a8cf6b6","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x577e0038b323efd7b06a595891f8720d496b54156d71b39139583e7a816ef11f', '{"id":"01395c11-9527-49d2-acf6-e5b47a8cf6b6","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x72006e01bf10f796be451e369a27ae9a3ab36800b71352a1943553616c7b2270', '{"id":"ca5a5375-367f-405b-ac90-29955370a3d0","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98","comingClasses":0}', '2027-01-07 10:00:00+00'),
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x1005e6ad65c59d8da7a055f438c6abfe1b3bf1c995843a4e96f0373eb174cf5f', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00');
 
 INSERT INTO public.users VALUES
-	('51c12130-302f-459c-82b7-85a8cb5f8b9d', 'cbaed933-3370-49d9-8547-bc6675ae8cea', 'b34882f7-bc29-4652-8117-dddc56ef67b4', 'staff', 'rider-359aa3fd60@example.com', 'Huda', 'Nasser', '+97455589899', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'X95Z4M7P', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('53a98314-6c84-4623-b58d-7b63c2677c65', '016ae1b6-5278-4a04-9fbd-2c1544d271af', '26e5c26d-8896-41ad-b9ae-f92e8120b702', 'rider', 'rider-a486034513@example.com', 'Noor', 'Rahman', '+97455736179', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'JT2H8QQT', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('58895d4e-ea6f-4947-95d9-8e459e059617', 'a9d9fc12-8a99-45cb-9d38-59f22d775a80', '476e9ec4-bc94-4f47-9c0f-f0820452701c', 'rider', 'rider-d0f734f450@example.com', 'Reem', 'Rahman', '+97455804629', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'R5DKVSXV', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('1b04f48f-f6aa-4ea6-9d67-6847784a6b88', 'd4dcc165-3a5f-45cc-b92a-fcfbeff46903', '1da68e61-df1d-4e3a-8783-cc41be3405c4', 'rider', 'rider-24630473d9@example.com', 'Sara', 'Rahman', '+97455569516', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'D8XQ6N3D', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('c5a80da0-801f-42ee-bd41-c24c1e54ea28', '54b62ab7-4f4a-4cd9-8300-08d4b3f05a9b', '7fd464cd-049a-4d72-b868-6fbd41d5a6ef', 'rider', 'rider-6a28b4e038@example.com', 'Dana', 'Rahman', '+97455242873', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'MMFWWVBC', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('861965ea-4180-4891-bed8-9c8e254377f8', '4330320a-0eb5-42d4-9d40-076532343de9', '4aba0fba-dbec-43cd-a44c-8bc4a5d83a65', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'EUNJQRQY', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT),
-	('e75bb5df-9476-49f0-bf90-14fb6a33f717', '684e9cf9-0d84-4d12-9495-0f914b4c3dbf', '5ddec742-4345-47c7-bfb4-fdc366211eda', 'rider', 'rider-48b51d9b4a@example.com', 'Aisha', 'Rahman', '+97455050211', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'VSG7KWZY', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('6adf9ece-8d80-42b1-9fc4-79d3b62afda7', '82290dc5-b4a3-42de-ac51-f7fc73671cc9', 'b989fec4-2a0d-4f55-b390-3505b840fc1f', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT),
-	('ab125b10-29bb-4936-b746-edcb9106edb8', 'dba0bb7d-7083-41e7-830f-b374b1db0e79', '302b8c71-dc72-4ee3-8d83-db783bf23d8b', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'XH6J8C38', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT);
+	('9c091f8b-c392-4452-9456-5fabb3a03f39', '667ac031-60ef-435c-99b1-d0fcdd0a7c5b', 'b901b349-0976-43d9-801c-686d42c0cf37', 'staff', 'rider-d60cb5ce20@example.com', 'Huda', 'Nasser', '+97455933351', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'NJ3Y3PVS', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'f6e843fe-c2c6-4cc0-9354-a54c52a70e6a', 'b3650b3f-3e1c-4861-80b0-f4e1d82f9eff', 'rider', 'rider-69de5030b2@example.com', 'Reem', 'Rahman', '+97455597728', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'FM2G9VQC', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('bea5dba7-7bc3-493a-b38c-0a43b5e75051', '8e4b46f4-d8b5-4783-9316-e0e85c3ffa7d', '1b068501-6df4-485f-8498-4dcae71da550', 'rider', 'rider-ebac096fab@example.com', 'Sara', 'Rahman', '+97455358796', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'UN236F9B', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('b1089585-160e-454b-a18b-821f9d3a1286', 'a6c88eb4-2138-475f-b700-28a8412d645a', 'e9e031ac-6903-47ba-89f4-60f9c8b6c0f6', 'rider', 'rider-1656ebd8c4@example.com', 'Noor', 'Rahman', '+97455557741', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'URWHYW4F', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '5a8596df-c374-452f-b5c9-7e13f2c6182e', 'ca5168fd-0253-4466-8f3e-fe750afa5608', 'rider', 'rider-d5b39fd45c@example.com', 'Dana', 'Rahman', '+97455271126', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'BYYFJFX6', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '269eb17c-ddac-473f-87e5-13a0c03083b5', '892df0a2-b2ec-4f21-9709-ee21cb2e2caf', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'QZREMB4M', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT),
+	('90f0ba16-15ea-473d-9046-61eb260e57c6', '15193608-36d9-4aa2-b491-604712562dba', 'd08f9133-a97d-45a9-86a3-ed5c5d81bec4', 'rider', 'rider-9849251f61@example.com', 'Aisha', 'Rahman', '+97455184394', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'QH3H7WVT', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
+	('b2f6933c-f222-4956-885e-5ea219c17c9e', '3a14e021-ca3e-4198-a781-0ba8e24b4a53', 'b0fddfdf-7d0f-4243-94d0-8d99437b1370', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT),
+	('ee3cbe6f-da7a-4595-8eb6-083de904422d', '24b7d215-e981-408a-a892-ea2d599de54f', '112e4f82-7700-4050-bd73-1937289f799c', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'YXNU3QTR', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT);
 
 INSERT INTO public.waitlist_entries VALUES
-	('ddff8970-cb2d-45df-9e7f-bbfc44811ca6', '861965ea-4180-4891-bed8-9c8e254377f8', '0806d804-8a50-4990-a8ed-087c7608918d', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
+	('2cb73094-0cec-4a91-a903-fc5c5c5b7cc4', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
 
 INSERT INTO public.waivers VALUES
 	(1, 'Indoor cycling is hard exercise, and exercise carries a risk of injury. I choose to take part and accept that risk.
@@ -1290,7 +1290,7 @@ I understand that a late cancellation or a missed class uses up that ride.', 'ر
 
 الاستوديو للنساء فقط. لن أصوّر أي شخص فيه دون إذنها، وأنا المسؤولة عن متعلقاتي.
 
-أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 03:42:23.980934+00');
+أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 03:59:36.873249+00');
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 
