@@ -1,10 +1,10 @@
-import helmet from '@fastify/helmet'
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
   LogController,
 } from 'fastify'
+import helmet from 'helmet'
 import { areas } from '../areas'
 import type { Context } from '../context'
 import { Refusal } from '../refusal'
@@ -51,17 +51,18 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     }
     refuse(reply, refusal)
   })
-  app.addHook('onRequest', (_request, reply, done) => {
+  // Built once. @fastify/helmet would rebuild this middleware for every request.
+  const setSecurityHeaders = helmet()
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store')
     reply.header('x-server-time', ctx.clock.now().toISOString())
-    done()
+    setSecurityHeaders(request.raw, reply.raw, () => done())
   })
   // Without this, a keep-alive connection that is busy at shutdown blocks it for 72 seconds.
   app.addHook('preClose', (done) => {
     app.server.keepAliveTimeout = 1
     done()
   })
-  await app.register(helmet)
   observeRequests(app, ctx)
 
   await addContractRoutes(app, ctx)
