@@ -73,11 +73,20 @@ export const studioDate = typed.pipe(
   z.iso.date(problem('bad_date')).regex(PLAUSIBLE_YEAR, problem('out_of_range')),
 )
 
-export const instant = typed.pipe(
-  z.iso
-    .datetime({ offset: true, ...problem('bad_instant') })
-    .regex(PLAUSIBLE_YEAR, problem('out_of_range')),
-)
+/** Adds the seconds, and the offset's minutes and colon, which ISO 8601 allows a client to omit. */
+function normalizeInstant(text: string): string {
+  return text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`)
+}
+
+export const instant = typed
+  .overwrite(normalizeInstant)
+  .pipe(
+    z.iso
+      .datetime({ offset: true, ...problem('bad_instant') })
+      .regex(PLAUSIBLE_YEAR, problem('out_of_range')),
+  )
 
 /** A number, or its digits as text in either script. */
 export function wholeNumber(min: number, max: number): z.ZodType<number, number | string> {

@@ -39,7 +39,8 @@ async function blankProfile(db: Db, { id }: Leaver, now: Date): Promise<void> {
       waiver_accepted_at = null, friend_code = null, share_bookings = default, language = default,
       favourite_bike_ids = default, own_shoes = default, shoe_size = null, saddle_height = default,
       saddle_distance = default, handlebar_height = default, deactivated_at = null,
-      deactivation_reason = null, sharing_decided = default, earlier_rides = default
+      deactivation_reason = null, sharing_decided = default, earlier_rides = default,
+      has_imported_history = default
     where id = ${id}
   `.execute(db)
 }

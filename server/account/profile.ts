@@ -1,18 +1,24 @@
 import type { Reply } from '@nabda/core/contract'
 import type { User, UserChanges } from '@nabda/core/contract/account'
 import { isProfileComplete } from '@nabda/core/rules/eligibility'
+import { studioDateOf } from '@nabda/core/rules/time'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
-import { Refusal } from '../refusal'
+import { badField, Refusal } from '../refusal'
 import { readCurrentWaiver, readRoomsWithBikes, readUser } from './queries'
 
 export function showProfile({ db, actor }: Call): Promise<User> {
   return readUser(db, actor.id)
 }
 
+export function validateBirthDate(dob: string | undefined, now: Date): void {
+  if (dob && dob > studioDateOf(now)) throw badField('dob', 'in_the_future')
+}
+
 export function updateProfile(call: Call, changes: UserChanges): Promise<User> {
   const { id } = call.actor
   return answerOnce(call, { riderIds: [id] }, async ({ db, now }) => {
+    validateBirthDate(changes.dob, now)
     const before = await readUser(db, id)
     const { setUpAt } = await db
       .selectFrom('users')

@@ -43,6 +43,7 @@ export function readRoomsWithBikes(db: Db): Promise<RoomWithBikes[]> {
         'id', k.id, 'number', k.number, 'x', k.x, 'y', k.y, 'feature', k.feature
       ) order by k.number) as bikes
       from rooms r join bikes k on k.room_id = r.id and k.retired_at is null
+      where r.retired_at is null
       group by r.id order by count(*) desc, r.name`,
   )
 }

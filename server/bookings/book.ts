@@ -3,6 +3,7 @@ import type { Booking, Seat } from '@nabda/core/contract/bookings'
 import type { ErrorCode } from '@nabda/core/contract/errors'
 import { decideBooking } from '@nabda/core/rules/booking'
 import type { Call, Context } from '../context'
+import { getReplyKey } from '../db/answerOnce'
 import { batchCalls } from '../db/batch'
 import { readStoredReplies, type ReplyKey, storeReplies } from '../db/storedReplies'
 import { transact, type Unit } from '../db/transact'
@@ -91,7 +92,7 @@ const bookInBatch = batchCalls(bookBatch)
 
 export async function book(call: Call, { body }: ParsedInput<'createBooking'>): Promise<Booking> {
   const riderId = call.actor.id
-  const replyKey = { userId: riderId, requestHash: call.requestHash }
+  const replyKey = getReplyKey(call)
   const result = await bookInBatch(call, { ...body, riderId, replyKey })
   if (typeof result === 'string') throw new Refusal(result)
   return result

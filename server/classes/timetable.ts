@@ -7,7 +7,7 @@ import { initialsOf } from '@nabda/core/rules/typing'
 import { LRUCache } from 'lru-cache'
 import type { Call, Context } from '../context'
 import { batchCalls } from '../db/batch'
-import type { Db } from '../db/tables'
+import type { Reader } from '../db/transact'
 import { found } from '../refusal'
 import {
   type KnownSeat,
@@ -75,13 +75,13 @@ function addRiderFields(
 
 /** Reads `selection` once, and returns the timetable of each of `userIds` by user id. */
 async function readSelection(
-  db: Db,
+  reader: Reader,
   selection: Selection,
   userIds: string[],
 ): Promise<Map<string, TimetableClass[]>> {
   const cacheKey = JSON.stringify(selection)
   const cached = programmes.get(cacheKey)
-  const facts = await readTimetableFacts(db, userIds, selection, cached?.version)
+  const facts = await readTimetableFacts(reader, userIds, selection, cached?.version)
   const published = facts.programme ? emptyClasses(facts.programme) : (cached?.classes ?? [])
   if (facts.programme) programmes.set(cacheKey, { version: facts.version, classes: published })
 
@@ -98,7 +98,7 @@ type TimetableRequest = { userId: string; selection: Selection }
 
 /** Runs one query for each distinct selection in `requests`. */
 function readTimetables(
-  { db }: Context,
+  { db, clock }: Context,
   requests: TimetableRequest[],
 ): Promise<TimetableClass[][]> {
   const keyed = requests.map((request) => ({ ...request, key: JSON.stringify(request.selection) }))
@@ -106,7 +106,7 @@ function readTimetables(
   for (const { key, selection } of keyed) {
     if (queries.has(key)) continue
     const userIds = keyed.filter((other) => other.key === key).map(({ userId }) => userId)
-    queries.set(key, readSelection(db, selection, userIds))
+    queries.set(key, readSelection({ db, now: clock.now() }, selection, userIds))
   }
   return Promise.all(
     keyed.map(async ({ key, userId }) => found((await queries.get(key))?.get(userId))),

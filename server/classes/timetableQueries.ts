@@ -3,6 +3,7 @@ import type { BikeService } from '@nabda/core/rules/room'
 import { type RawBuilder, sql } from 'kysely'
 import { isActive, rowsOf, toJsonParameter } from '../db/fragments'
 import type { Db } from '../db/tables'
+import type { Reader } from '../db/transact'
 import { found } from '../refusal'
 import { WAITLIST_RANK } from '../waitlist/queries'
 import { classSummaryJson } from './queries'
@@ -41,7 +42,7 @@ export type KnownSeat = {
 }
 
 export type RiderFacts = {
-  /** By class id: her own seat, and the seats of friends who share their bookings. */
+  /** By class id: her own seat and, until the class ends, those of friends who share theirs. */
   seats: Record<string, KnownSeat[]>
   /** By class id: her waitlist position. */
   positions: Record<string, number>
@@ -59,7 +60,7 @@ type TimetableFacts = {
 }
 
 export async function readTimetableFacts(
-  db: Db,
+  { db, now }: Reader,
   userIds: string[],
   selection: Selection,
   knownVersion = '',
@@ -106,6 +107,7 @@ export async function readTimetableFacts(
               order by u.first_name, u.id) as seats
             from users u join bookings b on b.user_id = u.id and ${isActive('b')}
             where u.id = any(${sharingFriendsOf(sql.ref<string>('viewer.id'))} || viewer.id)
+              and (u.id = viewer.id or b.ends_at > ${now})
               and b.ends_at between (select min(ends_at) from c) and (select max(ends_at) from c)
             group by b.class_id) known),
           'positions', (select coalesce(json_object_agg(w.class_id, ${sql.raw(WAITLIST_RANK)}), '{}')

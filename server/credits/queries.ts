@@ -5,8 +5,9 @@ import type { Db, Tables } from '../db/tables'
 import type { Unit } from '../db/transact'
 import { found } from '../refusal'
 
-/** Over `users u`. A refunded order was paid once, so it counts. */
-export const HAS_EVER_PAID = `exists (select from orders where user_id = u.id and paid_at is not null)`
+/** Over `users u`. Refunded orders count, and so does history from the studio's earlier system. */
+export const HAS_EVER_PAID = `(u.has_imported_history
+  or exists (select from orders where user_id = u.id and paid_at is not null))`
 
 export type SpendableLot = Lot & { expiresAt: string }
 

@@ -13,6 +13,7 @@ import passkeys from './migrations/009-passkeys'
 import desk from './migrations/010-desk'
 import reports from './migrations/011-reports'
 import imports from './migrations/012-imports'
+import importedHistory from './migrations/013-imported-history'
 
 function script(statements: string): Migration {
   return { up: async (db) => void (await sql.raw(statements).execute(db)) }
@@ -32,6 +33,7 @@ const migrations = {
   '010-desk': script(desk),
   '011-reports': script(reports),
   '012-imports': script(imports),
+  '013-imported-history': script(importedHistory),
 }
 
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */

@@ -15,6 +15,7 @@ export async function readStoredReplies<Reply>(
   db: Db,
   keys: ReplyKey[],
 ): Promise<({ reply: Reply } | undefined)[]> {
+  if (!keys.some(({ requestHash }) => requestHash)) return keys.map(() => undefined)
   const inputs = keys.map((key, index) => ({ index, ...serializeKey(key) }))
   const rows = await rowsOf(
     db,

@@ -10,6 +10,9 @@ export type Unit = {
   changes: Changes
 }
 
+/** The inputs of a read, inside or outside a transaction. */
+export type Reader = Pick<Unit, 'db' | 'now'>
+
 export type Work<Result> = (unit: Unit) => Promise<Result>
 
 /** Looks up what to lock, where that depends on rows which can change. */

@@ -49,6 +49,8 @@ export function blockRider(call: Call, otherId: string): Promise<void> {
 export function unblockRider(call: Call, otherId: string): Promise<void> {
   const userId = call.actor.id
   return changePair(call, otherId, async (unit, friendship) => {
+    const [other] = await readCandidates(unit.db, { id: otherId })
+    if (!other) throw new Refusal('not_found')
     await liftBarrier(unit.db, { userId, otherId, kind: 'blocked' })
     const wasHeldBack = friendship?.status === 'declined' && friendship.addresseeId === userId
     if (wasHeldBack && !(await hasBarrier(unit.db, { userId, otherId }, 'declined'))) {

@@ -1,5 +1,6 @@
 import type { friendRoutes } from '@nabda/core/contract/friends'
 import { type Area, EVERY_MINUTE } from '../area'
+import { replayOnError } from '../db/answerOnce'
 import { blockRider, listFriends, removeFriend, renewFriendCode, unblockRider } from './circle'
 import { dismissInvite, expireInvites, listSentInvites, sendInvite } from './invites'
 import { acceptRequest, declineRequest, requestFriend, withdrawRequest } from './requests'
@@ -13,7 +14,7 @@ export const friendArea: Area<typeof friendRoutes> = {
     unblockRider: (call, { params }) => unblockRider(call, params.id),
     renewFriendCode,
     findFriend: async (call, { body }) => ({ match: await findFriend(call, body) }),
-    requestFriend: (call, { body }) => requestFriend(call, body),
+    requestFriend: (call, { body }) => replayOnError(call, () => requestFriend(call, body)),
     acceptFriendRequest: (call, { params }) => acceptRequest(call, params.id),
     declineFriendRequest: (call, { params }) => declineRequest(call, params.id),
     withdrawFriendRequest: (call, { params }) => withdrawRequest(call, params.id),

@@ -1,4 +1,5 @@
 import Fastify, {
+  errorCodes,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
@@ -19,14 +20,17 @@ function refuse(reply: FastifyReply, refusal: Refusal): void {
   void reply.code(refusal.status).type('application/json').send(refusal.toReply())
 }
 
-/** Clients send a JSON content type with no body where every field is optional. */
-function allowEmptyJson(app: FastifyInstance): void {
+/** Accepts JSON, and an empty body of any type: HTTP clients add a default type to a bare POST. */
+function addBodyParsers(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error')
   app.removeAllContentTypeParsers()
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, text, done) => parseJson(request, text || '{}', done),
+  )
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
   )
 }
 
@@ -42,7 +46,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     trustProxy: ctx.env.TRUSTED_PROXIES ?? false,
   })
 
-  allowEmptyJson(app)
+  addBodyParsers(app)
   app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')))
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(error)

@@ -23,10 +23,14 @@ function bodyOf(route: Route, body: unknown = {}): unknown {
   throw new Refusal('bad_input', `body: must be ${route.upload.mediaTypes.join(' or ')}`, 'body')
 }
 
+function omitEmptyParameters(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
+}
+
 export function inputOf(route: Route, request: Record<keyof RouteInput, unknown>): RouteInput {
   return {
     params: found(pathIds.safeParse({ ...(request.params as object) }).data),
-    query: route.query && parseInput(route.query, request.query),
+    query: route.query && parseInput(route.query, omitEmptyParameters(request.query as object)),
     body: bodyOf(route, request.body),
   }
 }

@@ -74,6 +74,7 @@ export function joinWaitlist(
 
 export function leaveWaitlist(call: Call, { params }: ParsedInput<'leaveWaitlist'>): Promise<void> {
   return answerOnce(call, { classIds: [params.id], including: 'waitlist' }, async (unit) => {
-    await removeFromQueue(unit, { userId: call.actor.id, classId: params.id })
+    const seating = await readSeating(unit.db, params.id)
+    await removeFromQueue(unit, { userId: call.actor.id, classId: seating.class.id })
   })
 }

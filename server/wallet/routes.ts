@@ -1,5 +1,6 @@
 import type { walletRoutes } from '@nabda/core/contract/wallet'
 import { type Area, EVERY_MINUTE, HOURLY } from '../area'
+import { replayOnError } from '../db/answerOnce'
 import { createOrder } from './createOrder'
 import { reportDeliveries } from './deliveryReports'
 import { settleHeldReceipts, timeOutPendingOrders } from './pendingOrders'
@@ -13,7 +14,7 @@ export const walletArea: Area<typeof walletRoutes> = {
     readStatement: (call, { query }) => readStatement(call, call.actor.id, query.after),
     listProducts: (call) => readShop(call, call.actor.id),
     listOrders: (call, { query }) => listOrders(call, call.actor.id, query.after),
-    createOrder,
+    createOrder: (call, input) => replayOnError(call, () => createOrder(call, input)),
   },
   jobs: {
     settleHeldReceipts: { schedule: EVERY_MINUTE, run: settleHeldReceipts },

@@ -156,6 +156,16 @@ describe('a rider who already has an account', () => {
     expect(listProblems(report)).toEqual(['2 name_differs'])
   })
 
+  test('gets a credit instead of the trial when she cancels an earlier trial booking', async () => {
+    const rider = await studio.addRider()
+    const booking = await rider.book(await studio.addClass(), 1, true)
+    await commitFile(buildCsv('Email,Last visit', `${rider.email},2026-11-02`))
+
+    await rider.cancel(booking)
+
+    expect(await rider.call('readWallet')).toMatchObject({ trialAvailable: false, balance: 1 })
+  })
+
   test('stays deactivated', async () => {
     const rider = await studio.addRider()
     const params = { id: rider.id }

@@ -1,5 +1,5 @@
 import { DAY } from '@nabda/core/rules/time'
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { sharedStudio } from '../support/sharedStudio'
 
 const studio = sharedStudio()
@@ -118,4 +118,33 @@ test('a change to a class, its instructor or a setting shows in the very next re
   expect((await after(db.updateTable('settings').set({ cancelWindowHours: 2 }))).cancelBy).toBe(
     '2027-01-18T13:00:00.000Z',
   )
+})
+
+describe('after a class has ended', () => {
+  async function createEndedClass() {
+    const session = await studio.addClass({ inHours: 100 })
+    const viewer = await studio.addRider({ credits: 1 })
+    const friend = await studio.addRider({ credits: 1, shareBookings: true })
+    await studio.befriend(viewer, friend)
+    await friend.book(session, 1)
+    await viewer.book(session, 2)
+    studio.clock.set(session.endsAt)
+    return { params: { id: session.id }, viewer }
+  }
+
+  test('the timetable names no friend who rode in it', async () => {
+    const { params, viewer } = await createEndedClass()
+
+    const classes = await list(viewer, '2027-01-07', '2027-01-14')
+
+    expect(classes.find(({ id }) => id === params.id).friends).toEqual([])
+  })
+
+  test("the map shows the viewer's own bike and not her friend's", async () => {
+    const { params, viewer } = await createEndedClass()
+
+    const { bikes } = await viewer.call('readBikeMap', { params })
+
+    expect(bikes.slice(0, 2).map(({ state }) => state)).toEqual(['taken', 'yours'])
+  })
 })

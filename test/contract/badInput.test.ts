@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { contract } from '@nabda/core/contract'
 import { urlOf } from '@nabda/core/contract/route'
 import { beforeAll, describe, expect, test } from 'vitest'
@@ -77,6 +78,13 @@ describe.each(routesWithInput)('%s', (_routeName, route) => {
   })
 
   if (route.path.includes(':')) {
+    test('returns 404 for an unknown id, unless the body is refused first', async () => {
+      for (const { value: params } of generateMutations(validInput.params, randomUUID())) {
+        const { status } = await sendRequest({ ...validInput, params })
+        expect(route.body || route.upload ? [400, 404] : [404]).toContain(status)
+      }
+    })
+
     test('returns 404 for a malformed id', async () => {
       for (const id of INVALID_IDS) {
         for (const { value: params } of generateMutations(validInput.params, id)) {

@@ -1,5 +1,6 @@
 import {
   email,
+  instant,
   line,
   oneTimeCode,
   phone,
@@ -45,4 +46,20 @@ test.each([
   [line(9), 'a\ud83d', 'bad_characters'],
 ])('wrong value %# is refused with its cause', (field, typed, problem) => {
   expect(field.safeParse(typed).error?.issues[0].message).toBe(problem)
+})
+
+test.each([
+  '2027-01-07T15:00:00.000Z',
+  '2027-01-07T15:00:00Z',
+  '2027-01-07T15:00Z',
+  '2027-01-07T18:00+03:00',
+  '2027-01-07T18:00:00+0300',
+  '2027-01-07T18:00:00+03',
+  '2027-01-07T11:30:00.000000-0330',
+])('the instant %s is 15:00 UTC', (text) => {
+  expect(new Date(instant.parse(text)).toISOString()).toBe('2027-01-07T15:00:00.000Z')
+})
+
+test('an instant without an offset is refused', () => {
+  expect(instant.safeParse('2027-01-07T18:00:00').error?.issues[0].message).toBe('bad_instant')
 })

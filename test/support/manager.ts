@@ -31,7 +31,7 @@ export async function newsFor(studio: Studio, rider: { id: string }) {
     .selectFrom('noticeOutbox')
     .select('event')
     .where('userId', '=', rider.id)
-    .orderBy('id')
+    .orderBy('serial')
     .execute()
   return rows.map(({ event }) => event)
 }

@@ -84,7 +84,9 @@ export const importRoutes = {
     path: '/staff/imports/riders',
     access: 'staff',
     summary: 'Preview a CSV list of riders and their credits, or import it with commit=true',
-    query: importOptions.extend({ commit: z.stringbool().default(false) }),
+    query: importOptions.extend({
+      commit: z.stringbool({ truthy: ['true'], falsy: ['false'] }).default(false),
+    }),
     upload: { mediaTypes: ['text/csv'], maxBytes: MAX_IMPORT_BYTES },
     reply: importReport,
     errors: [

@@ -6,7 +6,12 @@ import { findNameMismatch, type RowGroup, selectRiderRows } from './ownership'
 import type { ParsedRow } from './rows'
 
 /** The columns of an account that an import can change. */
-type Profile = PersonName & { phone: string | null; earlierRides: number; trialUsed: boolean }
+type Profile = PersonName & {
+  phone: string | null
+  earlierRides: number
+  trialUsed: boolean
+  hasImportedHistory: boolean
+}
 
 export type ExistingAccount = Profile & { id: string; importedLots: DatedLot[] }
 
@@ -31,12 +36,14 @@ function mergeProfile(rows: ParsedRow[], account: Profile | undefined): Profile 
   const findValue = (field: 'firstName' | 'lastName' | 'phone'): string | null =>
     sources.find((source) => source[field])?.[field] ?? null
   const visitCount = rows.reduce((max, parsed) => Math.max(max, parsed.visitCount), 0)
+  const hasHistory = rows.some((parsed) => parsed.hasHistory)
   return {
     firstName: findValue('firstName'),
     lastName: findValue('lastName'),
     phone: findValue('phone'),
     earlierRides: Math.max(account?.earlierRides ?? 0, visitCount),
-    trialUsed: Boolean(account?.trialUsed) || rows.some((parsed) => parsed.hasHistory),
+    trialUsed: Boolean(account?.trialUsed) || hasHistory,
+    hasImportedHistory: Boolean(account?.hasImportedHistory) || hasHistory,
   }
 }
 
@@ -73,7 +80,8 @@ export function planRider(
   let outcome: RiderChange['outcome'] = 'created'
   if (account) {
     outcome = newLots.length === 0 && isSameProfile(profile, account) ? 'unchanged' : 'updated'
-    const mismatch = newLots.length > 0 && findNameMismatch(firstRow, account)
+    const hasLots = reportedLots.some(({ lot }) => lot.credits !== 0)
+    const mismatch = hasLots && findNameMismatch(firstRow, account)
     if (mismatch) problems.push(mismatch)
   }
   return {

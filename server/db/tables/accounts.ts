@@ -24,6 +24,7 @@ export type AccountTables = {
     shareBookings: Generated<boolean>
     language: Generated<Language>
     favouriteBikeIds: Generated<string[]>
+    hasImportedHistory: Generated<boolean>
     earlierRides: Generated<number>
     ownShoes: Generated<boolean>
     shoeSize: number | null

@@ -2,16 +2,23 @@ import { randomUUID } from 'node:crypto'
 import type { ImportProgress, ImportReport } from '@nabda/core/contract/studio/imports'
 import type { ImportDates } from '@nabda/core/rules/imports/lotPlan'
 import type { RowGroup } from '@nabda/core/rules/imports/ownership'
-import type { RiderPlan } from '@nabda/core/rules/imports/plan'
+import type { RiderChange, RiderPlan } from '@nabda/core/rules/imports/plan'
 import { sql } from 'kysely'
 import pg from 'pg'
+import { newFriendCode } from '../../auth/accounts'
 import type { Context } from '../../context'
 import { type FindLocks, transact } from '../../db/transact'
 import { iterateBatches } from './batches'
 import type { ClientList } from './clientList'
 import { planBatch, RIDERS_PER_BATCH } from './preview'
 import { deleteProgress, saveProgress } from './progress'
-import { addToLogEntry, readAccountIds, refreshStatistics, writeChanges } from './queries'
+import {
+  type AccountChange,
+  addToLogEntry,
+  readAccountIds,
+  refreshStatistics,
+  writeChanges,
+} from './queries'
 import { buildReport } from './report'
 
 const UNIQUE_VIOLATION = '23505'
@@ -36,6 +43,11 @@ function findBatchLocks(groups: RowGroup[]): FindLocks {
   }
 }
 
+function assignIdentifiers(change: RiderChange): AccountChange {
+  if (change.accountId) return { ...change, accountId: change.accountId, friendCode: null }
+  return { ...change, accountId: randomUUID(), friendCode: newFriendCode() }
+}
+
 async function commitBatch(ctx: Context, batch: Batch, attempt = 1): Promise<BatchResult> {
   const { groups, dates, actorId, logEntryId } = batch
   try {
@@ -47,7 +59,7 @@ async function commitBatch(ctx: Context, batch: Batch, attempt = 1): Promise<Bat
       unit.changes.riderIds = new Set(changes.flatMap((change) => change.accountId ?? []))
       if (changes.length === 0) return { plans, logEntryId }
 
-      await writeChanges(unit, changes, actorId)
+      await writeChanges(unit, changes.map(assignIdentifiers), actorId)
       const addition = { actorId, riderCount: changes.length }
       return { plans, logEntryId: await addToLogEntry(unit, logEntryId, addition) }
     })

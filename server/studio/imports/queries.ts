@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto'
 import type { ExistingAccount, RiderChange } from '@nabda/core/rules/imports/plan'
 import { UNLIMITED } from '@nabda/core/rules/orders'
 import { endOfStudioDay, studioDateOf } from '@nabda/core/rules/time'
 import { sql } from 'kysely'
-import { newFriendCode } from '../../auth/accounts'
 import { isoOf, rowsOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
 import type { Unit } from '../../db/transact'
@@ -28,7 +26,8 @@ export async function readAccounts(
   const accounts = await rowsOf(
     db,
     sql<AccountRow>`
-      select id, email, first_name, last_name, phone, earlier_rides, trial_used, (
+      select id, email, first_name, last_name, phone, earlier_rides, trial_used,
+        has_imported_history, (
         select coalesce(json_agg(json_build_object('total', total, 'unlimited', unlimited,
           'expiresAt', ${sql.raw(isoOf('expires_at'))})), '[]')
         from credit_lots where user_id = u.id and reason = 'import') as lots
@@ -57,12 +56,13 @@ export async function readDeletedIndexes(db: Db, emailHashes: Buffer[]): Promise
   return new Set(matches.map((match) => match.index))
 }
 
-type AccountChange = RiderChange & { accountId: string }
+/** `friendCode` is null for an existing account, which keeps its own. */
+export type AccountChange = RiderChange & { accountId: string; friendCode: string | null }
 
 /** A set of `users` rows in one JSON parameter, so that the statement is prepared only once. */
 function serializeProfiles(changes: AccountChange[]): string {
   return JSON.stringify(
-    changes.map(({ accountId, email, outcome, profile }) => ({
+    changes.map(({ accountId, email, friendCode, profile }) => ({
       id: accountId,
       email,
       first_name: profile.firstName,
@@ -70,7 +70,8 @@ function serializeProfiles(changes: AccountChange[]): string {
       phone: profile.phone,
       earlier_rides: profile.earlierRides,
       trial_used: profile.trialUsed,
-      friend_code: outcome === 'created' ? newFriendCode() : null,
+      has_imported_history: profile.hasImportedHistory,
+      friend_code: friendCode,
     })),
   )
 }
@@ -78,9 +79,10 @@ function serializeProfiles(changes: AccountChange[]): string {
 async function insertAccounts({ db, now }: Unit, changes: AccountChange[]): Promise<void> {
   if (changes.length === 0) return
   await sql`
-    insert into users
-      (id, email, first_name, last_name, phone, earlier_rides, trial_used, friend_code, created_at)
-    select id, email, first_name, last_name, phone, earlier_rides, trial_used, friend_code, ${now}
+    insert into users (id, email, first_name, last_name, phone, earlier_rides, trial_used,
+      has_imported_history, friend_code, created_at)
+    select id, email, first_name, last_name, phone, earlier_rides, trial_used,
+      has_imported_history, friend_code, ${now}
     from json_populate_recordset(null::users, ${serializeProfiles(changes)})
   `.execute(db)
 }
@@ -89,7 +91,8 @@ async function updateAccounts({ db }: Unit, changes: AccountChange[]): Promise<v
   if (changes.length === 0) return
   await sql`
     update users u set first_name = c.first_name, last_name = c.last_name, phone = c.phone,
-      earlier_rides = c.earlier_rides, trial_used = c.trial_used
+      earlier_rides = c.earlier_rides, trial_used = c.trial_used,
+      has_imported_history = c.has_imported_history
     from json_populate_recordset(null::users, ${serializeProfiles(changes)}) c where c.id = u.id
   `.execute(db)
 }
@@ -124,13 +127,9 @@ async function insertLots(
 /** Existing accounts must be locked. */
 export async function writeChanges(
   unit: Unit,
-  riderChanges: RiderChange[],
+  changes: AccountChange[],
   actorId: string | null,
 ): Promise<void> {
-  const changes = riderChanges.map((change) => ({
-    ...change,
-    accountId: change.accountId ?? randomUUID(),
-  }))
   const created = changes.filter(({ outcome }) => outcome === 'created')
   const updated = changes.filter(({ outcome }) => outcome === 'updated')
   await insertAccounts(unit, created)

@@ -1,12 +1,12 @@
 import type { ParsedInput } from '@nabda/core/contract'
 import { riderRecord, type RiderRecord } from '@nabda/core/contract/studio/riders'
 import { isProfileComplete } from '@nabda/core/rules/eligibility'
-import { studioDateOf, toIso } from '@nabda/core/rules/time'
+import { toIso } from '@nabda/core/rules/time'
+import { validateBirthDate } from '../../account/profile'
 import { readUser } from '../../account/queries'
 import type { Call } from '../../context'
 import { answerOnce } from '../../db/answerOnce'
 import type { Db } from '../../db/tables'
-import { badField } from '../../refusal'
 import { logStaffAction } from '../staffLog'
 
 /** Refuses an account that is missing or deleted. */
@@ -33,7 +33,7 @@ export function correctRider(
   return answerOnce(call, { riderIds: [riderId] }, async (unit) => {
     const { db, now } = unit
     const corrected = { ...(await readRecord(db, riderId)), ...body }
-    if (body.dob && body.dob > studioDateOf(now)) throw badField('dob', 'in_the_future')
+    validateBirthDate(body.dob, now)
     const setUpAt = isProfileComplete(corrected) ? now : null
     await db
       .updateTable('users')

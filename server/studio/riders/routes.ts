@@ -1,4 +1,5 @@
 import type { riderRoutes } from '@nabda/core/contract/studio/riders'
+import { readUser } from '../../account/queries'
 import type { Area } from '../../area'
 import { listBookings, listPast } from '../../bookings/lists'
 import { readStatement, readWallet } from '../../wallet/wallet'
@@ -13,9 +14,15 @@ export const riderArea: Area<typeof riderRoutes> = {
     readRider: ({ db }, { params }) => readRecord(db, params.id),
     correctRider,
     listRiderBookings: (call, { params }) => listBookings(call, params.id),
-    listRiderPast: (call, { params, query }) => listPast(call, params.id, query.after),
+    listRiderPast: async (call, { params, query }) => {
+      const rider = await readUser(call.db, params.id)
+      return listPast(call, rider.id, query.after)
+    },
     readRiderWallet: (call, { params }) => readWallet(call, params.id),
-    readRiderStatement: (call, { params, query }) => readStatement(call, params.id, query.after),
+    readRiderStatement: async (call, { params, query }) => {
+      const rider = await readUser(call.db, params.id)
+      return readStatement(call, rider.id, query.after)
+    },
     adjustCredits,
     deactivateRider,
     reactivateRider,
