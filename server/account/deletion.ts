@@ -1,17 +1,16 @@
 import type { DeletionCost } from '@nabda/core/contract/account'
 import { balanceOf, isTrialAvailable } from '@nabda/core/rules/credits'
-import { sql } from 'kysely'
 import { keyedHash } from '../auth/hashes'
-import { readBookings } from '../bookings/queries'
-import { releaseFutureBookings, riderWithHerClasses } from '../bookings/release'
+import { readFutureBookings } from '../bookings/queries'
+import { riderWithHerClasses, withdrawRider } from '../bookings/release'
 import type { Context } from '../context'
 import { lapseExpiredLots } from '../credits/expiry'
 import { appendToLedger, readMeans } from '../credits/queries'
-import { isActive, isAnyOf } from '../db/fragments'
+import { isAnyOf } from '../db/fragments'
 import { type FindLocks, transact, type Unit } from '../db/transact'
 import { readCircleIds } from '../friends/circleQueries'
 import { eraseNotices } from '../notices/riderData'
-import { readQueue, removeFromQueue } from '../waitlist/queries'
+import { readQueue } from '../waitlist/queries'
 import { findPendingOrder } from '../wallet/orderQueries'
 import { eraseRider, rememberAddress } from './eraseQueries'
 import { isLastStaff, refuseLastStaff, withFellowStaff } from './lastStaff'
@@ -22,10 +21,7 @@ export async function readDeletionCost(ctx: Context, userId: string): Promise<De
   const now = ctx.clock.now()
   const [{ lots }, future, waitlists, pendingOrder, isLast] = await Promise.all([
     readMeans(db, userId, now),
-    readBookings(
-      db,
-      sql`b.user_id = ${userId} and b.ends_at > ${now} and b.starts_at > ${now} and ${isActive('b')}`,
-    ),
+    readFutureBookings({ db, now }, userId),
     readQueue(db, { userId }),
     findPendingOrder(db, userId),
     isLastStaff(db, userId),
@@ -83,8 +79,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     // Before the refunds, which would give back the trial of a future booking.
     await rememberAddress(db, leaver, !isTrialAvailable(await readMeans(db, id, now)))
 
-    await removeFromQueue(unit, { userId })
-    await releaseFutureBookings(unit, { riderId: id }, { reason: 'account_deleted', actorId: id })
+    await withdrawRider(unit, id, { reason: 'account_deleted', actorId: id })
     await writeOffBalance(unit, id)
 
     await eraseNotices(unit, id)

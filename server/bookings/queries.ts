@@ -3,8 +3,9 @@ import { cancelDeadline } from '@nabda/core/rules/cancellation'
 import { toIso } from '@nabda/core/rules/time'
 import { type RawBuilder, sql, type Updateable } from 'kysely'
 import { classSummaryJson } from '../classes/queries'
-import { isActive, isoOf, rowsOf } from '../db/fragments'
+import { isActive, isAnyOf, isoOf, rowsOf, toJsonParameter } from '../db/fragments'
 import type { Db, Tables } from '../db/tables'
+import type { Reader } from '../db/transact'
 import { found } from '../refusal'
 
 type BookingRow = Omit<Booking, 'source' | 'cancelBy'> & { windowHours: [number, ...number[]] }
@@ -41,6 +42,16 @@ export async function readBooking(db: Db, id: string): Promise<Booking> {
   return found((await readBookings(db, sql`b.id = ${id}`))[0])
 }
 
+/** The active bookings of `userId` whose class has not started, earliest first. */
+export function readFutureBookings({ db, now }: Reader, userId: string): Promise<Booking[]> {
+  // The `ends_at` condition is implied, and lets PostgreSQL use the `bookings_diary` index.
+  return readBookings(
+    db,
+    sql`b.user_id = ${userId} and b.ends_at > ${now} and b.starts_at > ${now}
+      and ${isActive('b')} order by b.starts_at`,
+  )
+}
+
 /** A booking's class and rider never change, so they can be read before locking them. */
 export async function readBookingKeys(
   db: Db,
@@ -56,6 +67,29 @@ export async function updateBooking(
   changes: Updateable<Tables['bookings']>,
 ): Promise<void> {
   await db.updateTable('bookings').set(changes).where('id', '=', id).execute()
+}
+
+export async function updateBookings(
+  db: Db,
+  bookings: Booking[],
+  changes: Updateable<Tables['bookings']>,
+): Promise<void> {
+  if (bookings.length === 0) return
+  const ids = bookings.map(({ id }) => id)
+  await db.updateTable('bookings').set(changes).where(isAnyOf('id', ids)).execute()
+}
+
+/** Each `bikeId` must be free beforehand, because the unique index is checked row by row. */
+export async function updateBookingBikes(
+  db: Db,
+  moves: { id: string; bikeId: string }[],
+): Promise<void> {
+  if (moves.length === 0) return
+  await sql`
+    update bookings b set bike_id = input."bikeId"
+    from json_to_recordset(${toJsonParameter(moves)}) input(id uuid, "bikeId" uuid)
+    where b.id = input.id
+  `.execute(db)
 }
 
 /** Nobody is a no-show by default, so a booking that stood when its class ended is a ride. */

@@ -1,36 +1,47 @@
 import type { Booking, CancelReason } from '@nabda/core/contract/bookings'
 import { sql } from 'kysely'
-import { returnPayment } from '../credits/returnPayment'
+import { returnPayments, type ReturnsByBookingId } from '../credits/returnPayment'
 import { isActive, rowsOf } from '../db/fragments'
 import type { FindLocks, Unit } from '../db/transact'
 import type { Returned } from '../notices/events'
+import { found } from '../refusal'
 import { promoteWaitlist } from '../waitlist/promote'
-import { readBookings, updateBooking } from './queries'
+import { removeFromQueue } from '../waitlist/queries'
+import { readFutureBookings, updateBookings } from './queries'
 
 type Cause = { reason: CancelReason; actorId: string | null }
 
-/** Cancels an active booking with a refund, however late. The caller offers the bike on. */
-export async function releaseBooking(
+/** Cancels active `bookings` with a refund, however late. The caller promotes the waitlists. */
+export async function releaseBookings(
   unit: Unit,
-  booking: Booking,
+  bookings: Booking[],
   { reason, actorId }: Cause,
-): Promise<Returned> {
-  await updateBooking(unit.db, booking.id, {
+): Promise<ReturnsByBookingId> {
+  await updateBookings(unit.db, bookings, {
     status: 'cancelled',
     cancelledAt: unit.now,
     cancelReason: reason,
   })
-  return returnPayment(unit, booking, { by: reason === 'rider' ? 'rider' : 'studio', actorId })
+  return returnPayments(unit, bookings, { by: reason === 'rider' ? 'rider' : 'studio', actorId })
 }
 
-/** Gives back what a late cancel or a no-show cost her. Check `holdsForfeit` under the lock first. */
-export async function returnForfeit(
+export async function releaseBooking(
   unit: Unit,
   booking: Booking,
-  actorId: string,
+  cause: Cause,
 ): Promise<Returned> {
-  await updateBooking(unit.db, booking.id, { forfeitReturned: true })
-  return returnPayment(unit, booking, { by: 'studio', actorId })
+  const returns = await releaseBookings(unit, [booking], cause)
+  return found(returns.get(booking.id))
+}
+
+/** Refunds late cancels and no-shows. Check `holdsForfeit` on each under the lock first. */
+export async function returnForfeits(
+  unit: Unit,
+  bookings: Booking[],
+  actorId: string,
+): Promise<ReturnsByBookingId> {
+  await updateBookings(unit.db, bookings, { forfeitReturned: true })
+  return returnPayments(unit, bookings, { by: 'studio', actorId })
 }
 
 /** Locks a rider with every class that she is booked into or waiting for. */
@@ -48,24 +59,18 @@ export function riderWithHerClasses(riderId: string): FindLocks {
   }
 }
 
-/**
- * Refunds her bookings that have not started, or only those that one lot paid for, and offers each
- * bike to its waitlist. Needs `riderWithHerClasses`. Returns the bookings as they were.
- */
-export async function releaseFutureBookings(
+/** Refunds one rider's `bookings` and offers each bike to its waitlist. Needs `riderWithHerClasses`. */
+export async function releaseBookingsToWaitlists(
   unit: Unit,
-  { riderId, lotId }: { riderId: string; lotId?: string },
+  bookings: Booking[],
   cause: Cause,
-): Promise<Booking[]> {
-  const future = await readBookings(
-    unit.db,
-    sql`b.user_id = ${riderId} and b.ends_at > ${unit.now} and b.starts_at > ${unit.now}
-      and ${isActive('b')} order by b.starts_at`,
-  )
-  const released = future.filter((booking) => !lotId || booking.creditLotId === lotId)
-  for (const booking of released) {
-    await releaseBooking(unit, booking, cause)
-    await promoteWaitlist(unit, booking.classId, [booking.bikeId])
-  }
-  return released
+): Promise<void> {
+  await releaseBookings(unit, bookings, cause)
+  for (const { classId, bikeId } of bookings) await promoteWaitlist(unit, classId, [bikeId])
+}
+
+/** Removes `riderId` from her waitlists and future classes. Needs `riderWithHerClasses`. */
+export async function withdrawRider(unit: Unit, riderId: string, cause: Cause): Promise<void> {
+  await removeFromQueue(unit, { userId: riderId })
+  await releaseBookingsToWaitlists(unit, await readFutureBookings(unit, riderId), cause)
 }

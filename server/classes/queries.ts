@@ -1,6 +1,6 @@
 import type { ClassSummary, RoomPlan } from '@nabda/core/contract/classes'
 import type { BikeFeature } from '@nabda/core/rules/room'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import { isActive, isoOf, rowsOf } from '../db/fragments'
 import type { Db } from '../db/tables'
 import { found } from '../refusal'
@@ -31,9 +31,9 @@ export type Seating = {
   cancelWindowHours: number
 }
 
-/** A class's room, with who is on each bike. */
-export async function readSeating(db: Db, classId: string): Promise<Seating> {
-  const [seating] = await rowsOf(
+/** The room and the rider on each bike, for each of `classes c` that matches `condition`. */
+export function readSeatings(db: Db, condition: RawBuilder<unknown>): Promise<Seating[]> {
+  return rowsOf(
     db,
     sql<Seating>`
       select ${classSummaryJson} as class, s.cancel_window_hours,
@@ -50,8 +50,12 @@ export async function readSeating(db: Db, classId: string): Promise<Seating> {
       join instructors i on i.id = c.instructor_id
       join rooms r on r.id = c.room_id
       cross join settings s
-      where c.id = ${classId}`,
+      where ${condition} order by c.starts_at, c.id`,
   )
+}
+
+export async function readSeating(db: Db, classId: string): Promise<Seating> {
+  const [seating] = await readSeatings(db, sql`c.id = ${classId}`)
   return found(seating)
 }
 

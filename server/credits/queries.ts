@@ -1,6 +1,6 @@
 import type { Lot, TrialStanding } from '@nabda/core/rules/credits'
 import { type Insertable, type RawBuilder, sql } from 'kysely'
-import { isoOf, rowsOf } from '../db/fragments'
+import { isAnyOf, isoOf, rowsOf, toJsonParameter } from '../db/fragments'
 import type { Db, Tables } from '../db/tables'
 import type { Unit } from '../db/transact'
 import { found } from '../refusal'
@@ -40,8 +40,41 @@ export type LedgerRow = Omit<Insertable<Tables['ledger']>, 'id' | 'createdAt'>
 /** The database applies each row to its lot. The lot's owner must be locked. */
 export async function appendToLedger(unit: Unit, rows: LedgerRow[]): Promise<void> {
   if (rows.length === 0) return
-  await unit.db
-    .insertInto('ledger')
-    .values(rows.map((row) => ({ ...row, createdAt: unit.now })))
+  await sql`
+    insert into ledger
+      (user_id, lot_id, kind, delta, actor_id, booking_id, order_id, note, created_at)
+    select *, ${unit.now}::timestamptz
+    from json_to_recordset(${toJsonParameter(rows)}) input("userId" uuid, "lotId" uuid, kind text,
+      delta int, "actorId" uuid, "bookingId" uuid, "orderId" uuid, note text)
+  `.execute(unit.db)
+}
+
+export type OwnedLot = Lot & {
+  userId: string
+  expiresAt: Date
+  voidedAt: Date | null
+  ownerDeletedAt: Date | null
+}
+
+export async function readLotsById(db: Db, lotIds: string[]): Promise<OwnedLot[]> {
+  if (lotIds.length === 0) return []
+  return db
+    .selectFrom('creditLots as l')
+    .innerJoin('users as u', 'u.id', 'l.userId')
+    .select(['l.id', 'l.userId', 'l.unlimited', 'l.remaining', 'l.expiresAt', 'l.voidedAt'])
+    .select('u.deletedAt as ownerDeletedAt')
+    .where(isAnyOf('l.id', lotIds))
     .execute()
+}
+
+export async function updateLotExpiries(
+  db: Db,
+  lots: { id: string; expiresAt: Date }[],
+): Promise<void> {
+  if (lots.length === 0) return
+  await sql`
+    update credit_lots l set expires_at = input."expiresAt"
+    from json_to_recordset(${toJsonParameter(lots)}) input(id uuid, "expiresAt" timestamptz)
+    where l.id = input.id
+  `.execute(db)
 }

@@ -1,3 +1,4 @@
+import type { Booking } from '@nabda/core/contract/bookings'
 import { skipReason, type SkipReason } from '@nabda/core/contract/waitlist'
 import { decideBooking } from '@nabda/core/rules/booking'
 import { termsOf } from '@nabda/core/rules/cancellation'
@@ -35,7 +36,8 @@ export async function promoteWaitlist(
   unit: Unit,
   classId: string,
   freedBikeIds: string[],
-): Promise<void> {
+): Promise<Booking[]> {
+  const promoted: Booking[] = []
   const bikeIds = [...freedBikeIds]
   const skips: Skip[] = []
   for (const entry of await readQueue(unit.db, { classId })) {
@@ -53,6 +55,7 @@ export async function promoteWaitlist(
     }
     bikeIds.shift()
     const booking = await placeBooking(unit, facts, decision, { actorId: null, fromWaitlist: true })
+    promoted.push(booking)
     const { id: bookingId, bikeNumber, cancelBy, paidWith } = booking
     await queueNotices(unit, [
       {
@@ -69,4 +72,5 @@ export async function promoteWaitlist(
     ])
   }
   for (const skip of skips) await tellSkipped(unit, skip, bikeIds.length > 0)
+  return promoted
 }

@@ -1,4 +1,5 @@
 import { type Selectable, sql } from 'kysely'
+import { isAnyOf } from '../db/fragments'
 import type { Db, Tables } from '../db/tables'
 import type { Unit } from '../db/transact'
 
@@ -47,17 +48,27 @@ export async function addToQueue(
     .execute()
 }
 
-/** Removes the entries of a class, of a rider or of both, and returns whose they were. */
+/** Removes the entries of `userId`: in one class, or in all of them without `classId`. */
 export async function removeFromQueue(
   unit: Unit,
-  of: { classId: string } | { userId: string },
-): Promise<string[]> {
-  const removed = await unit.db
+  filter: { userId: string; classId?: string },
+): Promise<void> {
+  await unit.db
     .deleteFrom('waitlistEntries')
-    .where((eb) => eb.and(of))
-    .returning('userId')
+    .where((eb) => eb.and(filter))
     .execute()
-  return removed.map((entry) => entry.userId)
+}
+
+/** Deletes and returns every entry of `classIds`. */
+export function clearWaitlists(
+  db: Db,
+  classIds: string[],
+): Promise<Pick<QueuedRider, 'classId' | 'userId'>[]> {
+  return db
+    .deleteFrom('waitlistEntries')
+    .where(isAnyOf('classId', classIds))
+    .returning(['classId', 'userId'])
+    .execute()
 }
 
 type WaitingTerms = {

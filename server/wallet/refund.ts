@@ -2,15 +2,12 @@ import type { Booking } from '@nabda/core/contract/bookings'
 import type { Order } from '@nabda/core/contract/orders'
 import { balanceOf, isExpired } from '@nabda/core/rules/credits'
 import { shortenedMemberships } from '@nabda/core/rules/orders'
-import { sql } from 'kysely'
-import { readBookings } from '../bookings/queries'
-import { releaseBooking, releaseFutureBookings } from '../bookings/release'
+import { readFutureBookings } from '../bookings/queries'
+import { releaseBookingsToWaitlists } from '../bookings/release'
 import { lapseExpiredLots } from '../credits/expiry'
-import { appendToLedger } from '../credits/queries'
-import { isActive } from '../db/fragments'
+import { appendToLedger, updateLotExpiries } from '../credits/queries'
 import type { Unit } from '../db/transact'
 import { Refusal } from '../refusal'
-import { promoteWaitlist } from '../waitlist/promote'
 import { productOf, tellBuyer } from './orderNotices'
 import { updateOrder } from './orderQueries'
 import { type OrderLot, readLotsAround } from './refundQueries'
@@ -39,11 +36,7 @@ export async function planRefund(
 
   const kept = lots.filter((each) => each !== lot)
   const shortened = lot.unlimited ? shortenedMemberships(kept, now) : []
-  const future = await readBookings(
-    db,
-    sql`b.user_id = ${order.userId} and b.ends_at > ${now} and b.starts_at > ${now}
-      and ${isActive('b')} order by b.starts_at`,
-  )
+  const future = await readFutureBookings({ db, now }, order.userId)
   const bookings = future.filter(
     ({ creditLotId, class: { startsAt } }) =>
       creditLotId === lot.id ||
@@ -71,17 +64,9 @@ async function voidLot(unit: Unit, order: Order, lot: OrderLot, cause: Cause): P
 export async function refund(unit: Unit, order: Order, cause: Cause): Promise<Order> {
   const { lot, creditsVoided, shortened, bookings } = await planRefund(unit, order)
   const release = { reason: 'order_refunded', actorId: cause.actorId } as const
-  if (lot) {
-    await releaseFutureBookings(unit, { riderId: order.userId, lotId: lot.id }, release)
-    await voidLot(unit, order, lot, cause)
-  }
-  for (const { id, expiresAt } of shortened) {
-    await unit.db.updateTable('creditLots').set({ expiresAt }).where('id', '=', id).execute()
-  }
-  for (const booking of bookings.filter((each) => each.creditLotId !== lot?.id)) {
-    await releaseBooking(unit, booking, release)
-    await promoteWaitlist(unit, booking.classId, [booking.bikeId])
-  }
+  await releaseBookingsToWaitlists(unit, bookings, release)
+  if (lot) await voidLot(unit, order, lot, cause)
+  await updateLotExpiries(unit.db, shortened)
   await tellBuyer(unit, order, {
     kind: 'order_refunded',
     product: productOf(order),

@@ -3,10 +3,9 @@ import type { RiderRecord } from '@nabda/core/contract/studio/riders'
 import { refuseLastStaff, withFellowStaff } from '../../account/lastStaff'
 import { keyedHash } from '../../auth/hashes'
 import { endAllSessions } from '../../auth/sessions'
-import { releaseFutureBookings, riderWithHerClasses } from '../../bookings/release'
+import { riderWithHerClasses, withdrawRider } from '../../bookings/release'
 import type { Call } from '../../context'
 import { answerOnce } from '../../db/answerOnce'
-import { removeFromQueue } from '../../waitlist/queries'
 import { logStaffAction } from '../staffLog'
 import { readRecord } from './record'
 
@@ -26,8 +25,7 @@ export function deactivateRider(
       .where('id', '=', riderId)
       .execute()
     await endAllSessions(unit, riderId)
-    await removeFromQueue(unit, { userId: riderId })
-    await releaseFutureBookings(unit, { riderId }, { reason: 'deactivated', actorId })
+    await withdrawRider(unit, riderId, { reason: 'deactivated', actorId })
     await logStaffAction(unit, actorId, 'rider_deactivated', { riderId, note: body.reason })
     return readRecord(unit.db, riderId)
   })

@@ -1,5 +1,7 @@
-import { readSeating } from '../../classes/queries'
+import { readSeatings } from '../../classes/queries'
+import { isAnyOf } from '../../db/fragments'
 import type { Unit } from '../../db/transact'
+import { found } from '../../refusal'
 import type { Effect } from '../schedule/change'
 import { readClassesConcerned } from './queries'
 import { offerGainedBikes, reseatDisplaced } from './resettle'
@@ -14,18 +16,21 @@ type BikeChange = {
 
 /** Writes a change to a room's bikes, then settles each coming class. They must all be locked. */
 export async function changeBikes(unit: Unit, change: BikeChange): Promise<Effect[]> {
-  const seatings = []
-  for (const classId of await readClassesConcerned(unit, change.roomId, change.bikeIds)) {
-    seatings.push(await readSeating(unit.db, classId))
-  }
+  const classIds = await readClassesConcerned(unit, change.roomId, change.bikeIds)
+  const seatingsBefore = await readSeatings(unit.db, isAnyOf('c.id', classIds))
   await change.write()
+  const seatingsAfter = await readSeatings(unit.db, isAnyOf('c.id', classIds))
+  const changes = seatingsBefore.map((before, index) => ({
+    before,
+    after: found(seatingsAfter[index]),
+  }))
 
+  const reseatedByIndex = await reseatDisplaced(unit, changes, change.actorId)
   const effects: Effect[] = []
-  for (const before of seatings) {
-    const after = await readSeating(unit.db, before.class.id)
-    const reseated = await reseatDisplaced(unit, { before, after }, change.actorId)
-    const riders = [...reseated, ...(await offerGainedBikes(unit, before))]
-    if (riders.length > 0) effects.push({ class: after.class, riders })
+  for (const [index, seatingChange] of changes.entries()) {
+    const reseated = reseatedByIndex[index] ?? []
+    const riders = [...reseated, ...(await offerGainedBikes(unit, seatingChange, reseated))]
+    if (riders.length > 0) effects.push({ class: seatingChange.after.class, riders })
   }
   return effects
 }

@@ -1,8 +1,10 @@
+import type { Booking } from '@nabda/core/contract/bookings'
 import type { StudioBike, StudioRoom } from '@nabda/core/contract/studio/rooms'
 import type { Layout } from '@nabda/core/rules/layout'
 import { featureOf, isInServiceAt } from '@nabda/core/rules/room'
 import { toIso } from '@nabda/core/rules/time'
 import { type Selectable, sql } from 'kysely'
+import { readBookings } from '../../bookings/queries'
 import { isActive, isAnyOf, rowsOf } from '../../db/fragments'
 import type { Db, Tables } from '../../db/tables'
 import { found } from '../../refusal'
@@ -74,4 +76,17 @@ export async function readClassesConcerned(
       order by c.starts_at`,
   )
   return classes.map(({ id }) => id)
+}
+
+/** The active bookings of `classIds` that hold one of `bikeIds`, in the order they were made. */
+export function readBookingsOnBikes(
+  db: Db,
+  classIds: string[],
+  bikeIds: string[],
+): Promise<Booking[]> {
+  return readBookings(
+    db,
+    sql`${isAnyOf('b.classId', classIds)} and ${isAnyOf('b.bikeId', bikeIds)} and ${isActive('b')}
+      order by b.created_at, k.number`,
+  )
 }

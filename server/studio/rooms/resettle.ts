@@ -1,19 +1,24 @@
 import type { Booking } from '@nabda/core/contract/bookings'
-import { isActiveStatus } from '@nabda/core/rules/booking'
 import { cancelPhase } from '@nabda/core/rules/cancellation'
 import { findNewBikes } from '@nabda/core/rules/reseating'
 import { isInServiceAt } from '@nabda/core/rules/room'
 import { HOUR, toMillis } from '@nabda/core/rules/time'
-import { updateBooking } from '../../bookings/queries'
-import { releaseBooking } from '../../bookings/release'
+import { updateBookingBikes } from '../../bookings/queries'
+import { releaseBookings } from '../../bookings/release'
 import { freeBikesOf } from '../../classes/freeBikes'
-import { readSeating, type SeatedBike, type Seating } from '../../classes/queries'
+import type { SeatedBike, Seating } from '../../classes/queries'
 import type { Unit } from '../../db/transact'
-import { queueNotices } from '../../notices/queue'
+import { type QueuedNotice, queueNotices } from '../../notices/queue'
+import { found } from '../../refusal'
 import { promoteWaitlist } from '../../waitlist/promote'
 import { addToQueue } from '../../waitlist/queries'
 import type { RiderEffect } from '../schedule/change'
-import { readClassBookings } from '../schedule/queries'
+import { readBookingsOnBikes } from './queries'
+
+type SeatingChange = { before: Seating; after: Seating }
+
+/** `to` has the id of `from` if that bike was only renumbered, and is undefined if none is free. */
+type Reassignment = { booking: Booking; from: SeatedBike; to?: SeatedBike; isNewRoom: boolean }
 
 function usableBike(seating: Seating, bikeId: string): SeatedBike | undefined {
   return seating.bikes.find(
@@ -21,75 +26,116 @@ function usableBike(seating: Seating, bikeId: string): SeatedBike | undefined {
   )
 }
 
-function tellOfNewBike(unit: Unit, booking: Booking, from: number, to: number): Promise<void> {
-  const seat = { class: booking.class, bookingId: booking.id, bikeNumber: to }
-  return queueNotices(unit, [
-    { userId: booking.userId, event: { kind: 'bike_changed', previousBikeNumber: from, ...seat } },
-  ])
+/** The booked bikes that went out of use or got another number. */
+function findChangedBikes({ before, after }: SeatingChange): SeatedBike[] {
+  return before.bikes.filter(
+    (bike) => bike.riderId && usableBike(after, bike.id)?.number !== bike.number,
+  )
 }
 
-/** She keeps her booking's free-cancel deadline, and waits past it only if it had passed already. */
-async function refundAndQueueFirst(unit: Unit, booking: Booking, actorId: string): Promise<void> {
-  const { userId, classId, bikeNumber, cancelBy } = booking
-  const returned = await releaseBooking(unit, booking, { reason: 'bike_unavailable', actorId })
-  const onlyWhileRefundable = cancelPhase({ ...booking.class, cancelBy }, unit.now) === 'free'
-  const cancelWindowHours = (toMillis(booking.class.startsAt) - toMillis(cancelBy)) / HOUR
-  await addToQueue(unit, { userId, classId, onlyWhileRefundable, cancelWindowHours }, 'front')
-  await queueNotices(unit, [
-    { userId, event: { kind: 'bike_lost', class: booking.class, bikeNumber, returned } },
-  ])
+function planReassignments(change: SeatingChange, bookings: Booking[]): Reassignment[] {
+  const { before, after } = change
+  const changedBikes = findChangedBikes(change)
+  const riders = bookings
+    .filter(({ classId }) => classId === after.class.id)
+    .flatMap((booking) => {
+      const place = changedBikes.find((bike) => bike.id === booking.bikeId)
+      return place ? [{ booking, place, keptBike: usableBike(after, place.id) }] : []
+    })
+  const displaced = riders.filter(({ keptBike }) => !keptBike)
+  const newBikes = findNewBikes(displaced, freeBikesOf(after))
+  return riders.map((rider) => ({
+    booking: rider.booking,
+    from: rider.place,
+    to: rider.keptBike ?? newBikes.get(rider),
+    isNewRoom: after.room.id !== before.room.id,
+  }))
+}
+
+function toRiderEffect({ booking, from, to }: Reassignment): RiderEffect {
+  const effect = { riderId: booking.userId, fromBike: from.number }
+  if (!to) return { ...effect, outcome: 'waitlisted' }
+  return { ...effect, outcome: to.id === from.id ? 'renumbered' : 'moved', toBike: to.number }
+}
+
+async function moveRiders(unit: Unit, reassignments: Reassignment[]): Promise<void> {
+  const moves = []
+  const notices: QueuedNotice[] = []
+  for (const { booking, from, to, isNewRoom } of reassignments) {
+    if (!to) continue
+    moves.push({ id: booking.id, bikeId: to.id })
+    // The notice of a new room already names the bike.
+    if (isNewRoom) continue
+    const seat = { class: booking.class, bookingId: booking.id, bikeNumber: to.number }
+    notices.push({
+      userId: booking.userId,
+      event: { kind: 'bike_changed', previousBikeNumber: from.number, ...seat },
+    })
+  }
+  await updateBookingBikes(unit.db, moves)
+  await queueNotices(unit, notices)
+}
+
+/** Each rider keeps her free-cancel deadline, and waits past it only if it had passed already. */
+async function moveToWaitlistFront(
+  unit: Unit,
+  bookings: Booking[],
+  actorId: string,
+): Promise<void> {
+  const returns = await releaseBookings(unit, bookings, { reason: 'bike_unavailable', actorId })
+  const notices: QueuedNotice[] = []
+  // In reverse, so that the earliest booking ends up first on its waitlist.
+  for (const booking of bookings.toReversed()) {
+    const { userId, classId, bikeNumber, cancelBy } = booking
+    const onlyWhileRefundable = cancelPhase({ ...booking.class, cancelBy }, unit.now) === 'free'
+    const cancelWindowHours = (toMillis(booking.class.startsAt) - toMillis(cancelBy)) / HOUR
+    await addToQueue(unit, { userId, classId, onlyWhileRefundable, cancelWindowHours }, 'front')
+    const returned = found(returns.get(booking.id))
+    notices.push({
+      userId,
+      event: { kind: 'bike_lost', class: booking.class, bikeNumber, returned },
+    })
+  }
+  await queueNotices(unit, notices)
 }
 
 /**
- * After a change to a coming class or its room, moves each rider whose bike has gone to the nearest
- * free one. With none free she is refunded and put first on the waitlist. Nobody else moves.
+ * Moves each rider whose bike has gone to the nearest free one. With none free she is refunded and
+ * put first on the waitlist. Nobody else moves. Returns one list for each of `changes`.
  */
 export async function reseatDisplaced(
   unit: Unit,
-  { before, after }: { before: Seating; after: Seating },
+  changes: SeatingChange[],
   actorId: string,
-): Promise<RiderEffect[]> {
-  const bookings = await readClassBookings(unit.db, after.class.id)
-  const seated = bookings.flatMap((booking) => {
-    const place = before.bikes.find((bike) => bike.id === booking.bikeId)
-    const kept = usableBike(after, booking.bikeId)
-    return place && isActiveStatus(booking.status) ? [{ booking, place, kept }] : []
-  })
-  const displaced = seated.filter((rider) => !rider.kept)
-  const newBikes = findNewBikes(displaced, freeBikesOf(after))
+): Promise<RiderEffect[][]> {
+  const classIds = changes.map(({ after }) => after.class.id)
+  const bikeIds = new Set(changes.flatMap(findChangedBikes).map(({ id }) => id))
+  const bookings = await readBookingsOnBikes(unit.db, classIds, [...bikeIds])
+  const plans = changes.map((change) => planReassignments(change, bookings))
 
-  const effects: RiderEffect[] = []
-  // Backwards, so that of those who go to the front of the waitlist the first to book ends first.
-  for (const rider of seated.reverse()) {
-    const { booking, place, kept } = rider
-    const effect = { riderId: booking.userId, fromBike: place.number }
-    const bike = kept ?? newBikes.get(rider)
-    if (!bike) {
-      await refundAndQueueFirst(unit, booking, actorId)
-      effects.unshift({ ...effect, outcome: 'waitlisted' })
-    } else if (!kept || bike.number !== place.number) {
-      if (!kept) await updateBooking(unit.db, booking.id, { bikeId: bike.id })
-      // The notice of a new room names her bike in it.
-      if (after.room.id === before.room.id) {
-        await tellOfNewBike(unit, booking, place.number, bike.number)
-      }
-      effects.unshift({ ...effect, outcome: kept ? 'renumbered' : 'moved', toBike: bike.number })
-    }
-  }
-  return effects
+  const reassignments = plans.flat()
+  const unseatedBookings = reassignments.filter(({ to }) => !to).map(({ booking }) => booking)
+  await moveRiders(unit, reassignments)
+  await moveToWaitlistFront(unit, unseatedBookings, actorId)
+  return plans.map((plan) => plan.map(toRiderEffect))
 }
 
-/** Offers the waitlist each free bike that the class did not have before. */
-export async function offerGainedBikes(unit: Unit, before: Seating): Promise<RiderEffect[]> {
-  const classId = before.class.id
-  const gained = freeBikesOf(await readSeating(unit.db, classId))
-    .map((bike) => bike.id)
-    .filter((bikeId) => !usableBike(before, bikeId))
-  if (gained.length === 0) return []
+/** Offers the waitlist each bike that the class gained, unless one of `reseated` has taken it. */
+export async function offerGainedBikes(
+  unit: Unit,
+  { before, after }: SeatingChange,
+  reseated: RiderEffect[],
+): Promise<RiderEffect[]> {
+  const gainedBikeIds = freeBikesOf(after)
+    .filter(({ id }) => !usableBike(before, id))
+    .filter(({ number }) => !reseated.some(({ toBike }) => toBike === number))
+    .map(({ id }) => id)
+  if (gainedBikeIds.length === 0) return []
 
-  await promoteWaitlist(unit, classId, gained)
-  const { bikes } = await readSeating(unit.db, classId)
-  return bikes.flatMap(({ id, riderId, number }) =>
-    riderId && gained.includes(id) ? [{ riderId, outcome: 'promoted', toBike: number }] : [],
-  )
+  const promoted = await promoteWaitlist(unit, after.class.id, gainedBikeIds)
+  return promoted.map(({ userId, bikeNumber }) => ({
+    riderId: userId,
+    outcome: 'promoted',
+    toBike: bikeNumber,
+  }))
 }

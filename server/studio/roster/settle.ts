@@ -3,10 +3,10 @@ import type { Settled } from '@nabda/core/contract/studio/roster'
 import { holdsForfeit } from '@nabda/core/rules/cancellation'
 import { isBefore } from '@nabda/core/rules/time'
 import { readBooking, updateBooking } from '../../bookings/queries'
-import { releaseBooking, returnForfeit } from '../../bookings/release'
+import { releaseBooking, returnForfeits } from '../../bookings/release'
 import type { Call } from '../../context'
 import { queueNotices } from '../../notices/queue'
-import { Refusal } from '../../refusal'
+import { found, Refusal } from '../../refusal'
 import { promoteWaitlist } from '../../waitlist/promote'
 import { changeBooking, logBookingAction, requireUnfinished } from './deskBooking'
 
@@ -40,7 +40,8 @@ export function returnForfeitAtDesk(
     if (!holdsForfeit(booking)) {
       throw new Refusal(booking.forfeitReturned ? 'forfeit_already_returned' : 'no_forfeit')
     }
-    const returned = await returnForfeit(unit, booking, call.actor.id)
+    const returns = await returnForfeits(unit, [booking], call.actor.id)
+    const returned = found(returns.get(booking.id))
     await logBookingAction(unit, call, 'forfeit_returned', booking)
     if (returned !== 'nothing') {
       const event = { kind: 'forfeit_returned', class: booking.class, returned } as const

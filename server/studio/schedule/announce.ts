@@ -23,7 +23,7 @@ export async function announceChange(
     return []
   }
 
-  const booked = (await readClassBookings(db, classId)).filter(({ status }) =>
+  const booked = (await readClassBookings(db, [classId])).filter(({ status }) =>
     isActiveStatus(status),
   )
   await queueNotices(

@@ -37,13 +37,13 @@ async function settleRiders(unit: Unit, before: Seating, actorId: string): Promi
       .execute()
   }
   // Not only a new room changes the bikes: a new time can fall inside an outage, or past its end.
-  const reseated = await reseatDisplaced(unit, { before, after }, actorId)
+  const [reseated = []] = await reseatDisplaced(unit, [{ before, after }], actorId)
   const told = await announceChange(unit, before.class, after.class)
   const others = told.filter(
     (rider) =>
       rider.outcome !== 'told' || !reseated.some(({ riderId }) => riderId === rider.riderId),
   )
-  const promoted = await offerGainedBikes(unit, before)
+  const promoted = await offerGainedBikes(unit, { before, after }, reseated)
   return { class: after.class, riders: [...reseated, ...others, ...promoted] }
 }
 

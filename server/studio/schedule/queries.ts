@@ -94,8 +94,8 @@ export async function readClosedDays(db: Db, { from, to }: DateRange): Promise<S
 }
 
 /** Of every status, in the order they were made. */
-export function readClassBookings(db: Db, classId: string): Promise<Booking[]> {
-  return readBookings(db, sql`b.class_id = ${classId} order by b.created_at, k.number`)
+export function readClassBookings(db: Db, classIds: string[]): Promise<Booking[]> {
+  return readBookings(db, sql`${isAnyOf('b.classId', classIds)} order by b.created_at, k.number`)
 }
 
 /** The riders of a class who hold a bike in another that overlaps it. */
