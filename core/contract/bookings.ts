@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { classSummary } from './classes'
 import { id, timestamp } from './fields'
+import { idCursor, idPageQuery } from './paging'
 import { route } from './route'
 import { entryErrors, waitlistEntry } from './waitlist'
 
@@ -50,7 +51,7 @@ export type Booking = z.infer<typeof booking>
 
 export const pastPage = z.object({
   past: z.array(booking).describe('Ended, cancelled and moved bookings, latest class first'),
-  pastCursor: id.nullable().describe('Pass as `after` for the next page'),
+  pastCursor: idCursor,
 })
 export type PastPage = z.infer<typeof pastPage>
 
@@ -96,7 +97,7 @@ export const bookingRoutes = {
     path: '/bookings/past',
     access: 'rider',
     summary: 'A page of her past bookings',
-    query: z.object({ after: id.optional() }),
+    query: idPageQuery,
     reply: pastPage,
   }),
   cancelBooking: route({

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { id, timestamp } from './fields'
+import { idCursor, idPageQuery } from './paging'
 import { route } from './route'
 
 const noticeKind = z.enum([
@@ -53,7 +54,7 @@ export type Notice = z.infer<typeof notice>
 const inboxPage = z.object({
   notifications: z.array(notice),
   unread: z.int().describe('In the whole inbox'),
-  cursor: id.nullable().describe('Pass as `after` for the next page'),
+  cursor: idCursor,
 })
 export type InboxPage = z.infer<typeof inboxPage>
 
@@ -77,7 +78,7 @@ export const noticeRoutes = {
     path: '/notifications',
     access: 'rider',
     summary: 'A page of her inbox, newest first',
-    query: z.object({ after: id.optional() }),
+    query: idPageQuery,
     reply: inboxPage,
   }),
   markNoticesRead: route({

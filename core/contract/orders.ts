@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { id, line, problem, prose, timestamp } from './fields'
+import { idCursor } from './paging'
 import { decimal } from './products'
 
 export const orderFailure = z.enum(['declined', 'cancelled', 'unavailable', 'refused', 'timed_out'])
@@ -36,11 +37,9 @@ export type Order = z.infer<typeof order>
 
 export const orderPage = z.object({
   orders: z.array(order).describe('Newest first'),
-  ordersCursor: id.nullable().describe('Pass as `after` for the next page'),
+  ordersCursor: idCursor,
 })
 export type OrderPage = z.infer<typeof orderPage>
-
-export const orderPageQuery = z.object({ after: id.optional() })
 
 export const STORE_MESSAGE_LENGTH = 1000
 

@@ -1,8 +1,9 @@
 import { z } from 'zod'
 import { booking } from './bookings'
 import { ledgerKind, lotReason } from './credits'
-import { id, timestamp, wholeNumber } from './fields'
-import { order, orderPage, orderPageQuery, purchaseReport } from './orders'
+import { id, timestamp } from './fields'
+import { order, orderPage, purchaseReport } from './orders'
+import { idPageQuery, serialCursor, serialPageQuery } from './paging'
 import { product } from './products'
 import { route } from './route'
 
@@ -54,13 +55,9 @@ export type StatementEntry = z.infer<typeof statementEntry>
 
 export const statementPage = z.object({
   entries: z.array(statementEntry).describe('Newest first'),
-  cursor: z.string().nullable().describe('Pass as `after` for the next page'),
+  cursor: serialCursor,
 })
 export type StatementPage = z.infer<typeof statementPage>
-
-export const statementQuery = z.object({
-  after: wholeNumber(1, Number.MAX_SAFE_INTEGER).optional(),
-})
 
 const shop = z.object({
   products: z.array(product),
@@ -82,7 +79,7 @@ export const walletRoutes = {
     path: '/wallet/statement',
     access: 'rider',
     summary: 'A page of every change to her credits',
-    query: statementQuery,
+    query: serialPageQuery,
     reply: statementPage,
   }),
   listProducts: route({
@@ -97,7 +94,7 @@ export const walletRoutes = {
     path: '/orders',
     access: 'rider',
     summary: 'A page of her orders',
-    query: orderPageQuery,
+    query: idPageQuery,
     reply: orderPage,
   }),
   createOrder: route({

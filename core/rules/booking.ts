@@ -1,4 +1,11 @@
-import { isExpired, isTrialAvailable, type Lot, payingLot, type TrialStanding } from './credits'
+import {
+  getPaymentKind,
+  isExpired,
+  isTrialAvailable,
+  type Lot,
+  payingLot,
+  type TrialStanding,
+} from './credits'
 import { type RiderObstacle, riderObstacle, type RiderStanding } from './eligibility'
 import { type BikeService, isInServiceAt } from './room'
 import { addMillis, DAY, type Instant, isBefore } from './time'
@@ -86,7 +93,7 @@ export function decideBooking(
     return isTrialAvailable(facts.rider) ? { paidWith: 'trial', lotId: null } : 'trial_unavailable'
   }
   const lot = payingLot(facts.lots, facts.session.startsAt, now)
-  return lot ? { paidWith: lot.unlimited ? 'membership' : 'credit', lotId: lot.id } : 'no_credit'
+  return lot ? { paidWith: getPaymentKind(lot), lotId: lot.id } : 'no_credit'
 }
 
 /** A move keeps its payment, and is neutral to the booking limit even if she is over it. */

@@ -53,6 +53,10 @@ export function payingLot(lots: Lot[], startsAt: Instant, now: Instant): Lot | u
   )
 }
 
+export function getPaymentKind(lot: Lot): 'credit' | 'membership' {
+  return lot.unlimited ? 'membership' : 'credit'
+}
+
 /**
  * A lot's expiry once a credit is back in it. Her own cancel leaves an unexpired lot alone, or
  * booking and cancelling would keep a pack alive for ever.

@@ -6,7 +6,7 @@ import { WAIVER_CURRENT } from '../account/queries'
 import { classSummaryJson } from '../classes/queries'
 import { HAS_EVER_PAID, spendableLots } from '../credits/queries'
 import { isActive, rowsOf, toJsonParameter } from '../db/fragments'
-import type { Db } from '../db/tables'
+import type { Reader } from '../db/transact'
 import { found } from '../refusal'
 
 type Bike = BookingFacts['bike'] & { id: string; number: number }
@@ -20,7 +20,6 @@ export type EntryFacts = Omit<BookingFacts, 'bike'> & {
 
 export type SeatFacts = EntryFacts & { bike: Bike }
 
-type Reader = { db: Db; now: Date }
 type Entry = { riderId: string; classId: string; bikeId?: string }
 
 /**

@@ -2,10 +2,9 @@ import type { BookingLists, PastPage } from '@nabda/core/contract/bookings'
 import { sql } from 'kysely'
 import type { Context } from '../context'
 import { isActive } from '../db/fragments'
+import { PAGE_QUERY_LIMIT, toPage } from '../db/paging'
 import { listWaitlistEntries } from '../waitlist/entries'
 import { readBookings, readRideTotals } from './queries'
-
-const PAGE_SIZE = 30
 
 export async function listPast(ctx: Context, userId: string, after?: string): Promise<PastPage> {
   const beyondCursor = after
@@ -15,10 +14,10 @@ export async function listPast(ctx: Context, userId: string, after?: string): Pr
   const rows = await readBookings(
     ctx.db,
     sql`b.user_id = ${userId} and (b.ends_at <= ${ctx.clock.now()} or not ${isActive('b')})
-      ${beyondCursor} order by b.ends_at desc, b.id desc limit ${sql.lit(PAGE_SIZE + 1)}`,
+      ${beyondCursor} order by b.ends_at desc, b.id desc limit ${sql.lit(PAGE_QUERY_LIMIT)}`,
   )
-  const past = rows.slice(0, PAGE_SIZE)
-  return { past, pastCursor: rows.length > PAGE_SIZE ? (past.at(-1)?.id ?? null) : null }
+  const { items, cursor } = toPage(rows)
+  return { past: items, pastCursor: cursor }
 }
 
 export async function listBookings(ctx: Context, userId: string): Promise<BookingLists> {

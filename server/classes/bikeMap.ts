@@ -1,5 +1,5 @@
 import type { BikeMap, MapBike, TimetableClass } from '@nabda/core/contract/classes'
-import { balanceOf, isTrialAvailable, payingLot } from '@nabda/core/rules/credits'
+import { balanceOf, getPaymentKind, isTrialAvailable, payingLot } from '@nabda/core/rules/credits'
 import { isInServiceAt } from '@nabda/core/rules/room'
 import { toIso } from '@nabda/core/rules/time'
 import type { Call } from '../context'
@@ -30,9 +30,7 @@ export async function readBikeMap(call: Call, classId: string): Promise<BikeMap>
     class: listed,
     room: seating.room,
     bikes: seating.bikes.map((bike) => asSeenBy(call.actor.id, listed, bike)),
-    payment: lot
-      ? { paidWith: lot.unlimited ? 'membership' : 'credit', expiresAt: toIso(lot.expiresAt) }
-      : null,
+    payment: lot ? { paidWith: getPaymentKind(lot), expiresAt: toIso(lot.expiresAt) } : null,
     balance: balanceOf(means.lots, now),
     trialAvailable: isTrialAvailable(means),
   }

@@ -4,7 +4,7 @@ import { shortName } from '@nabda/core/format/riderName'
 import { inviteObstacle, INVITES_PER_CLASS } from '@nabda/core/rules/invites'
 import type { Call, Context } from '../context'
 import { answerOnce } from '../db/answerOnce'
-import type { Unit } from '../db/transact'
+import type { Reader } from '../db/transact'
 import { queueNotices } from '../notices/queue'
 import { found, Refusal } from '../refusal'
 import { expireStartedInvites, insertInvite, readInviteFacts } from './inviteQueries'
@@ -12,7 +12,7 @@ import { readFriendship } from './queries'
 import { ownName } from './search'
 
 async function asSeenBySender(
-  { db, now }: Pick<Unit, 'db' | 'now'>,
+  { db, now }: Reader,
   senderId: string,
   classId: string,
 ): Promise<ClassInvites> {

@@ -3,19 +3,17 @@ import type { InboxPage } from '@nabda/core/contract/notices'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
 import { isAnyOf } from '../db/fragments'
+import { PAGE_QUERY_LIMIT, toPage } from '../db/paging'
 import { countUnreadNotices, readNotices } from './queries'
-
-const PAGE_SIZE = 30
 
 export async function listNotices({ db, actor, clock }: Call, after?: string): Promise<InboxPage> {
   const now = clock.now()
   const [rows, unread] = await Promise.all([
-    readNotices(db, actor.id, { after, limit: PAGE_SIZE + 1, now }),
+    readNotices(db, actor.id, { after, limit: PAGE_QUERY_LIMIT, now }),
     countUnreadNotices(db, actor.id, now),
   ])
-  const notifications = rows.slice(0, PAGE_SIZE)
-  const cursor = rows.length > PAGE_SIZE ? (notifications.at(-1)?.id ?? null) : null
-  return { notifications, unread, cursor }
+  const { items, cursor } = toPage(rows)
+  return { notifications: items, unread, cursor }
 }
 
 export function markNoticesRead(

@@ -13,11 +13,9 @@ import { freeBikesOf } from '../classes/freeBikes'
 import { readSeating } from '../classes/queries'
 import type { Call } from '../context'
 import { answerOnce } from '../db/answerOnce'
-import type { Unit } from '../db/transact'
+import type { Reader } from '../db/transact'
 import { found, Refusal } from '../refusal'
 import { addToQueue, type QueuedRider, readQueue, removeFromQueue } from './queries'
-
-type Reader = Pick<Unit, 'db' | 'now'>
 
 async function describe(reader: Reader, entry: QueuedRider): Promise<WaitlistEntry> {
   const { id, userId: riderId, classId, position, onlyWhileRefundable } = entry

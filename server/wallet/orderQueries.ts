@@ -1,12 +1,11 @@
 import type { Order, OrderPage } from '@nabda/core/contract/orders'
 import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely'
 import { isoOf, rowsOf } from '../db/fragments'
+import { PAGE_QUERY_LIMIT, toPage } from '../db/paging'
 import type { Db, Tables } from '../db/tables'
 import type { Unit } from '../db/transact'
 import { found } from '../refusal'
 import type { ProductTerms } from './productQueries'
-
-const PAGE_SIZE = 20
 
 /** `clauses` is what follows WHERE, over `orders o`, with any ordering and limit. */
 function readOrders(db: Db, clauses: RawBuilder<unknown>): Promise<Order[]> {
@@ -43,10 +42,10 @@ export async function readOrderPage(db: Db, userId: string, after?: string): Pro
   const rows = await readOrders(
     db,
     sql`o.user_id = ${userId} ${beyondCursor}
-      order by o.created_at desc, o.number desc limit ${sql.lit(PAGE_SIZE + 1)}`,
+      order by o.created_at desc, o.number desc limit ${sql.lit(PAGE_QUERY_LIMIT)}`,
   )
-  const orders = rows.slice(0, PAGE_SIZE)
-  return { orders, ordersCursor: rows.length > PAGE_SIZE ? (orders.at(-1)?.id ?? null) : null }
+  const { items, cursor } = toPage(rows)
+  return { orders: items, ordersCursor: cursor }
 }
 
 export function findByPayment(db: Db, provider: string, id: string): Promise<Order | undefined> {

@@ -6,7 +6,7 @@ import { readFutureBookings } from '../bookings/queries'
 import { releaseBookingsToWaitlists } from '../bookings/release'
 import { lapseExpiredLots } from '../credits/expiry'
 import { appendToLedger, updateLotExpiries } from '../credits/queries'
-import type { Unit } from '../db/transact'
+import type { Reader, Unit } from '../db/transact'
 import { Refusal } from '../refusal'
 import { productOf, tellBuyer } from './orderNotices'
 import { updateOrder } from './orderQueries'
@@ -25,10 +25,7 @@ type RefundPlan = {
 /** `actorId` is null when the store made the refund. */
 type Cause = { actorId: string | null; note?: string }
 
-export async function planRefund(
-  { db, now }: Pick<Unit, 'db' | 'now'>,
-  order: Order,
-): Promise<RefundPlan> {
+export async function planRefund({ db, now }: Reader, order: Order): Promise<RefundPlan> {
   if (order.status !== 'paid') throw new Refusal('order_not_paid')
   const lots = await readLotsAround(db, order, now)
   const lot = lots.find((each) => each.orderId === order.id && !each.voidedAt)

@@ -3,11 +3,10 @@ import type { Shop, StatementPage, Wallet } from '@nabda/core/contract/wallet'
 import { balanceOf, inSpendingOrder, isTrialAvailable } from '@nabda/core/rules/credits'
 import type { Context } from '../context'
 import { readMeans } from '../credits/queries'
+import { PAGE_QUERY_LIMIT, toPage } from '../db/paging'
 import { readOrderPage } from './orderQueries'
 import { readProducts } from './productQueries'
 import { readEntries, readLots } from './queries'
-
-const STATEMENT_PAGE_SIZE = 30
 
 type Standing = Pick<Wallet, 'balance' | 'trialAvailable' | 'membershipEndsAt'>
 
@@ -42,9 +41,9 @@ export async function readStatement(
   userId: string,
   after = Number.MAX_SAFE_INTEGER,
 ): Promise<StatementPage> {
-  const rows = await readEntries(ctx.db, userId, { before: after, size: STATEMENT_PAGE_SIZE + 1 })
-  const entries = rows.slice(0, STATEMENT_PAGE_SIZE)
-  return { entries, cursor: rows.length > entries.length ? (entries.at(-1)?.id ?? null) : null }
+  const rows = await readEntries(ctx.db, userId, { before: after, size: PAGE_QUERY_LIMIT })
+  const { items, cursor } = toPage(rows)
+  return { entries: items, cursor }
 }
 
 export async function readShop(ctx: Context, userId: string): Promise<Shop> {

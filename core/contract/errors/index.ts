@@ -5,7 +5,6 @@ import { commonErrors } from './common'
 import { friendErrors } from './friends'
 import { importErrors } from './imports'
 import { instructorErrors } from './instructors'
-import { noticeErrors } from './notices'
 import { passkeyErrors } from './passkeys'
 import { reportErrors } from './reports'
 import { riderErrors } from './riders'
@@ -25,7 +24,6 @@ export const errors = {
   ...bookingErrors,
   ...walletErrors,
   ...friendErrors,
-  ...noticeErrors,
   ...scheduleErrors,
   ...roomErrors,
   ...instructorErrors,

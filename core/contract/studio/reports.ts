@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { dateRange } from '../classes'
-import { problem, studioDate, wholeNumber } from '../fields'
+import { problem, studioDate } from '../fields'
+import { serialCursor, serialPageQuery } from '../paging'
 import { route } from '../route'
 import { report } from './reportFigures'
 import { staffLogCategory, staffLogEntry } from './staffLog'
@@ -41,11 +42,11 @@ export const reportRoutes = {
     summary: 'A page of staff actions, newest first',
     query: z.object({
       category: staffLogCategory.optional(),
-      after: wholeNumber(1, Number.MAX_SAFE_INTEGER).optional(),
+      ...serialPageQuery.shape,
     }),
     reply: z.object({
       entries: z.array(staffLogEntry),
-      cursor: z.string().nullable().describe('Pass as `after` for the next page'),
+      cursor: serialCursor,
     }),
   }),
 }

@@ -2,8 +2,9 @@ import { z } from 'zod'
 import { bikeFitFields, profileFields, role, user } from '../account'
 import { bookingLists, pastPage } from '../bookings'
 import { id, line, optionalLine, problem, studioDate, timestamp, wholeNumber } from '../fields'
+import { idPageQuery, serialPageQuery } from '../paging'
 import { route } from '../route'
-import { statementPage, statementQuery, wallet } from '../wallet'
+import { statementPage, wallet } from '../wallet'
 
 export const riderGroup = z.enum(['all', 'team', 'deactivated'])
 export type RiderGroup = z.infer<typeof riderGroup>
@@ -85,7 +86,7 @@ export const riderRoutes = {
     path: '/staff/riders/:id/bookings/past',
     access: 'staff',
     summary: 'A page of her past bookings',
-    query: z.object({ after: id.optional() }),
+    query: idPageQuery,
     reply: pastPage,
   }),
   readRiderWallet: route({
@@ -100,7 +101,7 @@ export const riderRoutes = {
     path: '/staff/riders/:id/statement',
     access: 'staff',
     summary: 'A page of her ledger',
-    query: statementQuery,
+    query: serialPageQuery,
     reply: statementPage,
   }),
   adjustCredits: route({

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { classSummary } from '../classes'
 import { id, optionalLine, timestamp } from '../fields'
-import { order, orderPage, orderPageQuery } from '../orders'
+import { order, orderPage } from '../orders'
+import { idPageQuery } from '../paging'
 import { newProduct, price, product, productFields } from '../products'
 import { route } from '../route'
 import { wallet } from '../wallet'
@@ -71,7 +72,7 @@ export const saleRoutes = {
     path: '/staff/riders/:id/orders',
     access: 'staff',
     summary: "A page of a rider's orders",
-    query: orderPageQuery,
+    query: idPageQuery,
     reply: orderPage.extend({ buyer }),
   }),
   sellAtDesk: route({

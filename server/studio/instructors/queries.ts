@@ -2,9 +2,8 @@ import type { Instructor } from '@nabda/core/contract/studio/instructors'
 import { sql } from 'kysely'
 import { rowsOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
+import type { Reader } from '../../db/transact'
 import { found } from '../../refusal'
-
-type Reader = { db: Db; now: Date }
 
 export function readInstructors({ db, now }: Reader): Promise<Instructor[]> {
   return rowsOf(

@@ -2,9 +2,8 @@ import type { ParsedInput, Reply } from '@nabda/core/contract'
 import { staffAction } from '@nabda/core/contract/studio/staffActions'
 import { ACTION_CATEGORIES } from '@nabda/core/contract/studio/staffLog'
 import type { Context } from '../../context'
+import { PAGE_QUERY_LIMIT, toPage } from '../../db/paging'
 import { readStaffLogEntries } from './staffLogQueries'
-
-const PAGE_SIZE = 50
 
 export async function listStaffLog(
   ctx: Context,
@@ -14,8 +13,7 @@ export async function listStaffLog(
   const actions = staffAction.options.filter(
     (action) => !category || ACTION_CATEGORIES[action] === category,
   )
-  const rows = await readStaffLogEntries(ctx.db, { actions, beforeId, limit: PAGE_SIZE + 1 })
-  const entries = rows.slice(0, PAGE_SIZE)
-  const hasNextPage = rows.length > PAGE_SIZE
-  return { entries, cursor: hasNextPage ? (entries.at(-1)?.id ?? null) : null }
+  const rows = await readStaffLogEntries(ctx.db, { actions, beforeId, limit: PAGE_QUERY_LIMIT })
+  const { items, cursor } = toPage(rows)
+  return { entries: items, cursor }
 }

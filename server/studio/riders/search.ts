@@ -3,10 +3,10 @@ import type { RiderPage } from '@nabda/core/contract/studio/riders'
 import { balanceOf } from '@nabda/core/rules/credits'
 import { cleanTyped } from '@nabda/core/rules/typing'
 import type { Context } from '../../context'
+import { PAGE_QUERY_LIMIT, PAGE_SIZE, toPage } from '../../db/paging'
 import { badField } from '../../refusal'
 import { readMatches } from './searchQueries'
 
-const PAGE_SIZE = 30
 const MAX_WORDS = 10
 const PHONE_SPELLING = /(?<!\S)[+(]*\d[\d\s().+-]*(?!\S)/g
 // The 00 before a country's code, or the 0 before a national number. Neither is stored.
@@ -27,14 +27,15 @@ export async function searchRiders(
   const words = wordsOf(query.q)
   if (words.length > MAX_WORDS) throw badField('q', 'too_long')
   const now = clock.now()
-  const window = { offset: page * PAGE_SIZE, limit: PAGE_SIZE + 1 }
+  const window = { offset: page * PAGE_SIZE, limit: PAGE_QUERY_LIMIT }
   const matches = await readMatches(db, { words, group, ...window }, now)
+  const { items, cursor } = toPage(matches)
   return {
-    riders: matches.slice(0, PAGE_SIZE).map(({ lots, ...rider }) => ({
+    riders: items.map(({ lots, ...rider }) => ({
       ...rider,
       balance: balanceOf(lots, now),
       member: lots.some((lot) => lot.unlimited),
     })),
-    nextPage: matches.length > PAGE_SIZE ? page + 1 : null,
+    nextPage: cursor ? page + 1 : null,
   }
 }

@@ -7,9 +7,8 @@ import { type Selectable, sql } from 'kysely'
 import { readBookings } from '../../bookings/queries'
 import { isActive, isAnyOf, rowsOf } from '../../db/fragments'
 import type { Db, Tables } from '../../db/tables'
+import type { Reader } from '../../db/transact'
 import { found } from '../../refusal'
-
-type Reader = { db: Db; now: Date }
 
 /** An outage that has reached its end is over, though its row still says so. */
 function toStudioBike(row: Selectable<Tables['bikes']>, now: Date): StudioBike {

@@ -1,10 +1,10 @@
 import type { DateRange } from '@nabda/core/contract/classes'
 import type { TaughtClass, TaughtRider } from '@nabda/core/contract/studio/teaching'
-import { endOfStudioDay, studioInstant } from '@nabda/core/rules/time'
 import { sql } from 'kysely'
 import { classSummaryJson } from '../../classes/queries'
 import { isActive, rowsOf } from '../../db/fragments'
 import type { Db } from '../../db/tables'
+import { startsWithin } from '../schedule/queries'
 import { rideNumber } from './queries'
 
 /** Only ever the classes of the instructor that this account is linked to. */
@@ -16,8 +16,7 @@ export async function readTaughtClasses(
   const chosen =
     'classId' in selection
       ? sql<boolean>`c.id = ${selection.classId}`
-      : sql<boolean>`c.status <> 'cancelled' and c.starts_at
-          between ${studioInstant(selection.from)} and ${endOfStudioDay(selection.to)}`
+      : sql<boolean>`c.status <> 'cancelled' and ${startsWithin(selection)}`
   const booked = sql<number>`(
     select count(*) from bookings b where b.class_id = c.id and ${isActive('b')})`
   const rows = await db

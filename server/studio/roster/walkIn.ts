@@ -2,7 +2,7 @@ import type { ParsedInput } from '@nabda/core/contract'
 import type { Booking } from '@nabda/core/contract/bookings'
 import type { WalkInCheck } from '@nabda/core/contract/studio/roster'
 import { entryObstacle } from '@nabda/core/rules/booking'
-import { balanceOf, isTrialAvailable, payingLot } from '@nabda/core/rules/credits'
+import { balanceOf, getPaymentKind, isTrialAvailable, payingLot } from '@nabda/core/rules/credits'
 import { readUser } from '../../account/queries'
 import { bookSeat } from '../../bookings/book'
 import { readEntryFacts } from '../../bookings/factQueries'
@@ -23,7 +23,7 @@ export async function checkWalkIn(
   return {
     rider: { firstName, lastName, email, phone },
     obstacle: entryObstacle(facts, now),
-    paidWith: lot ? (lot.unlimited ? 'membership' : 'credit') : null,
+    paidWith: lot ? getPaymentKind(lot) : null,
     balance: balanceOf(facts.lots, now),
     trialAvailable: isTrialAvailable(facts.rider),
   }

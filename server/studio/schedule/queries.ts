@@ -16,7 +16,7 @@ import { found } from '../../refusal'
 
 const CLASSES_SEARCHED_FOR_TYPES = 1000
 
-function startsWithin({ from, to }: DateRange): RawBuilder<boolean> {
+export function startsWithin({ from, to }: DateRange): RawBuilder<boolean> {
   return sql`c.starts_at between ${studioInstant(from)} and ${endOfStudioDay(to)}`
 }
 

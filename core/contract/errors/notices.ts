@@ -1,1 +1,0 @@
-export const noticeErrors = {} as const
