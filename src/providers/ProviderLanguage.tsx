@@ -3,13 +3,12 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalS
 import { I18nextProvider } from 'react-i18next'
 import { AppState } from 'react-native'
 import { LanguageContext } from '../global/hooks/useLanguage'
-import { useOnline } from '../global/hooks/useOnline'
 import { useServices } from '../global/hooks/useServices'
 import { createI18n } from '../global/i18n'
 import { directionOf } from '../global/theme/theme'
 import { useAppDispatch, useAppSelector } from '../redux/hooks'
 import { languageChosen } from '../redux/preferences/slice'
-import { useUpdateMeMutation } from '../redux/session/endpoints'
+import { useLanguageSync } from '../redux/session/useLanguageSync'
 
 type Props = { flush: () => Promise<unknown>; children: ReactNode }
 
@@ -22,11 +21,8 @@ function watchAppState(onChange: () => void): () => void {
 export default function ProviderLanguage({ flush, children }: Props): ReactElement {
   const { locale } = useServices()
   const dispatch = useAppDispatch()
-  const online = useOnline()
-  const [updateMe] = useUpdateMeMutation()
   const phoneTag = useSyncExternalStore(watchAppState, () => locale.deviceLanguage())
   const chosen = useAppSelector((state) => state.preferences.language)
-  const onServer = useAppSelector((state) => state.session.user?.language)
   const language: Language = chosen ?? (/^ar(?![a-z])/i.test(phoneTag) ? 'ar' : 'en')
 
   // A change of direction restarts the app, so her choice is saved first.
@@ -34,10 +30,7 @@ export default function ProviderLanguage({ flush, children }: Props): ReactEleme
     void flush().then(() => locale.setDirection(directionOf(language)))
   }, [flush, language, locale])
 
-  // The server writes her e-mails and notices in it.
-  useEffect(() => {
-    if (online && onServer && onServer !== language) void updateMe({ body: { language } })
-  }, [language, online, onServer, updateMe])
+  useLanguageSync(language)
 
   const i18n = useMemo(() => createI18n(language), [language])
   const choice = useMemo(
