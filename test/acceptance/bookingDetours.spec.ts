@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app'
+import { queueFor, sampleEvent } from '../support/notices'
 import { holdRoute, loseReply, tap } from '../support/phone'
 import { bike, expectBooked, openMap, shown } from '../support/rideSteps'
 
@@ -97,4 +98,26 @@ test('she hears of a clash before she picks a bike or pays', async ({ studio, op
   await openMap(page)
   await expect(page.getByRole('alert')).toContainText('You have another class at this time')
   await expect(page.getByRole('button', { name: 'Confirm' })).toHaveCount(0)
+})
+
+test('the map is usable after a booking completed under another screen', async ({
+  studio,
+  openApp,
+}) => {
+  await studio.addClass()
+  const rider = await studio.addRider({ credits: 1, trialUsed: true })
+  const page = await openApp(rider, { settings: { noticePermission: 'allowed' } })
+  await openMap(page)
+  await bike(page, 7).click()
+  const release = await holdRoute(page, 'createBooking')
+  await tap(page, 'Confirm')
+  await queueFor(studio, rider, [sampleEvent('credits_adjusted')])
+  await studio.runQueuedJobs()
+  await page.getByTestId('phone-notice').click()
+  await release()
+  await expect(page.getByRole('status')).toHaveText("You're now on bike 7")
+
+  await tap(page, 'Back')
+
+  await expect(bike(page, 8)).toBeEnabled()
 })

@@ -17,3 +17,11 @@ export function useOpenTab(): OpenTab {
     [navigation],
   )
 }
+
+/** `goBack` for use after an `await`, by when another screen may be on top of the stack. */
+export function useCloseScreen(): () => void {
+  const navigation = useAppNavigation()
+  return () => {
+    if (navigation.isFocused()) navigation.goBack()
+  }
+}

@@ -1,17 +1,17 @@
 import type { UserChanges } from '@nabda/core/contract/account'
 import { useTranslation } from 'react-i18next'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import { useUpdateMeMutation } from '../../redux/session/endpoints'
 
 export function useSaveAndLeave(): (changes: UserChanges) => Promise<void> {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const [updateMe] = useUpdateMeMutation()
   return async (body) => {
     await updateMe({ body }).unwrap()
     toast.show(t('common.saved'))
-    navigation.goBack()
+    closeScreen()
   }
 }

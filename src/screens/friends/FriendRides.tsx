@@ -59,7 +59,7 @@ export default function FriendRides({
         header={
           friend.upcoming.length > 0 && <SectionTitle inset title={t('friends.rides.title')} />
         }
-        footer={<PaneParting friend={friend} onParted={() => navigation.goBack()} />}
+        footer={<PaneParting friend={friend} />}
         empty={
           <StateEmpty
             icon={friend.sharesBookings ? CalendarDays : EyeOff}

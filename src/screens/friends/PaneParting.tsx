@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Row from '../../components/common/Row'
 import SheetConfirm from '../../components/common/SheetConfirm'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import { useBlockRiderMutation, useRemoveFriendMutation } from '../../redux/friends/endpoints'
 
-type Props = { friend: Friend; onParted: () => void }
+type Props = { friend: Friend }
 
 /** The two ways to end a friendship. */
-export default function PaneParting({ friend, onParted }: Props): ReactElement {
+export default function PaneParting({ friend }: Props): ReactElement {
   const { t } = useTranslation()
   const toast = useToast()
+  const closeScreen = useCloseScreen()
   const [remove] = useRemoveFriendMutation()
   const [block] = useBlockRiderMutation()
   const [chosen, setChosen] = useState<'remove' | 'block' | null>(null)
@@ -24,7 +26,7 @@ export default function PaneParting({ friend, onParted }: Props): ReactElement {
   async function part(): Promise<void> {
     await { remove, block }[way]({ params: { id: friend.id } }).unwrap()
     toast.show(t(`friends.${way}.done`, { name }))
-    onParted()
+    closeScreen()
   }
 
   return (

@@ -6,7 +6,7 @@ import Prose from '../../components/common/Prose'
 import Screen from '../../components/common/Screen'
 import StateLoadingText from '../../components/common/StateLoadingText'
 import NoteWaiver from '../../components/signIn/NoteWaiver'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import type { ScreenProps } from '../../global/routes'
@@ -19,7 +19,7 @@ type Props = Pick<ScreenProps<'FirstWaiver' | 'Waiver'>, 'route'>
 
 export default function Waiver({ route }: Props): ReactElement {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const dispatch = useAppDispatch()
   const format = useFormat()
   const toast = useToast()
@@ -33,7 +33,7 @@ export default function Waiver({ route }: Props): ReactElement {
   async function accept(version: number): Promise<void> {
     await acceptWaiver({ body: { version } }).unwrap()
     toast.show(t('signIn.waiver.accepted'))
-    if (!duringSetUp) navigation.goBack()
+    if (!duringSetUp) closeScreen()
   }
 
   return (

@@ -8,7 +8,7 @@ import ListProducts from '../../components/wallet/ListProducts'
 import NotesShop from '../../components/wallet/NotesShop'
 import SheetOutcome from '../../components/wallet/SheetOutcome'
 import { failureText } from '../../components/wallet/wording'
-import { useOpenTab } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen, useOpenTab } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useServices } from '../../global/hooks/useServices'
 import { useToast } from '../../global/hooks/useToast'
@@ -19,11 +19,12 @@ import { buyProduct } from '../../redux/wallet/purchases'
 import { selectBuyingId } from '../../redux/wallet/slice'
 import { usePurchaseOutcome } from './usePurchaseOutcome'
 
-export default function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactElement {
+export default function Shop({ route }: ScreenProps<'Shop'>): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const toast = useToast()
   const openTab = useOpenTab()
+  const closeScreen = useCloseScreen()
   const dispatch = useAppDispatch()
   const { billing } = useServices()
   const query = useListProductsQuery()
@@ -44,7 +45,7 @@ export default function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactE
     if (!returning) return
     const added = t('wallet.outcome.added', { name: format.pick(outcome.order, 'name') })
     toast.show(newBalance === undefined ? added : `${added} ${standing}.`)
-    navigation.goBack()
+    closeScreen()
   })
   const needsNoSheet = backedOut || (returning && (newBalance !== undefined || walletFailed))
   useEffect(() => {

@@ -55,7 +55,8 @@ export function useConfirm(map: BikeMap, onLost: (why: BikeObstacle) => void): C
     }
     setSending(true)
     try {
-      await send(attempt)
+      const { didCloseMap } = await send(attempt)
+      if (!didCloseMap) setSending(false)
     } catch (error) {
       setSending(false)
       setUnanswered(null)

@@ -11,8 +11,8 @@ import {
 
 export type Attempt = { purpose: Purpose; seat: Seat; useTrial: boolean }
 
-/** Books, moves or changes her bike, and then leaves the map. */
-export function useSendAttempt(): (attempt: Attempt) => Promise<void> {
+/** Sends the booking, move or bike change, then closes the map if it is still focused. */
+export function useSendAttempt(): (attempt: Attempt) => Promise<{ didCloseMap: boolean }> {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const toast = useToast()
@@ -29,14 +29,14 @@ export function useSendAttempt(): (attempt: Attempt) => Promise<void> {
 
   return async (attempt) => {
     const booking = await send(attempt)
-    // She may have left while waiting, and is then told without being pulled back.
-    const stillHere = navigation.isFocused()
-    if (attempt.purpose.kind === 'change' || !stillHere) {
+    const isFocused = navigation.isFocused()
+    if (attempt.purpose.kind === 'change' || !isFocused) {
       toast.show(t('classes.map.changed', { number: booking.bikeNumber }))
-      if (stillHere) navigation.goBack()
-      return
+      if (isFocused) navigation.goBack()
+      return { didCloseMap: isFocused }
     }
     navigation.popToTop()
     navigation.navigate('BookingConfirmed', { booking })
+    return { didCloseMap: true }
   }
 }
