@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises'
 import { signIn } from '../../server/auth/signIn'
 import { expect, test } from '../support/app'
-import { openTab, savedOnPhone, tap } from '../support/phone'
+import { holdRoute, openTab, savedOnPhone, setOffline, tap } from '../support/phone'
+import { shown } from '../support/rideSteps'
+import { openFromAccount } from '../support/shopSteps'
 import { latestCode, signInByCode } from '../support/signInSteps'
 
 const welcome = (page) => page.getByRole('button', { name: 'Send me a code' })
@@ -145,4 +147,65 @@ test('signing out everywhere reaches her other phone', async ({ studio, openApp 
   await tap(page, 'Sign out everywhere')
   await expect(page.getByText('Your first ride is free.')).toBeVisible()
   await expect(welcome(other)).toBeVisible()
+})
+
+test("a device does not overwrite the language saved by the rider's other device", async ({
+  studio,
+  openApp,
+}) => {
+  const rider = await studio.addRider()
+  const englishPage = await openApp(rider)
+  const writeUrls: string[] = []
+  englishPage.on(
+    'request',
+    (request) => request.method() !== 'GET' && writeUrls.push(request.url()),
+  )
+  await openTab(englishPage, 'Account')
+
+  await rider.call('updateMe', { body: { language: 'ar', lastName: 'Karim' } })
+  await expect(englishPage.getByText('Aisha Karim')).toBeVisible()
+  // A second round trip, so that a write caused by the first has been sent.
+  await rider.call('updateMe', { body: { lastName: 'Saleh' } })
+  await expect(englishPage.getByText('Aisha Saleh')).toBeVisible()
+
+  expect(writeUrls).toEqual([])
+})
+
+test('a language chosen offline is saved when the network returns', async ({ studio, openApp }) => {
+  const rider = await studio.addRider()
+  const page = await openApp(rider)
+  await openFromAccount(page, 'Language')
+  await setOffline(page, true)
+  await page.getByRole('radio', { name: 'العربية' }).click()
+
+  await setOffline(page, false)
+
+  await expect.poll(() => rider.call('readMe')).toMatchObject({ language: 'ar' })
+})
+
+test('a save that completes after its screen was closed closes no other screen', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openApp(await studio.addRider())
+  await openFromAccount(page, 'Profile')
+  const release = await holdRoute(page, 'updateMe')
+  await tap(page, 'Save')
+  await tap(page, 'Back')
+  await tap(page, /^Wallet/)
+
+  await release()
+
+  await expect(page.getByRole('status')).toHaveText('Saved')
+  await expect(shown(page, 'Buy rides')).toBeVisible()
+})
+
+test('the read-only date of birth does not block a profile edit', async ({ studio, openApp }) => {
+  const page = await openApp(await studio.addRider({ dob: '2012-03-14' }))
+  await openFromAccount(page, 'Profile')
+  await page.getByLabel('Last name').fill('Karim')
+
+  await tap(page, 'Save')
+
+  await expect(page.getByText('Aisha Karim')).toBeVisible()
 })

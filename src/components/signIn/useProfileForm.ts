@@ -7,11 +7,13 @@ import { type ZodForm, useZodForm } from '../../global/hooks/useZodForm'
 
 export type ProfileForm = ZodForm<z.input<typeof profileFields>, z.output<typeof profileFields>>
 
-export function useProfileForm(user: User): ProfileForm {
+export function useProfileForm(user: User, { isDobEditable = true } = {}): ProfileForm {
   const now = useNow()
   const { dob, womanConfirmed } = profileFields.shape
   const schema = profileFields.extend({
-    dob: dob.refine((date) => ageAt(date, now) >= MINIMUM_AGE, 'signIn.profile.tooYoung'),
+    dob: isDobEditable
+      ? dob.refine((date) => ageAt(date, now) >= MINIMUM_AGE, 'signIn.profile.tooYoung')
+      : dob,
     womanConfirmed: womanConfirmed.refine(Boolean, 'signIn.profile.mustConfirm'),
   })
   return useZodForm(schema, {

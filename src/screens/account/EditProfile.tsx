@@ -10,8 +10,11 @@ import { useSaveAndLeave } from './useSaveAndLeave'
 
 export default function EditProfile(): ReactElement {
   const { t } = useTranslation()
-  const form = useProfileForm(useUser())
-  const save = form.submit(useSaveAndLeave())
+  const form = useProfileForm(useUser(), { isDobEditable: false })
+  const saveAndLeave = useSaveAndLeave()
+  const save = form.submit(({ firstName, lastName, phone, emergencyContact }) =>
+    saveAndLeave({ firstName, lastName, phone, emergencyContact }),
+  )
   return (
     <Screen
       title={t('account.profile')}
