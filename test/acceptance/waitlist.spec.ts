@@ -2,6 +2,8 @@ import { expect, test } from '../support/app'
 import { openTab, returnToApp, tap } from '../support/phone'
 import { addFullClass } from '../support/rideScenes'
 import { bike, classCard, expectBooked, shown } from '../support/rideSteps'
+import { addProducts } from '../support/shop'
+import { payFor } from '../support/shopSteps'
 
 test('she joins a waitlist, chooses to stay on longer, and leaves', async ({ studio, openApp }) => {
   const { id } = await addFullClass(studio)
@@ -75,4 +77,19 @@ test('joining a waitlist that overlaps a booking warns that she would be skipped
   await tap(page, /^Waitlist: Climb/)
   await tap(page, 'Join waitlist')
   await expect(shown(page, 'you have another class at this time')).toBeVisible()
+})
+
+test('a purchase started from the waitlist sheet returns to the sheet', async ({
+  studio,
+  openApp,
+}) => {
+  await Promise.all([addFullClass(studio), addProducts(studio)])
+  const page = await openApp(await studio.addRider({ trialUsed: true }))
+  await tap(page, /^Waitlist: Climb/)
+  await tap(page, 'Buy rides')
+
+  await payFor(page, '5-pack')
+
+  await expect(page.getByRole('dialog', { name: 'Waitlist' })).not.toContainText('no credit')
+  await expect(page.getByRole('button', { name: 'Join waitlist' })).toBeEnabled()
 })

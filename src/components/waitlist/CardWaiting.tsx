@@ -16,7 +16,8 @@ type Props = {
   now: number
   onOpen: () => void
   onBook: () => void
-  onFix: (screen: 'Shop' | 'Waiver') => void
+  onBuy: () => void
+  onReadWaiver: () => void
   onChangeWait: () => void
   onLeave: () => void
 }
@@ -24,7 +25,8 @@ type Props = {
 export default function CardWaiting({
   entry,
   onBook,
-  onFix,
+  onBuy,
+  onReadWaiver,
   onChangeWait,
   onLeave,
   ...card
@@ -35,10 +37,9 @@ export default function CardWaiting({
 
   function nextStep(): { label: string; onPress: () => void } | null {
     if (bikeIsFree) return { label: t('bookings.waitlist.bookIt'), onPress: onBook }
-    if (obstacle === 'no_credit')
-      return { label: t('bookings.waitlist.buy'), onPress: () => onFix('Shop') }
+    if (obstacle === 'no_credit') return { label: t('bookings.waitlist.buy'), onPress: onBuy }
     if (obstacle !== 'waiver_required') return null
-    return { label: t('classes.map.readWaiver'), onPress: () => onFix('Waiver') }
+    return { label: t('classes.map.readWaiver'), onPress: onReadWaiver }
   }
 
   const step = nextStep()

@@ -6,7 +6,7 @@ import Wallet from '../../screens/wallet/Wallet'
 
 export type WalletParams = {
   OrderHistory: undefined
-  Shop: { returnTo?: { classId: string; bikeId: string } } | undefined
+  Shop: { closesAfterPurchase?: boolean } | undefined
   Statement: undefined
   Wallet: undefined
 }

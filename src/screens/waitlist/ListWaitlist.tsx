@@ -48,7 +48,8 @@ export default function ListWaitlist({ query, entries }: Props): ReactElement {
             now={now}
             onOpen={() => navigation.navigate('ClassDetail', { classId: entry.classId })}
             onBook={() => navigation.navigate('BikeMap', { classId: entry.classId })}
-            onFix={(screen) => navigation.navigate(screen)}
+            onBuy={() => navigation.navigate('Shop', { closesAfterPurchase: true })}
+            onReadWaiver={() => navigation.navigate('Waiver')}
             onChangeWait={() => setChangingId(entry.id)}
             onLeave={() => setLeavingId(entry.id)}
           />

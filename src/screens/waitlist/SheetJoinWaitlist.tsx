@@ -85,7 +85,7 @@ export default function SheetJoinWaitlist({ wait, onClose }: Props): ReactElemen
           wallet={wallet}
           onlyWhileRefundable={onlyWhileRefundable}
           onChoose={setChoice}
-          onBuy={() => navigation.navigate('Shop')}
+          onBuy={() => navigation.navigate('Shop', { closesAfterPurchase: true })}
         />
       )}
     </SheetConfirm>

@@ -36,8 +36,7 @@ export default function Shop({ route }: ScreenProps<'Shop'>): ReactElement {
     ? t('wallet.shop.member', { date: format.date(wallet.membershipEndsAt) })
     : wallet && t('wallet.shop.balance', { count: wallet.balance })
 
-  // Nothing holds her bike meanwhile, so she goes straight back to the map.
-  const returning = outcome?.kind === 'paid' && route.params?.returnTo !== undefined
+  const returning = outcome?.kind === 'paid' && Boolean(route.params?.closesAfterPurchase)
   const backedOut = outcome?.kind === 'failed' && outcome.failure === 'cancelled'
   const moveOn = useEffectEvent(() => {
     dismiss()

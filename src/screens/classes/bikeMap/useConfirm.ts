@@ -31,7 +31,7 @@ export function useConfirm(map: BikeMap, onLost: (why: BikeObstacle) => void): C
     if (isUnanswered(error)) return setUnanswered(attempt)
     if (!navigation.isFocused()) throw error
     if (code === 'bike_taken' || code === 'bike_out_of_service') return onLost(code)
-    if (code === 'no_credit') return navigation.navigate('Shop', { returnTo: seat })
+    if (code === 'no_credit') return navigation.navigate('Shop', { closesAfterPurchase: true })
     if (code === 'waiver_required') return navigation.navigate('Waiver')
     if (code === 'profile_incomplete') {
       dispatch(
@@ -51,7 +51,7 @@ export function useConfirm(map: BikeMap, onLost: (why: BikeObstacle) => void): C
       !map.payment &&
       attempt !== unanswered
     ) {
-      return navigation.navigate('Shop', { returnTo: attempt.seat })
+      return navigation.navigate('Shop', { closesAfterPurchase: true })
     }
     setSending(true)
     try {
