@@ -5,7 +5,7 @@ import type { ComponentType } from 'react'
 export type TabParams = {
   Classes: undefined
   Bookings: { list?: 'upcoming' | 'waitlist' | 'past'; bookingId?: string } | undefined
-  Friends: undefined
+  Friends: { tab?: 'mine' | 'add' } | undefined
   Account: undefined
   Studio: undefined
   MyClasses: undefined

@@ -1,6 +1,8 @@
 import { expect, test } from '../support/app'
 import { ask } from '../support/friends'
+import { openInbox } from '../support/liveSteps'
 import { openTab, readSetting, tap } from '../support/phone'
+import { shown } from '../support/rideSteps'
 
 const NOOR = { firstName: 'Noor', lastName: 'Karim', phone: '+97466123456', credits: 1 }
 
@@ -103,4 +105,38 @@ test('she declines a request, renews her code and shares the new one', async ({
   await tap(page, 'Share code')
   const shared = await readSetting(page, 'sharedText')
   expect(shared.replaceAll(' ', '')).toContain((await aisha.call('readMe')).friendCode)
+})
+
+test('a friend request notice opens the request when the tab was left on Add a friend', async ({
+  studio,
+  openApp,
+}) => {
+  const aisha = await studio.addRider()
+  await ask(await studio.addRider(NOOR), aisha)
+  await studio.runQueuedJobs()
+  const page = await openApp(aisha)
+  for (const tabName of ['Friends', 'Add a friend', 'Account']) await openTab(page, tabName)
+  await openInbox(page)
+
+  await tap(page, /Noor/)
+
+  await expect(page.getByRole('button', { name: 'Accept Noor K.' })).toBeVisible()
+})
+
+test('a search result stops reading as pending once the request is accepted', async ({
+  studio,
+  openApp,
+}) => {
+  const [aisha, noor] = await Promise.all([studio.addRider(), studio.addRider(NOOR)])
+  const page = await openApp(aisha)
+  await openTab(page, 'Friends')
+  await openTab(page, 'Add a friend')
+  await page.getByRole('textbox').fill(NOOR.phone)
+  await tap(page, 'Search')
+  await tap(page, 'Send request')
+  await expect(shown(page, 'Waiting for her answer')).toBeVisible()
+
+  await ask(noor, aisha)
+
+  await expect(shown(page, 'Waiting for her answer')).toHaveCount(0)
 })

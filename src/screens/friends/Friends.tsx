@@ -1,12 +1,13 @@
 import Users from 'lucide-react-native/icons/users'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import List from '../../components/common/List'
 import Screen from '../../components/common/Screen'
 import StateEmpty from '../../components/common/StateEmpty'
 import TabStrip from '../../components/common/TabStrip'
 import RowFriend from '../../components/friends/RowFriend'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useAppNavigation, useOpenTab } from '../../global/hooks/useAppNavigation'
+import type { TabProps } from '../../global/routes'
 import PaneOwnCode from './PaneOwnCode'
 import PaneSearch from './PaneSearch'
 import PaneSentAndBlocked from './PaneSentAndBlocked'
@@ -14,11 +15,12 @@ import PaneWaiting from './PaneWaiting'
 import { useCircle } from './useCircle'
 import { useFriendsBadge } from './useFriendsBadge'
 
-export default function Friends(): ReactElement {
+export default function Friends({ route }: TabProps<'Friends'>): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const openTab = useOpenTab()
   const { query, circle } = useCircle()
-  const [part, setPart] = useState<'mine' | 'add'>('mine')
+  const activeTab = route.params?.tab ?? 'mine'
   const tabs = [
     { value: 'mine', label: t('friends.mine'), badge: useFriendsBadge() },
     { value: 'add', label: t('friends.add') },
@@ -28,9 +30,11 @@ export default function Friends(): ReactElement {
     <Screen
       title={t('common.tabs.Friends')}
       query={query}
-      body={part === 'mine' ? 'fixed' : 'flush'}
-      tabs={<TabStrip tabs={tabs} value={part} onChange={setPart} />}>
-      {part === 'add' ? (
+      body={activeTab === 'mine' ? 'fixed' : 'flush'}
+      tabs={
+        <TabStrip tabs={tabs} value={activeTab} onChange={(tab) => openTab('Friends', { tab })} />
+      }>
+      {activeTab === 'add' ? (
         <>
           <PaneSearch />
           <PaneOwnCode />
@@ -53,7 +57,10 @@ export default function Friends(): ReactElement {
               icon={Users}
               title={t('friends.empty.title')}
               message={t('friends.empty.message')}
-              action={{ label: t('friends.add'), onPress: () => setPart('add') }}
+              action={{
+                label: t('friends.add'),
+                onPress: () => openTab('Friends', { tab: 'add' }),
+              }}
             />
           }
         />

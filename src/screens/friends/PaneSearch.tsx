@@ -11,7 +11,11 @@ import RowMatch from '../../components/friends/RowMatch'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import { makeStyles } from '../../global/theme/makeStyles'
-import { useFindFriendMutation, useRequestFriendMutation } from '../../redux/friends/endpoints'
+import {
+  useFindFriendMutation,
+  useListFriendsQuery,
+  useRequestFriendMutation,
+} from '../../redux/friends/endpoints'
 
 /** A friend code starts with a letter, so nothing reads as both. */
 function toLookup(typed: string): FriendLookup {
@@ -26,7 +30,7 @@ const searchForm = z.object({
     .refine((lookup) => lookup.phone ?? lookup.friendCode, 'friends.search.unreadable'),
 })
 
-type Result = { lookup: FriendLookup; match: FriendMatch | null }
+type Result = { lookup: FriendLookup; match: FriendMatch | null; friendCount: number }
 
 export default function PaneSearch(): ReactElement {
   const { t } = useTranslation()
@@ -36,18 +40,25 @@ export default function PaneSearch(): ReactElement {
   const [requestFriend] = useRequestFriendMutation()
   const [result, setResult] = useState<Result | null>(null)
   const form = useZodForm(searchForm, { lookup: '' })
+  const friendCount = useListFriendsQuery().data?.friends.length ?? 0
+  // A match has no rider id, so any new friend may be the rider whose answer was pending.
+  const isResultStale = result?.match?.relation === 'outgoing' && friendCount > result.friendCount
 
   const search = form.submit(async ({ lookup }) => {
     setResult(null)
     const { match } = await findFriend({ body: lookup }).unwrap()
     Keyboard.dismiss()
-    setResult({ lookup, match })
+    setResult({ lookup, friendCount, match })
   })
 
   async function ask(lookup: FriendLookup): Promise<void> {
     const { rider, status } = await requestFriend({ body: lookup }).unwrap()
     const isFriend = status === 'accepted'
-    setResult({ lookup, match: { ...rider, relation: isFriend ? 'friend' : 'outgoing' } })
+    setResult({
+      lookup,
+      friendCount,
+      match: { ...rider, relation: isFriend ? 'friend' : 'outgoing' },
+    })
     form.reset()
     toast.show(t(`friends.requests.${isFriend ? 'nowFriends' : 'sent'}`, { name: rider.firstName }))
   }
@@ -73,7 +84,9 @@ export default function PaneSearch(): ReactElement {
           onPress={search}
         />
       </View>
-      {result && <RowMatch match={result.match} onAsk={() => ask(result.lookup)} />}
+      {result && !isResultStale && (
+        <RowMatch match={result.match} onAsk={() => ask(result.lookup)} />
+      )}
     </>
   )
 }

@@ -29,7 +29,7 @@ export function useOpenNotice(): (notice: Opened) => void {
       case 'timetable':
         return openTab('Classes')
       case 'friends':
-        return openTab('Friends')
+        return openTab('Friends', { tab: 'mine' })
       case 'products':
         return navigation.navigate('Products')
       case 'studio':
