@@ -10,10 +10,8 @@ import Screen from '../../components/common/Screen'
 import StateError from '../../components/common/StateError'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useLayout } from '../../global/hooks/useLayout'
-import { dataToShow } from '../../global/query'
 import type { ScreenProps } from '../../global/routes'
-import { useReadBikeMapQuery } from '../../redux/classes/endpoints'
-import { useListedClass } from '../../redux/classes/useTimetable'
+import { useBikeMap } from '../../redux/classes/useBikeMap'
 import PaneMap from './bikeMap/PaneMap'
 import { usePurpose } from './bikeMap/usePurpose'
 
@@ -24,12 +22,8 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
   const { t } = useTranslation()
   const format = useFormat()
   const { height, textScale } = useLayout()
-  const [openedAt] = useState(Date.now)
   const [isListOpen, setListOpen] = useState(false)
-  const query = useReadBikeMapQuery({ params: { id: params.classId } })
-  const map = query.currentData && dataToShow(query)
-  const listed = useListedClass(params.classId)
-  const session = map?.class ?? listed
+  const { query, map, session, isFresh } = useBikeMap(params.classId)
   const purpose = usePurpose(session, params.moveBookingId)
   const scrolls = height / textScale < LEAST_FIXED_HEIGHT
   return (
@@ -61,7 +55,7 @@ export default function BikeMap({ route: { params } }: ScreenProps<'BikeMap'>): 
             map={map}
             purpose={purpose}
             wish={params}
-            fresh={(query.fulfilledTimeStamp ?? 0) >= openedAt}
+            fresh={isFresh}
             refreshing={query.isFetching}
             scrolls={scrolls}
             listSheet={{ visible: isListOpen, onClose: () => setListOpen(false) }}
