@@ -13,6 +13,7 @@ import type { Standing } from './standing'
 type Props = {
   session: TimetableClass & { waitlistLength?: number }
   standing: Standing
+  isMoving: boolean
   /** Under her booking, if she has one. */
   bookingAction: ReactNode
   onOpenBooking: () => void
@@ -22,6 +23,7 @@ type Props = {
 export default function NoteStanding({
   session,
   standing,
+  isMoving,
   bookingAction,
   onOpenBooking,
 }: Props): ReactElement | null {
@@ -50,6 +52,7 @@ export default function NoteStanding({
         <Note tone="accent" icon={Hourglass} text={t('bookings.waitlist.position', { position })} />
       )
     case 'full':
+      if (isMoving) return <Note text={t('classes.map.full')} />
       if (count === undefined) return null
       return (
         <Note

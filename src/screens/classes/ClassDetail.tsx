@@ -2,12 +2,10 @@ import { isBefore } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import AboutClass from '../../components/classes/AboutClass'
-import ButtonStanding from '../../components/classes/ButtonStanding'
+import FooterClass from '../../components/classes/FooterClass'
 import NoteStanding from '../../components/classes/NoteStanding'
 import { standingWith } from '../../components/classes/standing'
 import TitleClass from '../../components/classes/TitleClass'
-import Button from '../../components/common/Button'
-import ButtonGroup from '../../components/common/ButtonGroup'
 import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
 import Text from '../../components/common/Text'
@@ -47,6 +45,7 @@ export default function ClassDetail({
   const { capacity, durationMin, myBooking, spotsLeft: free, startsAt } = session
   const standing = standingWith(session, now)
   const isUpcoming = standing !== 'cancelled' && isBefore(now, startsAt)
+  const isMoving = moveBookingId !== undefined
   const figures = [
     {
       value: format.number(durationMin),
@@ -54,7 +53,7 @@ export default function ClassDetail({
     },
     { value: t('classes.detail.freeOf', { free, capacity }), label: t('classes.detail.bikesLeft') },
     // A move keeps its payment, so it has no price.
-    ...(moveBookingId ? [] : [{ value: format.number(1), label: t('classes.detail.credit') }]),
+    ...(isMoving ? [] : [{ value: format.number(1), label: t('classes.detail.credit') }]),
   ]
   return (
     <Screen
@@ -71,19 +70,18 @@ export default function ClassDetail({
       figures={isUpcoming ? figures : undefined}
       footer={
         isUpcoming && (
-          <ButtonGroup>
-            <Button
-              variant="outlined"
-              label={t('classes.detail.invite')}
-              onPress={() => navigation.navigate('InviteFriends', { classId })}
-            />
-            <ButtonStanding standing={standing} onPress={() => act(session, standing)} />
-          </ButtonGroup>
+          <FooterClass
+            standing={standing}
+            isMoving={isMoving}
+            onInvite={() => navigation.navigate('InviteFriends', { classId })}
+            onPress={() => act(session, standing)}
+          />
         )
       }>
       <NoteStanding
         session={{ ...query.data, ...session }}
         standing={standing}
+        isMoving={isMoving}
         bookingAction={booking && <ButtonCalendar booking={booking} />}
         onOpenBooking={() => openTab('Bookings', { bookingId: myBooking?.id })}
       />
