@@ -2,7 +2,7 @@ import { HOUR } from '@nabda/core/rules/time'
 import type { Page } from '@playwright/test'
 import { expect, test } from '../support/app'
 import { holdRoute, openTab, returnToApp, savedOnPhone, setOffline, tap } from '../support/phone'
-import { addHistory } from '../support/rideScenes'
+import { addFullClass, addHistory } from '../support/rideScenes'
 import { bike, classCard, expectBooked, openDay, shown } from '../support/rideSteps'
 
 async function scrollToOldestRide(page: Page) {
@@ -190,4 +190,28 @@ test('returning to the app does not refetch the older pages of Past', async ({
 
   await Promise.all([page.waitForResponse('**/api/bookings'), returnToApp(page)])
   expect(requestCount).toBe(1)
+})
+
+test('a full class offers no waitlist during a move', async ({ studio, openApp }) => {
+  const rider = await studio.addRider({ credits: 2 })
+  await rider.book(await studio.addClass(), 7)
+  await addFullClass(studio, { type: 'Rhythm', inHours: 50 })
+  const page = await openApp(rider)
+  await openTab(page, 'Bookings')
+  await tap(page, 'Move')
+
+  await classCard(page, 'Rhythm').click()
+
+  await expect(page.getByRole('button', { name: 'Move here' })).toBeDisabled()
+  await expect(shown(page, /waitlist/i)).toHaveCount(0)
+})
+
+test('a time is joined to its AM or PM by a no-break space', async ({ studio, openApp }) => {
+  const rider = await studio.addRider({ credits: 1 })
+  await rider.book(await studio.addClass(), 7)
+  const page = await openApp(rider)
+
+  await openTab(page, 'Bookings')
+
+  expect(await shown(page, 'Cancel or move free').textContent()).toContain('9:00\u00a0PM')
 })

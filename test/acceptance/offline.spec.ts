@@ -22,7 +22,7 @@ test('an offline cold start shows cached bookings with their update time', async
   const page = await openApp(rider)
   await openBookingsAfterOfflineRestart(page)
   await expect(page.getByTestId('ride')).toContainText(/Bike\s*7/i)
-  await expect(shown(page, /You're offline · last updated 9:0\d AM/)).toBeVisible()
+  await expect(shown(page, /You're offline · last updated 9:0\d\sAM/)).toBeVisible()
 })
 
 test('booking actions are disabled until the network returns', async ({ studio, openApp }) => {

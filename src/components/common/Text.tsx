@@ -1,5 +1,6 @@
+import { preventDateTimeWrapping } from '@nabda/core/format/lineBreaks'
 import { scriptDirection } from '@nabda/core/format/text'
-import type { ReactElement } from 'react'
+import { Children, type ReactElement } from 'react'
 import { Text as NativeText, type TextProps } from 'react-native'
 import { useTheme } from '../../global/hooks/useTheme'
 import type { ColorName } from '../../global/theme/colors'
@@ -40,7 +41,10 @@ export default function Text(props: Props): ReactElement {
           writingDirection: ownDirection ?? theme.direction,
         },
         style,
-      ]}
-    />
+      ]}>
+      {Children.map(rest.children, (child) =>
+        typeof child === 'string' ? preventDateTimeWrapping(child) : child,
+      )}
+    </NativeText>
   )
 }

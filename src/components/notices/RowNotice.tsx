@@ -1,5 +1,4 @@
 import type { Notice } from '@nabda/core/contract/notices'
-import { preventDateTimeWrapping } from '@nabda/core/format/lineBreaks'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -34,11 +33,9 @@ export default function RowNotice({ notice, now, onPress, compact = false }: Pro
         </View>
       )}
       <View style={styles.words}>
-        <Text weight={notice.read ? 'medium' : 'bold'}>
-          {preventDateTimeWrapping(notice.title)}
-        </Text>
+        <Text weight={notice.read ? 'medium' : 'bold'}>{notice.title}</Text>
         <Text variant="small" color={notice.read ? 'quiet' : 'ink'}>
-          {preventDateTimeWrapping(notice.body)}
+          {notice.body}
         </Text>
         <Inline>
           {isMarked && (
