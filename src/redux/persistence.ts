@@ -7,10 +7,8 @@ import {
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2'
 import type { Services } from '../global/services'
 import { offlineCacheTransform } from './api/offlineCache'
-import { savedClassesFields } from './classes/slice'
 import { savedNoticesFields } from './notices/slice'
 import type { RootState } from './rootReducer'
-import { savedWalletFields } from './wallet/slice'
 
 const INITIAL_VERSION = 1
 
@@ -21,12 +19,10 @@ const INITIAL_VERSION = 1
 const MIGRATIONS: MigrationManifest = {}
 
 const savedFields: Record<string, readonly string[]> = {
-  classes: savedClassesFields,
   connection: ['clockOffset'],
   notices: savedNoticesFields,
   preferences: ['language'],
   session: ['user', 'waiverPutOff'],
-  wallet: savedWalletFields,
 }
 
 const savedFieldsTransform = createTransform(

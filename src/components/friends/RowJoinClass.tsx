@@ -33,14 +33,16 @@ export default function RowJoinClass(props: Props): ReactElement {
   const { cramped } = useLayout()
   const when = format.zoned(format.relativeDayTime(session.startsAt, useNow()))
   const type = format.pick(session, 'type')
-  const action = myBikeNumber ? t('common.bike', { number: myBikeNumber }) : t('friends.book')
+  const action = myBikeNumber
+    ? t('common.bike', { number: myBikeNumber })
+    : t('classes.action.book')
   return (
     <View style={!cramped && styles.line}>
       <Touch onPress={onOpenClass} style={[styles.words, !cramped && styles.grow]}>
         <Text variant="label">{when}</Text>
         <Text variant="heading">{type}</Text>
         <Text variant="caption" color="quiet">
-          {t('friends.withInstructor', { name: format.pick(session.instructor, 'name') })}
+          {t('classes.with', { name: format.pick(session.instructor, 'name') })}
         </Text>
         <Inline style={styles.reason}>
           <Tag tone="accent" label={reason} />

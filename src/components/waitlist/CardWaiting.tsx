@@ -37,7 +37,7 @@ export default function CardWaiting({
 
   function nextStep(): { label: string; onPress: () => void } | null {
     if (bikeIsFree) return { label: t('bookings.waitlist.bookIt'), onPress: onBook }
-    if (obstacle === 'no_credit') return { label: t('bookings.waitlist.buy'), onPress: onBuy }
+    if (obstacle === 'no_credit') return { label: t('wallet.buyRides'), onPress: onBuy }
     if (obstacle !== 'waiver_required') return null
     return { label: t('classes.map.readWaiver'), onPress: onReadWaiver }
   }

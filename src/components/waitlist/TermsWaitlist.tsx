@@ -39,7 +39,7 @@ export default function TermsWaitlist(props: Props): ReactElement {
             </Text>
           )}
           <Inline style={styles.buy}>
-            <Button small variant="outlined" label={t('bookings.waitlist.buy')} onPress={onBuy} />
+            <Button small variant="outlined" label={t('wallet.buyRides')} onPress={onBuy} />
           </Inline>
         </Note>
       )}

@@ -27,7 +27,7 @@ export default function NotesShop({ canPay, hasTrial, onFindClass }: Props): Rea
           <Button
             small
             variant="accent"
-            label={t('wallet.findClass')}
+            label={t('bookings.findClass')}
             onPress={onFindClass}
             style={styles.action}
           />

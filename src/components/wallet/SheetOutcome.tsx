@@ -28,7 +28,7 @@ export default function SheetOutcome(props: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          {paid && <Button label={t('wallet.findClass')} onPress={onFindClass} />}
+          {paid && <Button label={t('bookings.findClass')} onPress={onFindClass} />}
           <Button
             variant={paid ? 'outlined' : 'solid'}
             label={t('common.done')}

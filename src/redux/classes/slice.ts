@@ -8,9 +8,6 @@ type ClassesState = {
 
 const initialState: ClassesState = { interrupted: null }
 
-/** Kept between launches, until she signs out. */
-export const savedClassesFields: (keyof ClassesState)[] = []
-
 export const classesSlice = createSlice({
   name: 'classes',
   initialState,

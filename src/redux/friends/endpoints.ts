@@ -7,7 +7,6 @@ const tags = ['Friends', 'Invites', 'Classes', 'BikeMap'] as const
 const friendsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listFriends: read(build, 'listFriends', { tags: ['Friends', 'Bookings'], offline: true }),
-    setSharing: write(build, 'updateMe', { tags: ['Me', 'Friends'] }),
     findFriend: write(build, 'findFriend'),
     requestFriend: write(build, 'requestFriend', { tags }),
     acceptFriendRequest: write(build, 'acceptFriendRequest', { tags }),
@@ -25,7 +24,6 @@ const friendsApi = api.injectEndpoints({
 
 export const {
   useListFriendsQuery,
-  useSetSharingMutation,
   useFindFriendMutation,
   useRequestFriendMutation,
   useAcceptFriendRequestMutation,

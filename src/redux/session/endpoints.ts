@@ -8,7 +8,10 @@ export const sessionApi = api.injectEndpoints({
     verifyCode: write(build, 'verifyCode'),
     readMe: read(build, 'readMe', { tags: ['Me'] }),
     updateMe: write(build, 'updateMe', {
-      tags: ({ body }) => (body.language ? ['Me', 'Notices'] : ['Me']),
+      tags: ({ body }) => {
+        if (body.language) return ['Me', 'Notices']
+        return 'shareBookings' in body ? ['Me', 'Friends'] : ['Me']
+      },
     }),
     readWaiver: read(build, 'readWaiver', { tags: ['Studio'], offline: true }),
     acceptWaiver: write(build, 'acceptWaiver', { tags: ['Me', 'Studio'] }),

@@ -15,9 +15,6 @@ type WalletState = { buyingId: string | null; outcome: Outcome | null }
 
 const initialState: WalletState = { buyingId: null, outcome: null }
 
-/** Nothing: the store itself keeps a payment until it is finished. */
-export const savedWalletFields: (keyof WalletState)[] = []
-
 export const walletSlice = createSlice({
   name: 'wallet',
   initialState,

@@ -65,7 +65,7 @@ export default function FriendRides({
             icon={friend.sharesBookings ? CalendarDays : EyeOff}
             title={t(`friends.${why}`)}
             message={t('friends.rides.inviteHer', { name })}
-            action={{ label: t('wallet.findClass'), onPress: () => openTab('Classes') }}
+            action={{ label: t('bookings.findClass'), onPress: () => openTab('Classes') }}
           />
         }
       />

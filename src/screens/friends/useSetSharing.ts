@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { useToast } from '../../global/hooks/useToast'
-import { useSetSharingMutation } from '../../redux/friends/endpoints'
-import { useAppDispatch } from '../../redux/hooks'
-import { userChanged } from '../../redux/session/slice'
+import { useUpdateMeMutation } from '../../redux/session/endpoints'
 
 export function useSetSharing(): (shareBookings: boolean) => Promise<void> {
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
   const toast = useToast()
-  const [setSharing] = useSetSharingMutation()
+  const [updateMe] = useUpdateMeMutation()
   return async (shareBookings) => {
-    dispatch(userChanged(await setSharing({ body: { shareBookings } }).unwrap()))
+    await updateMe({ body: { shareBookings } }).unwrap()
     toast.show(t(shareBookings ? 'friends.sharing.on' : 'friends.sharing.off'))
   }
 }

@@ -45,7 +45,9 @@ export default function Wallet({ navigation }: ScreenProps<'Wallet'>): ReactElem
             label={t('wallet.buyRides')}
             onPress={() => navigation.navigate('Shop')}
           />
-          {hasTrial && <Button label={t('wallet.findClass')} onPress={() => openTab('Classes')} />}
+          {hasTrial && (
+            <Button label={t('bookings.findClass')} onPress={() => openTab('Classes')} />
+          )}
         </ButtonGroup>
       }>
       <Loaded query={query}>

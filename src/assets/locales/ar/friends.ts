@@ -4,8 +4,6 @@ import type { InArabic } from '../inArabic'
 export default {
   mine: 'صديقاتي',
   add: 'إضافة صديقة',
-  book: 'احجزي',
-  withInstructor: 'مع {{name}}',
   count_zero: 'لا صديقات',
   count_one: 'صديقة واحدة',
   count_two: 'صديقتان',

@@ -4,7 +4,6 @@ import type { InArabic } from '../inArabic'
 export default {
   title: 'المحفظة',
   buyRides: 'اشتري جولات',
-  findClass: 'اختاري حصة',
   creditsLabel_zero: 'رصيد',
   creditsLabel_one: 'رصيد',
   creditsLabel_two: 'رصيدان',

@@ -11,7 +11,6 @@ export default {
     'Free cancellation has ended for this class. You may be booked right up to the start, and cancelling then forfeits the ride.',
   noCredit: 'You have no credit for this class, so you would be skipped. You keep your place.',
   noTrial: 'The free trial is never booked from a waitlist.',
-  buy: 'Buy rides',
   position: "You're number {{position}} on the waitlist",
   inLine: 'In line',
   waitsUntil: 'Waiting until {{when}}',

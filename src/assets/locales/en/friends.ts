@@ -1,8 +1,6 @@
 export default {
   mine: 'My friends',
   add: 'Add a friend',
-  book: 'Book',
-  withInstructor: 'with {{name}}',
   count_one: '{{count}} friend',
   count_other: '{{count}} friends',
   upcoming_one: '{{count}} upcoming class',

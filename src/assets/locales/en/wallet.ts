@@ -1,7 +1,6 @@
 export default {
   title: 'Wallet',
   buyRides: 'Buy rides',
-  findClass: 'Find a class',
   creditsLabel_one: 'credit',
   creditsLabel_other: 'credits',
   nextExpiry: 'next expiry',

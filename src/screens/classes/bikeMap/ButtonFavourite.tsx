@@ -1,3 +1,4 @@
+import { MOST_FAVOURITES } from '@nabda/core/contract/account'
 import type { MapBike } from '@nabda/core/contract/classes'
 import HeartPlus from 'lucide-react-native/icons/heart-plus'
 import type { ReactElement } from 'react'
@@ -9,8 +10,6 @@ import { useUpdateMeMutation } from '../../../redux/session/endpoints'
 import { useUser } from '../../../redux/session/useUser'
 
 type Props = { bike: MapBike }
-
-const MOST_FAVOURITES = 20
 
 /** The bike that she marked last is her first choice. */
 export default function ButtonFavourite({ bike: { id, number } }: Props): ReactElement {
