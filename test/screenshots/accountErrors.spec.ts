@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { test } from '../support/app'
 import { failRoute, openTab, setOffline, tap } from '../support/phone'
 import { shoot } from '../support/shoot'
+import { addProducts, buy } from '../support/shop'
 import { openCreditsOf, openFromAccount, openProducts } from '../support/shopSteps'
 import { signInByCode } from '../support/signInSteps'
 
@@ -22,6 +23,15 @@ async function openRiderOrders(page: Page) {
   await tap(page, /^Purchases and refunds/)
 }
 
+async function shootFailureStates(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Try again' }).waitFor()
+  await shoot(page, `${name}-error`)
+  await setOffline(page, true)
+  await tap(page, 'Try again')
+  await page.getByRole('heading', { name: 'No connection' }).waitFor()
+  await shoot(page, `${name}-offline-uncached`)
+}
+
 const screens: [name: string, route: RouteName, openScreen: (page: Page) => Promise<void>][] = [
   ['wallet', 'readWallet', (page) => openFromAccount(page, 'Wallet')],
   ['wallet-statement', 'readStatement', openStatement],
@@ -31,6 +41,9 @@ const screens: [name: string, route: RouteName, openScreen: (page: Page) => Prom
   ['account-favourites', 'listBikeChoices', (page) => openFromAccount(page, 'Favourite bikes')],
   ['account-waiver', 'readAcceptedWaiver', (page) => openFromAccount(page, 'Waiver')],
   ['account-delete', 'readDeletionCost', (page) => openFromAccount(page, 'Delete account')],
+  ['account-visit', 'readStudioInfo', (page) => openFromAccount(page, 'Your visit')],
+  ['account-privacy', 'readStudioInfo', (page) => openFromAccount(page, 'Privacy')],
+  ['account-passkeys', 'listPasskeys', (page) => openFromAccount(page, 'Passkeys')],
   ['sales-products', 'listAllProducts', openProducts],
   ['sales-orders', 'listRiderOrders', openRiderOrders],
 ]
@@ -44,12 +57,17 @@ for (const [name, route, openScreen] of screens) {
     await failRoute(page, route)
     await signInByCode(page, studio, user.email)
     await openScreen(page)
-    await page.getByRole('button', { name: 'Try again' }).waitFor()
-    await shoot(page, `${name}-error`)
-
-    await setOffline(page, true)
-    await tap(page, 'Try again')
-    await page.getByRole('heading', { name: 'No connection' }).waitFor()
-    await shoot(page, `${name}-offline-uncached`)
+    await shootFailureStates(page, name)
   })
 }
+
+test('wallet-purchases with no data: server error, then offline', async ({ studio, openApp }) => {
+  const { five } = await addProducts(studio)
+  const rider = await studio.addRider()
+  for (let count = 0; count < 4; count++) await buy(rider, five)
+  const page = await openApp(rider)
+  await failRoute(page, 'listOrders')
+  await openFromAccount(page, 'Wallet')
+  await tap(page, 'All purchases')
+  await shootFailureStates(page, 'wallet-purchases')
+})

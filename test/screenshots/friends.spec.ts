@@ -51,6 +51,9 @@ test('her friends', async ({ studio, openApp }) => {
 
   await tap(page, /^(NK )?Noor K\./)
   await shoot(page, 'friends-rides')
+  await setOffline(page, true)
+  await shoot(page, 'friends-rides-offline')
+  await setOffline(page, false)
   await tap(page, 'Block')
   await shoot(page, 'friends-block')
   await tap(page, 'Stay friends')
@@ -95,4 +98,18 @@ test('before her first friend', async ({ studio, openApp }) => {
   await page.getByRole('button', { name: 'Add a friend' }).last().click()
   await tap(page, 'New code')
   await shoot(page, 'friends-renew-code')
+})
+
+test("a friend's page after she ends the friendship", async ({ studio, openApp }) => {
+  const [rider, friend] = await Promise.all([
+    studio.addRider(),
+    studio.addRider({ firstName: 'Noor' }),
+  ])
+  await studio.befriend(rider, friend)
+  const page = await openApp(rider)
+  await openTab(page, 'Friends')
+  await tap(page, /Noor R\./)
+  await friend.call('removeFriend', byId(rider))
+  await expect(page.getByText('You are no longer friends')).toBeVisible()
+  await shoot(page, 'friends-rides-gone')
 })
