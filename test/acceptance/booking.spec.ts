@@ -138,3 +138,18 @@ test('she is told when her suggested bike goes, and given no other', async ({
   await expect(page.getByRole('alert')).toHaveText('Bike just taken – pick another')
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled()
 })
+
+test('Add to calendar needs no scroll on a 320×568 screen', async ({ studio, openApp }) => {
+  await studio.addClass()
+  await studio.db.updateTable('settings').set({ address: 'Marina Promenade, Lusail' }).execute()
+  const page = await openApp(await studio.addRider(), {
+    viewport: { width: 320, height: 568 },
+    settings: { systemBars: true },
+  })
+  await openMap(page)
+  await bike(page, 7).click()
+
+  await tap(page, 'Use free trial')
+
+  await expect(page.getByRole('button', { name: 'Add to calendar' })).toBeInViewport({ ratio: 1 })
+})

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native'
 import { type ReactElement, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import { Switch } from 'react-native-paper'
@@ -5,11 +6,13 @@ import { useOnline } from '../../global/hooks/useOnline'
 import { usePress } from '../../global/hooks/usePress'
 import { useTheme } from '../../global/hooks/useTheme'
 import { makeStyles } from '../../global/theme/makeStyles'
+import Icon from './Icon'
 import Text from './Text'
 
 type Props = {
   label: string
   detail?: string
+  icon?: LucideIcon
   value: boolean
   /** Return the promise of a save, and a failure shows in the toast. */
   onChange: (value: boolean) => unknown
@@ -20,7 +23,7 @@ type Props = {
 }
 
 export default function RowSwitch(props: Props): ReactElement {
-  const { label, detail, value, onChange, needsNetwork = false, bare } = props
+  const { label, detail, icon, value, onChange, needsNetwork = false, bare } = props
   const { colors } = useTheme()
   const styles = useStyles()
   const [requestedValue, setRequestedValue] = useState(value)
@@ -31,6 +34,7 @@ export default function RowSwitch(props: Props): ReactElement {
   const disabled = (!useOnline() && needsNetwork) || Boolean(props.disabled)
   return (
     <View style={[styles.row, !bare && styles.inset]}>
+      {icon && <Icon icon={icon} />}
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -58,7 +62,7 @@ export default function RowSwitch(props: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ margin }) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   inset: { paddingHorizontal: margin },
   words: { flex: 1, gap: 2, justifyContent: 'center', minHeight: 56, paddingVertical: 12 },
 }))

@@ -53,6 +53,7 @@ export default function RowJoinClass(props: Props): ReactElement {
         style={cramped ? styles.below : onDismiss ? styles.besideIcon : styles.beside}>
         <Button
           small
+          needsNetwork={!myBikeNumber}
           variant={myBikeNumber ? 'accent' : 'solid'}
           label={action}
           spokenLabel={format.list([action, type, when])}

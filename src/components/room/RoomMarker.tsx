@@ -1,7 +1,6 @@
 import type { Marker } from '@nabda/core/rules/room'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import Fan from 'lucide-react-native/icons/fan'
-import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
@@ -10,6 +9,7 @@ import { makeStyles } from '../../global/theme/makeStyles'
 import Icon from '../common/Icon'
 import Text from '../common/Text'
 import { type Frame, getFrameStyle } from './geometry'
+import RoomPodium from './RoomPodium'
 
 type Props = {
   marker: Marker
@@ -19,10 +19,7 @@ type Props = {
   onPress?: (marker: Marker) => void
 }
 
-const icons = { podium: MicVocal, fan: Fan, door: DoorOpen }
-
-/** A narrower podium omits its icon so that the label is not truncated. */
-const MIN_ICON_AND_LABEL_WIDTH = 112
+const icons = { fan: Fan, door: DoorOpen }
 
 export default function RoomMarker({
   marker,
@@ -39,16 +36,7 @@ export default function RoomMarker({
   const content = (
     <>
       {kind === 'podium' ? (
-        <View aria-hidden style={styles.podium}>
-          {(width === 1 || frame.width >= MIN_ICON_AND_LABEL_WIDTH) && (
-            <Icon icon={icons.podium} size={16} />
-          )}
-          {width > 1 && (
-            <Text fixed variant="overline" numberOfLines={1} style={styles.name}>
-              {podiumName ?? name}
-            </Text>
-          )}
-        </View>
+        <RoomPodium name={width > 1 ? (podiumName ?? name) : null} width={frame.width} />
       ) : (
         <Icon icon={icons[kind]} size={22} color="quiet" />
       )}
@@ -89,22 +77,5 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     justifyContent: 'center',
   },
   selected: { borderColor: colors.ink },
-  podium: {
-    alignItems: 'center',
-    borderBottomEndRadius: 26,
-    borderBottomStartRadius: 26,
-    borderColor: colors.outline,
-    borderTopEndRadius: 6,
-    borderTopStartRadius: 6,
-    borderWidth: 1,
-    flex: 1,
-    flexDirection: 'row',
-    gap: 8,
-    justifyContent: 'center',
-    maxHeight: 52,
-    paddingHorizontal: 8,
-    width: '100%',
-  },
-  name: { flexShrink: 1 },
   door: { lineHeight: 18 },
 }))

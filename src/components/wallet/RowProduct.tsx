@@ -48,7 +48,10 @@ export default function RowProduct(props: Props): ReactElement {
           {percent > 0 && <Tag label={t('wallet.shop.saving', { percent })} />}
         </Inline>
         <Text variant="label">
-          {format.join(ridesText(product, t), !unlimited && t('wallet.shop.perRide', { price }))}
+          {format.join(
+            ridesText(product, t),
+            product.credits > 1 && t('wallet.shop.perRide', { price }),
+          )}
         </Text>
         <Text variant="caption" color="quiet">
           {captions.filter(Boolean).join('\n')}

@@ -1,5 +1,6 @@
 import type { Language } from '@nabda/core/contract/account'
 import BellRing from 'lucide-react-native/icons/bell-ring'
+import Eye from 'lucide-react-native/icons/eye'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import Languages from 'lucide-react-native/icons/languages'
 import { type ReactElement, useState } from 'react'
@@ -36,6 +37,7 @@ export default function MenuPreferences(): ReactElement {
       <SectionTitle inset title={t('account.sections.preferences')} />
       <RowSwitch
         needsNetwork
+        icon={Eye}
         label={t('friends.sharing.label')}
         detail={t('friends.sharing.detail')}
         value={shareBookings}

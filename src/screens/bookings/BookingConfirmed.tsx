@@ -44,9 +44,6 @@ export default function BookingConfirmed({
       onBack={null}
       hero={<HeroConfirmed booking={booking} />}
       footer={<Button label={t('common.done')} onPress={() => navigation.popToTop()} />}>
-      <Fact icon={Ticket} text={t(`bookings.confirmed.paid.${movedFromId ? 'moved' : paidWith}`)} />
-      <Fact icon={Clock} text={t(`bookings.deadline.${phase}`, { when: deadline(cancelBy) })} />
-      {address ? <Fact icon={MapPin} text={format.join(address)} /> : null}
       <ButtonGroup>
         <ButtonCalendar booking={booking} />
         <Button
@@ -57,6 +54,9 @@ export default function BookingConfirmed({
           onPress={() => navigation.navigate('InviteFriends', { classId })}
         />
       </ButtonGroup>
+      <Fact icon={Ticket} text={t(`bookings.confirmed.paid.${movedFromId ? 'moved' : paidWith}`)} />
+      <Fact icon={Clock} text={t(`bookings.deadline.${phase}`, { when: deadline(cancelBy) })} />
+      {address ? <Fact icon={MapPin} text={format.join(address)} /> : null}
       {firstVisitNotes ? (
         <>
           <SectionTitle title={t('bookings.confirmed.firstVisit')} />
