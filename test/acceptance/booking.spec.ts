@@ -10,7 +10,7 @@ test('acceptance check 1: she books bike 7 in three taps', async ({ studio, open
   await openMap(page)
   await bike(page, 7).click()
   await expect(shown(page, '1 credit · 0 left after')).toBeVisible()
-  await expect(shown(page, 'Cancel or move free until Fri 9:00 PM')).toBeVisible()
+  await expect(shown(page, 'Cancel or move free until tomorrow at 9:00 PM')).toBeVisible()
   await tap(page, 'Confirm')
   await expectBooked(page, 7)
 
@@ -152,4 +152,35 @@ test('Add to calendar needs no scroll on a 320×568 screen', async ({ studio, op
   await tap(page, 'Use free trial')
 
   await expect(page.getByRole('button', { name: 'Add to calendar' })).toBeInViewport({ ratio: 1 })
+})
+
+for (const [validityDays, expectedPrice] of [
+  [30, 'Includedmembership'],
+  [1, '1credit'],
+] as const) {
+  test(`Class Detail prices a class in 2 days for a membership of ${validityDays} days`, async ({
+    studio,
+    openApp,
+  }) => {
+    await studio.addClass()
+    const page = await openApp(await studio.addRider({ credits: 'unlimited', validityDays }))
+    await page.getByRole('button', { name: 'Wallet: Member' }).waitFor()
+
+    await classCard(page).click()
+
+    await expect(shown(page, expectedPrice)).toBeVisible()
+  })
+}
+
+test('a bike number is not offset from the centre of its disc in Arabic', async ({
+  studio,
+  openApp,
+}) => {
+  await studio.addClass()
+  const page = await openApp(await studio.addRider(), { language: 'ar' })
+
+  await tap(page, /^احجزي/)
+
+  const number = page.getByTestId('pannable').getByText('7', { exact: true })
+  await expect(number).toHaveCSS('transform', 'none')
 })

@@ -129,7 +129,7 @@ test('a phone in Los Angeles shows Doha days and times', async ({ studio, openAp
 
   await openMap(page)
   await bike(page, 7).click()
-  await expect(shown(page, 'free until Fri 6:00 AM (Doha time)')).toBeVisible()
+  await expect(shown(page, 'free until tomorrow at 6:00 AM (Doha time)')).toBeVisible()
   await tap(page, 'Confirm')
   await expect(shown(page, 'Friday, 8 Jan · 6:00 PM (Doha time)')).toBeVisible()
   await tap(page, 'Done')

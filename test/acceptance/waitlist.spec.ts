@@ -16,7 +16,7 @@ test('she joins a waitlist, chooses to stay on longer, and leaves', async ({ stu
   await expect(page.getByRole('radio', { name: 'Only while I can cancel for free' })).toBeChecked()
   await tap(page, 'Join waitlist')
   await tap(page, /^#2 in line/)
-  await expect(shown(page, 'Waiting until Fri 9:00 PM')).toBeVisible()
+  await expect(shown(page, 'Waiting until tomorrow at 9:00 PM')).toBeVisible()
   expect(await entries()).toMatchObject([{ position: 2, onlyWhileRefundable: true }])
 
   await tap(page, 'Edit')

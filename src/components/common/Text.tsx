@@ -1,10 +1,10 @@
 import { preventDateTimeWrapping } from '@nabda/core/format/lineBreaks'
 import { scriptDirection } from '@nabda/core/format/text'
 import { Children, type ReactElement } from 'react'
-import { Text as NativeText, type TextProps } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native'
 import { useTheme } from '../../global/hooks/useTheme'
 import type { ColorName } from '../../global/theme/colors'
-import type { Fonts, TextVariant } from '../../global/theme/typography'
+import { type Fonts, fontsByLanguage, type TextVariant } from '../../global/theme/typography'
 
 type Props = TextProps & {
   variant?: TextVariant
@@ -20,11 +20,13 @@ const alignments = { start: 'left', center: 'center', end: 'right' } as const
 
 // Tajawal sits high in its line.
 const lowered = { transform: [{ translateY: 2 }] }
+const arabicFonts = Object.values(fontsByLanguage.ar)
 
 export default function Text(props: Props): ReactElement {
   const { variant = 'body', color = 'ink', weight, align = 'start', fixed, style, ...rest } = props
   const theme = useTheme()
   const ownDirection = typeof rest.children === 'string' ? scriptDirection(rest.children) : null
+  const fontFamily = StyleSheet.flatten(style)?.fontFamily ?? theme.fonts.regular
   return (
     <NativeText
       allowFontScaling={!fixed}
@@ -32,7 +34,7 @@ export default function Text(props: Props): ReactElement {
       {...rest}
       style={[
         theme.type(variant),
-        theme.language === 'ar' && lowered,
+        arabicFonts.includes(fontFamily) && lowered,
         weight && { fontFamily: theme.fonts[weight] },
         {
           color: theme.colors[color],

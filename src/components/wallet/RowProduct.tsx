@@ -49,8 +49,8 @@ export default function RowProduct(props: Props): ReactElement {
         </Inline>
         <Text variant="label">
           {format.join(
-            ridesText(product, t),
-            product.credits > 1 && t('wallet.shop.perRide', { price }),
+            product.credits !== 1 && ridesText(product, t),
+            !unlimited && t('wallet.shop.perRide', { price }),
           )}
         </Text>
         <Text variant="caption" color="quiet">

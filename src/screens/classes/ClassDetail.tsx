@@ -1,3 +1,4 @@
+import { payingLot } from '@nabda/core/rules/credits'
 import { isBefore } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +7,7 @@ import FooterClass from '../../components/classes/FooterClass'
 import NoteStanding from '../../components/classes/NoteStanding'
 import { standingWith } from '../../components/classes/standing'
 import TitleClass from '../../components/classes/TitleClass'
+import { useClassFigures } from '../../components/classes/useClassFigures'
 import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
 import Text from '../../components/common/Text'
@@ -17,6 +19,7 @@ import type { ScreenProps } from '../../global/routes'
 import { useListBookingsQuery } from '../../redux/bookings/endpoints'
 import { useReadClassQuery } from '../../redux/classes/endpoints'
 import { useListedClass } from '../../redux/classes/useTimetable'
+import { walletApi } from '../../redux/wallet/endpoints'
 import ButtonCalendar from '../bookings/ButtonCalendar'
 import SheetJoinWaitlist from '../waitlist/SheetJoinWaitlist'
 import { useClassAction } from './useClassAction'
@@ -34,6 +37,13 @@ export default function ClassDetail({
   const query = useReadClassQuery({ params: { id: classId } })
   const session = useListedClass(classId, query)
   const booking = useListBookingsQuery().data?.upcoming.find((item) => item.classId === classId)
+  const wallet = walletApi.endpoints.readWallet.useQueryState().data
+  const lots = wallet?.lots.filter(({ state }) => state === 'active') ?? []
+  const isMoving = moveBookingId !== undefined
+  const isCoveredByMembership = booking
+    ? booking.paidWith === 'membership'
+    : Boolean(session && payingLot(lots, session.startsAt, now)?.unlimited)
+  const figures = useClassFigures(session, { isMoving, isCoveredByMembership })
   if (!session || errorCode(query.error) === 'not_found') {
     return (
       <Screen query={query}>
@@ -42,19 +52,9 @@ export default function ClassDetail({
     )
   }
 
-  const { capacity, durationMin, myBooking, spotsLeft: free, startsAt } = session
+  const { myBooking, startsAt } = session
   const standing = standingWith(session, now)
   const isUpcoming = standing !== 'cancelled' && isBefore(now, startsAt)
-  const isMoving = moveBookingId !== undefined
-  const figures = [
-    {
-      value: format.number(durationMin),
-      label: t('classes.detail.minutes', { count: durationMin }),
-    },
-    { value: t('classes.detail.freeOf', { free, capacity }), label: t('classes.detail.bikesLeft') },
-    // A move keeps its payment, so it has no price.
-    ...(isMoving ? [] : [{ value: format.number(1), label: t('classes.detail.credit') }]),
-  ]
   return (
     <Screen
       query={query}
@@ -64,7 +64,9 @@ export default function ClassDetail({
             {format.zoned(format.join(format.day(startsAt, 'long'), format.time(startsAt)))}
           </Text>
           <TitleClass name={format.pick(session, 'type')} />
-          {!isUpcoming && <Text color="quiet">{t('common.minutes', { count: durationMin })}</Text>}
+          {!isUpcoming && (
+            <Text color="quiet">{t('common.minutes', { count: session.durationMin })}</Text>
+          )}
         </>
       }
       figures={isUpcoming ? figures : undefined}

@@ -17,6 +17,7 @@ export default {
   checkedIn: 'سُجّل حضوركِ',
   deadline: {
     today: 'اليوم {{time}}',
+    tomorrow: 'يوم غد {{time}}',
     free: 'الإلغاء والنقل مجانًا حتى {{when}}',
     late: 'انتهت مهلة الإلغاء المجاني {{when}}',
     started: 'بدأت هذه الحصة',

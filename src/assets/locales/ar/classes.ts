@@ -64,6 +64,8 @@ export default {
     freeOf: '{{free}} من {{capacity}}',
     bikesLeft: 'دراجات متاحة',
     credit: 'رصيد',
+    included: 'مشمولة',
+    membership: 'بعضويتكِ',
     music: 'الموسيقى',
     friends: 'صديقاتكِ في الحصة',
     friendOn: '{{name}} · دراجة {{number}}',

@@ -15,6 +15,7 @@ export default {
   checkedIn: 'Checked in',
   deadline: {
     today: 'today at {{time}}',
+    tomorrow: 'tomorrow at {{time}}',
     free: 'Cancel or move free until {{when}}',
     late: 'Free cancellation ended {{when}}',
     started: 'This class has started',

@@ -1,7 +1,7 @@
 export default {
   title: 'Waitlist',
   join: 'Join waitlist',
-  how: '<b>{{name}} · {{when}}</b>\nIf a bike comes free and you are next, we book it with your credit or membership and tell you at once.',
+  how: '<b>{{name}} · {{when}}</b>\nIf a bike comes free and you are next, we book it with your credit or membership and tell you.',
   howLong: 'How long to wait',
   whileFree: 'Only while I can cancel for free',
   whileFreeDetail: 'You leave the list {{when}}.',

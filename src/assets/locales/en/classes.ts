@@ -54,6 +54,8 @@ export default {
     freeOf: '{{free}} of {{capacity}}',
     bikesLeft: 'bikes left',
     credit: 'credit',
+    included: 'Included',
+    membership: 'membership',
     music: 'Music',
     friends: 'Friends riding',
     friendOn: '{{name}} · bike {{number}}',

@@ -102,7 +102,7 @@ export default {
     buy: 'Buy',
     buyLabel: 'Buy {{name}} for {{price}}',
     perRide: '{{price}} a ride',
-    perRideUnlimited: '{{price}} a ride if you come every other day',
+    perRideUnlimited: '{{price}} a ride, every other day',
     saving: 'Save {{percent}}%',
     valid_one: 'Valid {{count}} day, until {{date}}',
     valid_other: 'Valid {{count}} days, until {{date}}',
