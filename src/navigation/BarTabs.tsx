@@ -85,7 +85,7 @@ export default function BarTabs({ state, navigation, insets }: BottomTabBarProps
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { backgroundColor: colors.raised },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexDirection: 'row', paddingHorizontal: 8 },
   // Sized from the label, because five equal widths wrap "My classes" at 320 points.
   tab: { alignItems: 'center', flexGrow: 1, gap: 4, justifyContent: 'center', minHeight: 56 },
   badge: { position: 'absolute', start: 14, top: -6 },

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -33,8 +33,13 @@ export default function SheetPanel({
   const { bottom } = useSafeAreaInsets()
   const isKeyboardVisible = useKeyboardVisible()
   const { cramped } = useLayout()
+  const [viewportHeight, setViewportHeight] = useState(Infinity)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isBodyClipped = !cramped && contentHeight - viewportHeight > 1
   useAnnouncement(title)
-  const foot = footer ? <View style={styles.footer}>{footer}</View> : null
+  const foot = footer ? (
+    <View style={[styles.footer, isBodyClipped && styles.dividedFooter]}>{footer}</View>
+  ) : null
   return (
     <View
       role="dialog"
@@ -58,7 +63,12 @@ export default function SheetPanel({
           <ButtonIcon icon={X} label={t('common.close')} onPress={onClose} />
         </OnDark>
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.scroll}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        tabIndex={0}
+        style={styles.scroll}>
         <View style={!flush && styles.padded}>{children}</View>
         {cramped && foot}
       </ScrollView>
@@ -91,4 +101,5 @@ const useStyles = makeStyles(({ colors, dark, margin, radius, target }) => ({
   scroll: { flexGrow: 0 },
   padded: { gap: 16, padding: margin },
   footer: { gap: 12, paddingBottom: 16, paddingHorizontal: margin, paddingTop: 4 },
+  dividedFooter: { borderTopColor: colors.hairline, borderTopWidth: 1, paddingTop: 12 },
 }))

@@ -61,7 +61,7 @@ const useStyles = makeStyles(({ colors, dark }) => ({
     gap: 8,
     justifyContent: 'center',
     minHeight: 48,
-    minWidth: 80,
+    minWidth: 64,
     paddingHorizontal: 12,
   },
   selected: { borderBottomColor: dark ? colors.accent : colors.ink },
