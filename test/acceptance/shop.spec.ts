@@ -171,8 +171,8 @@ test('the statement says why a spent credit did not return', async ({ studio, op
   const page = await openApp(rider)
   await openFromAccount(page, 'Wallet')
   await tap(page, /^Statement/)
-  await expect(page.getByText(/Thu, 7 Jan.*Cancelled late/)).toBeVisible()
-  await expect(page.getByText(/Fri, 8 Jan.*Moved to another class/)).toBeVisible()
+  await expect(page.getByText(/Thu, 7\sJan.*Cancelled late/)).toBeVisible()
+  await expect(page.getByText(/Fri, 8\sJan.*Moved to another class/)).toBeVisible()
 })
 
 test('nothing else can be bought while a purchase is in hand', async ({ studio, openApp }) => {

@@ -18,7 +18,7 @@ test('acceptance check 11: offline, the cache shows and Confirm is disabled', as
   await setOffline(page, true)
   await page.reload()
 
-  await expect(shown(page, /You're offline · last updated \d+:\d\d AM/)).toBeVisible()
+  await expect(shown(page, /You're offline · last updated \d+:\d\d\sAM/)).toBeVisible()
   await classCard(page).click()
   await tap(page, 'Choose bike')
   const confirm = page.getByRole('button', { name: 'Confirm' })
@@ -88,7 +88,7 @@ test('days beyond the 14th show when booking is open for them', async ({ studio,
   await expect(page.getByRole('button', { name: /^Book: / })).toHaveAccessibleName(
     'Book: Climb, 8:00 AM',
   )
-  await expect(shown(page, /Thu, 7 Jan\s6:00 PM/)).toBeVisible()
+  await expect(shown(page, 'Thu, 7 Jan 6:00 PM')).toBeVisible()
 })
 
 test('filters narrow by instructor and by time of day', async ({ studio, openApp }) => {
