@@ -23,7 +23,7 @@ const notSignedIn: ApiError = { code: 'signed_out', status: 401, message: 'Sign 
 /** Calls a route of the contract as the signed-in rider. */
 export async function baseQuery(
   { name, input = {} }: Call,
-  { dispatch, getState, extra }: BaseQueryApi,
+  { dispatch, getState, extra, type }: BaseQueryApi,
 ): Promise<QueryReturnValue<unknown, ApiError, undefined>> {
   const { services, writeKeys } = extra as Extra
   const currentToken = (): string | null =>
@@ -40,7 +40,9 @@ export async function baseQuery(
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(body && { 'Content-Type': input.file?.mediaType ?? 'application/json' }),
-      ...(route.method !== 'GET' && { 'Idempotency-Key': writeKeys.keyFor(request) }),
+      // A POST query gets no key, because its success would discard an unanswered write's key.
+      ...(type === 'mutation' &&
+        route.method !== 'GET' && { 'Idempotency-Key': writeKeys.keyFor(request) }),
     },
     wantsFile: Boolean(route.download),
     timeoutMs: route.upload || route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS,
