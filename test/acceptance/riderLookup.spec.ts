@@ -1,6 +1,7 @@
 import { expect, test } from '../support/app'
 import { addDesk } from '../support/desk'
 import { openFromStudio, shown, tapRow } from '../support/deskScreens'
+import { addBookedRider, proxyLiveSocket } from '../support/liveSteps'
 import { openTab, tap } from '../support/phone'
 
 async function openProfile(studio, openApp, riderName = 'Aisha') {
@@ -131,4 +132,39 @@ test('a staff account that demotes itself loses the Studio tab', async ({ studio
 
   await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible()
   await expect(page.getByRole('tab', { name: 'Studio' })).toHaveCount(0)
+})
+
+test('a missing detail can be left empty after typing in it', async ({ studio, openApp }) => {
+  await studio.addRider({ blank: true, firstName: 'Aisha' })
+  const page = await openProfile(studio, openApp)
+  await tap(page, 'Edit profile')
+  await page.getByLabel('Last name').fill('Karim')
+
+  await page.getByRole('textbox', { name: 'Phone' }).fill('5')
+  await page.getByRole('textbox', { name: 'Phone' }).clear()
+  await tap(page, 'Save')
+
+  await expect(page.getByRole('heading', { name: 'Aisha Karim' })).toBeVisible()
+})
+
+test("a class cancellation updates the rider's bookings without the live socket", async ({
+  studio,
+  openApp,
+}) => {
+  await addBookedRider(studio)
+  const page = await openApp(await addDesk(studio))
+  await (await proxyLiveSocket(page)).blockConnection()
+  await openFromStudio(page, 'Riders')
+  await tapRow(page, 'Aisha')
+  await openTab(page, 'Bookings')
+  await tapRow(page, 'Climb')
+  await tap(page, 'More for this class')
+  await tap(page, 'Edit or cancel the class')
+
+  await tap(page, 'Cancel class')
+  await tap(page, 'Cancel class and refund')
+  await expect(page.getByRole('heading', { name: 'This class is cancelled' })).toBeVisible()
+  await tap(page, 'Back')
+
+  await expect(page.getByRole('button', { name: /Climb.*Cancelled/ })).toBeVisible()
 })

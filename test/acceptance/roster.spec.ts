@@ -192,3 +192,13 @@ test('the roster of a cancelled class offers no actions', async ({ studio, openA
   await expect(shown(page, 'This class is cancelled')).toBeVisible()
   await expect(page.getByRole('button', { name: /walk-in|More for this class/ })).toHaveCount(0)
 })
+
+test('a double tap on Undo does not mark a no-show', async ({ studio, openApp }) => {
+  const { page, desk, booking, readEntries } = await openRosterFixture(studio, openApp)
+  await desk.mark(booking, 'attended')
+
+  await page.getByRole('button', { name: 'Undo for Aisha Rahman' }).dblclick({ delay: 200 })
+
+  await expect(page.getByRole('button', { name: 'as a no-show' })).toBeEnabled()
+  expect(await readEntries()).toEqual(['Aisha 1 booked'])
+})

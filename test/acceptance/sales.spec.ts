@@ -89,3 +89,81 @@ test('the desk is warned of a pending store payment before selling', async ({
   await tap(page, 'Sell rides')
   await expect(shown(page, 'Her payment in the app for 5-pack is still processing')).toBeVisible()
 })
+
+async function openProductEditor(studio, openApp) {
+  const { five } = await addProducts(studio)
+  const staff = await studio.addRider({ role: 'staff' })
+  const page = await openApp(staff)
+  await openProducts(page)
+  await tap(page, /^5-pack/)
+  return { page, staff, product: five }
+}
+
+test("a product edit preserves a colleague's concurrent price change", async ({
+  studio,
+  openApp,
+}) => {
+  const { page, staff, product } = await openProductEditor(studio, openApp)
+  await page.getByLabel('Valid for (days)').fill('75')
+
+  await staff.call('updateProduct', { params: { id: product.id }, body: { priceQar: '500' } })
+  await tap(page, 'Save')
+
+  await expect(shown(page, 'QAR 500 · 5 rides · 75 days')).toBeVisible()
+})
+
+test('switching a pack to another kind and back restores its credits', async ({
+  studio,
+  openApp,
+}) => {
+  const { page } = await openProductEditor(studio, openApp)
+
+  await page.getByRole('radio', { name: 'Membership' }).click()
+  await page.getByRole('radio', { name: 'Pack' }).click()
+  await tap(page, 'Save')
+
+  await expect(page.getByRole('button', { name: /^5-pack.*5 rides/ })).toBeVisible()
+})
+
+test('a pack can be changed into a membership', async ({ studio, openApp }) => {
+  const { page } = await openProductEditor(studio, openApp)
+
+  await page.getByRole('radio', { name: 'Membership' }).click()
+  await tap(page, 'Save')
+
+  await expect(page.getByRole('button', { name: /^5-pack.*Unlimited rides/ })).toBeVisible()
+})
+
+test('closing the refund sheet asks before discarding the reason', async ({ studio, openApp }) => {
+  const { five } = await addProducts(studio)
+  const rider = await studio.addRider({ firstName: 'Hessa' })
+  const staff = await studio.addRider({ role: 'staff' })
+  await staff.call('sellAtDesk', {
+    params: { id: rider.id },
+    body: { productId: five.id, method: 'cash' },
+  })
+  const page = await openApp(staff)
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, /^Purchases and refunds/)
+  await tap(page, /^5-pack/)
+  await tap(page, 'Refund')
+  await page.getByLabel('Reason (optional)').fill('Wrong pack')
+
+  await tap(page.getByRole('dialog', { name: 'Refund 5-pack?' }), 'Close')
+
+  await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible()
+})
+
+test('tapping the selected product again keeps the typed amount', async ({ studio, openApp }) => {
+  await addProducts(studio)
+  await studio.addRider({ firstName: 'Hessa' })
+  const page = await openApp(await studio.addRider({ role: 'staff' }))
+  await openCreditsOf(page, 'Hessa')
+  await tap(page, 'Sell rides')
+  await page.getByRole('radio', { name: /^5-pack/ }).click()
+  await page.getByLabel('Amount paid (QAR)').fill('400')
+
+  await page.getByRole('radio', { name: /^5-pack/ }).click()
+
+  await expect(page.getByLabel('Amount paid (QAR)')).toHaveValue('400')
+})

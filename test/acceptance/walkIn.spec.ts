@@ -108,3 +108,26 @@ test('the class picker lists only classes open for booking', async ({ studio, op
 
   await expect(page.getByRole('button', { name: '45 min' })).toHaveText([/Bookable/])
 })
+
+test('the desk is warned when the selected bike is taken', async ({ studio, openApp }) => {
+  const { desk, bookRider } = await createRosterFixture(studio, { bikeCount: 6 })
+  await studio.addRider({ firstName: 'Noor', credits: 1 })
+  const page = await openApp(desk)
+  await openRoster(page)
+  await startWalkIn(page)
+  await tap(page, /^Bike 5/)
+
+  await bookRider('Sara', 5)
+
+  await expect(shown(page, 'Bike 5 is no longer free. Bike 2 is selected instead.')).toBeVisible()
+})
+
+test('the walk-in search marks a rider who is already booked', async ({ studio, openApp }) => {
+  const { desk } = await createRosterFixture(studio)
+  const page = await openApp(desk)
+  await openRoster(page)
+
+  await tap(page, 'Book a walk-in')
+
+  await expect(page.getByRole('button', { name: /Aisha Rahman.*Already on bike 1/ })).toBeVisible()
+})

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useLayout } from '../../global/hooks/useLayout'
 import Text from '../common/Text'
+import { WEEKDAYS } from '../schedule/week'
 import HeatmapCell from './HeatmapCell'
 import HeatmapLegend from './HeatmapLegend'
 
 type Props = { slots: TimeSlot[] }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 const TIME_LABEL_WIDTH = 64
 
 /** Occupancy with a row per start time and a column per weekday. */

@@ -18,6 +18,8 @@ type Props = {
   onMark: (status: Attendance) => unknown
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 600
+
 /** What replaces "Check in" is no button, so that a double tap cannot undo itself. */
 export default function ButtonsAttendance({
   name,
@@ -29,6 +31,13 @@ export default function ButtonsAttendance({
   const styles = useStyles()
   const marked = status !== 'booked'
   const missed = status === 'no_show'
+
+  // Undo and no-show share one button. It stays busy so that a double tap cannot trigger both.
+  function toggleMark(): Promise<unknown> {
+    const minimumDelay = new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS))
+    return Promise.all([onMark(marked ? 'booked' : 'no_show'), minimumDelay])
+  }
+
   return (
     <>
       {(marked || noShowsOpen) && (
@@ -38,7 +47,7 @@ export default function ButtonsAttendance({
           directional={marked}
           icon={marked ? Undo : UserX}
           label={t(marked ? 'roster.undoFor' : 'roster.noShowFor', { name })}
-          onPress={() => onMark(marked ? 'booked' : 'no_show')}
+          onPress={toggleMark}
         />
       )}
       {marked ? (

@@ -5,17 +5,21 @@ import { useChangeAnnouncement } from '../../global/hooks/useAnnouncement'
 import Button from '../common/Button'
 import ButtonGroup from '../common/ButtonGroup'
 import Inline from '../common/Inline'
+import Note from '../common/Note'
 import Text from '../common/Text'
 
 type Props = {
   check: WalkInCheck
   bikeNumber: number
+  /** The bike that staff selected. It differs from `bikeNumber` once that bike is unavailable. */
+  selectedNumber?: number
   onBook: (useTrial: boolean) => unknown
   onSell: () => void
 }
 
 /** What would pay, and the ways on: her credit, her trial, or a sale. */
-export default function ButtonsWalkIn({ check, bikeNumber, onBook, onSell }: Props): ReactElement {
+export default function ButtonsWalkIn(props: Props): ReactElement {
+  const { check, bikeNumber, selectedNumber = bikeNumber, onBook, onSell } = props
   const { t } = useTranslation()
   const { paidWith, trialAvailable, balance } = check
   const payment = paidWith ?? (trialAvailable ? 'trial' : 'nothing')
@@ -23,6 +27,12 @@ export default function ButtonsWalkIn({ check, bikeNumber, onBook, onSell }: Pro
   useChangeAnnouncement(bikeLabel)
   return (
     <>
+      {selectedNumber !== bikeNumber && (
+        <Note
+          tone="warning"
+          text={t('roster.walkIn.bikeReplaced', { from: selectedNumber, to: bikeNumber })}
+        />
+      )}
       <Inline spread>
         <Text variant="heading">{bikeLabel}</Text>
         <Text variant="small">

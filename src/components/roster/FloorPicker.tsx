@@ -29,13 +29,13 @@ export default function FloorPicker({ roster, value, onChange, ownBikeId }: Prop
 
   return (
     <View style={styles.picker}>
-      <FloorClass floor={roster} dress={dress} height="content" onPressBike={onChange} />
       <RoomLegend
         entries={[
           { look: 'solid', label: t('roster.room.free') },
           { look: 'muted', label: t('roster.room.booked') },
         ]}
       />
+      <FloorClass floor={roster} dress={dress} height="content" onPressBike={onChange} />
     </View>
   )
 }

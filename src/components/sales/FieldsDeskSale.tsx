@@ -27,6 +27,7 @@ export default function FieldsDeskSale({ form, products, buyer }: Props): ReactE
   const product = products.find(({ id }) => id === choice.value)
 
   function selectProduct(productId: string): void {
+    if (productId === choice.value) return
     choice.onChange(productId)
     const { priceQar = '' } = products.find(({ id }) => id === productId) ?? {}
     setValue('amountQar', priceQar, { shouldValidate: true })

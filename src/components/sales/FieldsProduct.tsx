@@ -9,9 +9,19 @@ import InputSelect from '../common/InputSelect'
 
 type Props = { form: ZodForm<Input<'createProduct'>['body'], NewProduct> }
 
-export default function FieldsProduct({ form: { control, setValue } }: Props): ReactElement {
+export default function FieldsProduct({ form }: Props): ReactElement {
+  const { control, setValue } = form
   const { t } = useTranslation()
   const kind = useWatch({ control, name: 'kind' })
+
+  function selectKind(nextKind: NewProduct['kind']): void {
+    if (nextKind === kind) return
+    const saved = form.formState.defaultValues
+    const savedCredits = saved?.kind === nextKind ? saved.credits : undefined
+    setValue('kind', nextKind, { shouldDirty: true })
+    setValue('credits', fixedCredits[nextKind] ?? savedCredits ?? '', { shouldDirty: true })
+  }
+
   return (
     <>
       <FieldText control={control} name="name" direction="ltr" label={t('sales.products.name')} />
@@ -24,11 +34,7 @@ export default function FieldsProduct({ form: { control, setValue } }: Props): R
           label: t(`sales.products.kinds.${value}`),
         }))}
         value={kind}
-        onChange={(chosen) => {
-          if (chosen === kind) return
-          setValue('kind', chosen, { shouldDirty: true })
-          setValue('credits', fixedCredits[chosen] ?? '')
-        }}
+        onChange={selectKind}
       />
       {kind === 'pack' && (
         <FieldText

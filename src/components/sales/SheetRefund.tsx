@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import FieldText from '../common/FieldText'
+import GuardUnsaved from '../common/GuardUnsaved'
 import Note from '../common/Note'
 import SheetConfirm from '../common/SheetConfirm'
 import { amountText } from '../wallet/wording'
@@ -22,7 +23,9 @@ type Props = {
 export default function SheetRefund({ refund, onConfirm, onClose }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { control, reset, submit } = useZodForm(saleRoutes.refundOrder.body, { reason: '' })
+  const { control, reset, submit, unsaved } = useZodForm(saleRoutes.refundOrder.body, {
+    reason: '',
+  })
   // One order's reason must not go with the next.
   useEffect(() => reset(), [refund, reset])
   const price = refund && amountText(refund.order, format)
@@ -52,6 +55,7 @@ export default function SheetRefund({ refund, onConfirm, onClose }: Props): Reac
         label={t('sales.refund.reason')}
         hint={t('sales.refund.reasonHint')}
       />
+      <GuardUnsaved when={unsaved} />
     </SheetConfirm>
   )
 }

@@ -9,26 +9,29 @@ import FieldText from '../common/FieldText'
 import InputSelect from '../common/InputSelect'
 import type { ClassForm } from './classForm'
 
-type Props = { form: ClassForm; types: ClassType[] }
+type Props = { form: ClassForm; types: ClassType[]; isDurationFixed?: boolean }
 
-const typeFields = ['type', 'typeAr', 'description', 'descriptionAr', 'durationMin'] as const
+const TEXT_FIELDS = ['type', 'typeAr', 'description', 'descriptionAr'] as const
 
-/** Choosing an earlier type fills in its texts and length, which then stay folded away. */
-export default function FieldsClassType({ form, types }: Props): ReactElement {
+/** Selecting an existing type fills in its texts, which stay collapsed while they match it. */
+export default function FieldsClassType({ form, types, isDurationFixed }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const { control } = form
-  const name = useWatch({ control, name: 'type' })
+  const values = useWatch({ control })
   const { errors } = useFormState({ control })
-  const [unfolded, setUnfolded] = useState(types.length === 0)
-  const isNewType = name !== '' && !types.some(({ type }) => type === name)
+  const [isExpanded, setIsExpanded] = useState(types.length === 0)
+  const matchingType = types.find((classType) =>
+    TEXT_FIELDS.every((field) => classType[field] === values[field]),
+  )
+  const isCustomType = values.type !== '' && !matchingType
 
-  function choose(chosen: string): void {
-    const known = types.find(({ type }) => type === chosen)
-    if (!known) return
-    for (const field of typeFields) {
-      form.setValue(field, known[field], { shouldDirty: true, shouldValidate: true })
-    }
+  function selectType(name: string): void {
+    const classType = types.find(({ type }) => type === name)
+    if (!classType) return
+    const options = { shouldDirty: true, shouldValidate: true }
+    for (const field of TEXT_FIELDS) form.setValue(field, classType[field], options)
+    if (!isDurationFixed) form.setValue('durationMin', classType.durationMin, options)
   }
 
   return (
@@ -38,8 +41,8 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
           look="chips"
           label={t('schedule.form.earlierTypes')}
           options={types.map((known) => ({ value: known.type, label: format.pick(known, 'type') }))}
-          value={name}
-          onChange={choose}
+          value={matchingType?.type}
+          onChange={selectType}
         />
       )}
       <FieldText
@@ -49,7 +52,7 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
         label={t('schedule.form.type')}
         placeholder={t('schedule.form.typeExample')}
       />
-      {unfolded || isNewType || typeFields.some((field) => errors[field]) ? (
+      {isExpanded || isCustomType || TEXT_FIELDS.some((field) => errors[field]) ? (
         <>
           <FieldText
             multiline
@@ -78,7 +81,7 @@ export default function FieldsClassType({ form, types }: Props): ReactElement {
           variant="grey"
           icon={Languages}
           label={t('schedule.form.unfold')}
-          onPress={() => setUnfolded(true)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
     </>

@@ -1,7 +1,6 @@
 import { MAX_SERIES_WEEKS } from '@nabda/core/contract/studio/schedule'
-import { WEEK_DAYS } from '@nabda/core/rules/schedule'
 import { weekdayOf } from '@nabda/core/rules/time'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useField } from '../../global/hooks/useField'
@@ -12,19 +11,26 @@ import InputFrame from '../common/InputFrame'
 import RowSwitch from '../common/RowSwitch'
 import Stepper from '../common/Stepper'
 import type { ClassForm } from './classForm'
+import { WEEKDAYS } from './week'
 
 type Props = { form: ClassForm; repeats: boolean; onChange: (repeats: boolean) => void }
-
-const WEEKDAYS = Array.from({ length: WEEK_DAYS }, (_, weekday) => weekday)
 
 export default function FieldsRepeat({ form, repeats, onChange }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { control } = form
+  const { control, setValue } = form
   const [from, weekdays, weeks] = useWatch({ control, name: ['from', 'weekdays', 'weeks'] })
   const days = useField({ control, name: 'weekdays' })
 
-  function toggle(weekday: number): void {
+  // Until another selection is made, `weekdays` follows the start date.
+  const startWeekday = weekdayOf(from)
+  const [hasCustomWeekdays, setHasCustomWeekdays] = useState(false)
+  useEffect(() => {
+    if (!repeats || !hasCustomWeekdays) setValue('weekdays', [startWeekday])
+  }, [hasCustomWeekdays, repeats, setValue, startWeekday])
+
+  function toggleWeekday(weekday: number): void {
+    setHasCustomWeekdays(true)
     const others = weekdays.filter((other) => other !== weekday)
     days.onChange(others.length < weekdays.length ? others : [...others, weekday])
   }
@@ -36,10 +42,7 @@ export default function FieldsRepeat({ form, repeats, onChange }: Props): ReactE
         label={t('schedule.form.repeat')}
         detail={t('schedule.form.repeatDetail')}
         value={repeats}
-        onChange={(next) => {
-          days.onChange([weekdayOf(from)])
-          onChange(next)
-        }}
+        onChange={onChange}
       />
       {repeats && (
         <>
@@ -51,7 +54,7 @@ export default function FieldsRepeat({ form, repeats, onChange }: Props): ReactE
                   label={format.weekdayName(weekday, 'strip')}
                   spokenLabel={format.weekdayName(weekday)}
                   selected={weekdays.includes(weekday)}
-                  onPress={() => toggle(weekday)}
+                  onPress={() => toggleWeekday(weekday)}
                 />
               ))}
             </Inline>

@@ -47,7 +47,7 @@ export default function FormClass({
   const minutes = Number(useWatch({ control, name: 'durationMin' }))
   return (
     <>
-      <FieldsClassType form={form} types={types} />
+      <FieldsClassType form={form} types={types} isDurationFixed={started} />
       <FieldSelect
         control={control}
         name="instructorId"

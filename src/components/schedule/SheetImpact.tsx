@@ -1,21 +1,20 @@
-import type { Impact } from '@nabda/core/contract/studio/impact'
 import type { ComponentProps, ReactElement } from 'react'
-import type { Query } from '../../global/query'
 import SheetConfirm from '../common/SheetConfirm'
 import PanelImpact from './PanelImpact'
+import { type ImpactQuery, useImpactConfirmation } from './useImpactConfirmation'
 
 type Props = Omit<ComponentProps<typeof SheetConfirm>, 'needsNetwork'> & {
   /** The change's preview. While it is skipped, the sheet shows only its children. */
-  preview: Query<Impact>
+  preview: ImpactQuery
   /** What to say when no class is concerned. */
   nothing?: string
 }
 
-/** Asks before a change, showing what it would do. It can't be confirmed unseen. */
-export default function SheetImpact({ preview, nothing, children, ...sheet }: Props): ReactElement {
-  const isSeen = preview.currentData !== undefined && !preview.isFetching && !preview.error
+/** A confirmation sheet that displays `preview`, and is disabled until that has loaded. */
+export default function SheetImpact({ nothing, children, ...sheet }: Props): ReactElement {
+  const { preview, ...confirmation } = useImpactConfirmation(sheet)
   return (
-    <SheetConfirm {...sheet} disabled={!isSeen || sheet.disabled}>
+    <SheetConfirm {...sheet} {...confirmation}>
       {children}
       {!preview.isUninitialized && <PanelImpact preview={preview} nothing={nothing} />}
     </SheetConfirm>

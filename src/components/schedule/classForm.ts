@@ -52,10 +52,10 @@ export function newValues(
   const texts = { type: '', typeAr: '', description: '', descriptionAr: '', playlistTitle: '' }
   const { rooms, instructors } = choices
   return {
-    ...(like
-      ? valuesOf(like)
-      : { ...texts, playlistTags: [], time: '', durationMin: USUAL_MINUTES }),
+    ...(like ? valuesOf(like) : { ...texts, playlistTags: [], durationMin: USUAL_MINUTES }),
     ...once(date),
+    // The start time of `like` would conflict with `like` itself.
+    time: '',
     roomId: rooms.find(({ id }) => id === like?.roomId)?.id ?? onlyId(rooms),
     instructorId:
       instructors.find(({ id }) => id === like?.instructorId)?.id ?? onlyId(instructors),

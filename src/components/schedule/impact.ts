@@ -8,3 +8,19 @@ export function countChanged(impact: Impact | undefined): number {
 export function countRiders(impact: Impact): number {
   return new Set(impact.classes.flatMap(({ riders }) => riders.map((rider) => rider.riderId))).size
 }
+
+/** Omits class IDs, because each preview of new classes generates different ones. */
+function serializeOutcomes({ classes }: Impact): string {
+  return classes
+    .filter(({ skipped }) => !skipped)
+    .flatMap(({ class: { startsAt }, riders }) => [
+      startsAt,
+      ...riders.map(({ riderId, outcome }) => `${startsAt} ${riderId} ${outcome}`),
+    ])
+    .sort()
+    .join()
+}
+
+export function haveSameOutcomes(first: Impact, second: Impact): boolean {
+  return serializeOutcomes(first) === serializeOutcomes(second)
+}

@@ -3,6 +3,9 @@ import type { ScheduledClass } from '@nabda/core/contract/studio/schedule'
 import { WEEK_DAYS, weekStartOf } from '@nabda/core/rules/schedule'
 import { addStudioDays, type StudioDate, studioDateOf } from '@nabda/core/rules/time'
 
+/** 0 is Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
+
 type ScheduleDay = { date: StudioDate; closed: boolean; classes: ScheduledClass[] }
 
 export type WeekProps = {

@@ -7,6 +7,7 @@ import type { ZodForm } from '../../global/hooks/useZodForm'
 import Button from '../common/Button'
 import GuardUnsaved from '../common/GuardUnsaved'
 import Screen from '../common/Screen'
+import { pickDirtyValues } from '../studio/pickDirtyValues'
 
 type Props<Typed extends FieldValues, Clean> = {
   title: string
@@ -26,8 +27,7 @@ export default function ScreenForm<Typed extends FieldValues, Clean extends Fiel
   const toast = useToast()
   const { dirtyFields } = form.formState
   const save = form.submit(async (values) => {
-    const dirtyEntries = Object.entries(values).filter(([name]) => name in dirtyFields)
-    await onSave(Object.fromEntries(dirtyEntries) as Partial<Clean>)
+    await onSave(pickDirtyValues(values, dirtyFields))
     toast.show(t('common.saved'))
     navigation.goBack()
   })

@@ -21,5 +21,6 @@ export const {
   useRetireRoomMutation,
   useSetBikeServiceMutation,
   useLazyPreviewSaveRoomQuery,
+  usePreviewSaveRoomQuery,
   usePreviewSetBikeServiceQuery,
 } = roomsApi

@@ -1,8 +1,9 @@
-import { riderCorrections } from '@nabda/core/contract/studio/riders'
+import { riderCorrections, type RiderRecord } from '@nabda/core/contract/studio/riders'
 import { formatPhone } from '@nabda/core/format/text'
 import { studioDateOf } from '@nabda/core/rules/time'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import FieldsBikeFit from '../../components/account/FieldsBikeFit'
 import FieldCheckbox from '../../components/common/FieldCheckbox'
 import FieldDateTime from '../../components/common/FieldDateTime'
@@ -16,13 +17,27 @@ import { useCorrectRiderMutation } from '../../redux/riders/endpoints'
 
 const DETAILS = ['firstName', 'lastName', 'phone', 'emergencyContact'] as const
 
+type Corrections = z.input<typeof riderCorrections>
+
+/** A detail that `rider` has never had may be left empty. An existing one is required. */
+function omitMissingDetails(values: Corrections, rider: RiderRecord): Corrections {
+  const corrections = { ...values }
+  for (const name of DETAILS) {
+    if (rider[name] === null && values[name] === '') corrections[name] = undefined
+  }
+  return corrections
+}
+
 export default function RiderEditor({ route }: ScreenProps<'RiderEditor'>): ReactElement {
   const { rider } = route.params
   const { t } = useTranslation()
   const today = studioDateOf(useNow())
   const [correctRider] = useCorrectRiderMutation()
-  // What she has not given yet may stay empty.
-  const form = useZodForm(riderCorrections, {
+  const schema = z.preprocess(
+    (values: Corrections) => omitMissingDetails(values, rider),
+    riderCorrections,
+  )
+  const form = useZodForm(schema, {
     ...rider,
     firstName: rider.firstName ?? undefined,
     lastName: rider.lastName ?? undefined,

@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LENGTH, type RiderGroup } from '@nabda/core/contract/studio/riders'
 import UserSearch from 'lucide-react-native/icons/user-search'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import List from '../../components/common/List'
@@ -12,9 +12,14 @@ import { useDebounced } from '../../global/hooks/useDebounced'
 import { makeStyles } from '../../global/theme/makeStyles'
 import { useSearchRidersInfiniteQuery } from '../../redux/riders/endpoints'
 
-type Props = { group?: RiderGroup; autoFocus?: boolean; onPick: (riderId: string) => void }
+type Props = {
+  group?: RiderGroup
+  autoFocus?: boolean
+  renderTag?: (riderId: string) => ReactNode
+  onPick: (riderId: string) => void
+}
 
-export default function SearchRiders({ group, autoFocus, onPick }: Props): ReactElement {
+export default function SearchRiders({ group, autoFocus, renderTag, onPick }: Props): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const [typed, setTyped] = useState('')
@@ -44,6 +49,7 @@ export default function SearchRiders({ group, autoFocus, onPick }: Props): React
             }
             onPress={() => onPick(rider.id)}>
             <TagsStanding role={rider.role} deactivated={rider.deactivated} />
+            {renderTag?.(rider.id)}
           </RowRider>
         )}
         empty={

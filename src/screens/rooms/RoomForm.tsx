@@ -1,5 +1,6 @@
 import type { Input } from '@nabda/core/contract'
 import { roomName, type StudioRoom } from '@nabda/core/contract/studio/rooms'
+import { skipToken } from '@reduxjs/toolkit/query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
@@ -17,6 +18,7 @@ import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import {
   useLazyPreviewSaveRoomQuery,
+  usePreviewSaveRoomQuery,
   useRetireRoomMutation,
   useSaveRoomMutation,
 } from '../../redux/rooms/endpoints'
@@ -32,7 +34,8 @@ export default function RoomForm({ room }: Props): ReactElement {
     room.bikes.some((bike) => bike.id === id && !bike.inService),
   )
   const [asking, setAsking] = useState<Input<'saveRoom'> | null>(null)
-  const [askPreview, preview] = useLazyPreviewSaveRoomQuery()
+  const [fetchPreview] = useLazyPreviewSaveRoomQuery()
+  const preview = usePreviewSaveRoomQuery(asking ?? skipToken)
   const [saveRoom] = useSaveRoomMutation()
   const [retire, retiring] = useRetireRoomMutation()
   const params = { id: room.id }
@@ -50,7 +53,7 @@ export default function RoomForm({ room }: Props): ReactElement {
 
   const submit = form.submit(async ({ name }) => {
     const request = { params, body: { ...editor.layout, name, revision: room.revision } }
-    if (countRiders(await askPreview(request).unwrap()) > 0) setAsking(request)
+    if (countRiders(await fetchPreview(request).unwrap()) > 0) setAsking(request)
     else await leaveAfter(saveRoom(request), t('common.saved'))
   })
 
@@ -73,7 +76,7 @@ export default function RoomForm({ room }: Props): ReactElement {
       <SheetImpact
         visible={asking !== null}
         title={t('schedule.edit.title')}
-        preview={{ ...preview, refetch: submit }}
+        preview={preview}
         confirmLabel={t('schedule.edit.confirm')}
         cancelLabel={t('common.unsaved.keep')}
         onClose={() => setAsking(null)}

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next'
 import Note from '../../components/common/Note'
 import InputService, { type Service } from '../../components/rooms/InputService'
 import SheetImpact from '../../components/schedule/SheetImpact'
+import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useNow } from '../../global/hooks/useNow'
 import { useToast } from '../../global/hooks/useToast'
 import {
   usePreviewSetBikeServiceQuery,
   useSetBikeServiceMutation,
 } from '../../redux/rooms/endpoints'
-import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = { bike: StudioBike | undefined; onClose: () => void }
 
@@ -21,7 +21,7 @@ export default function SheetBikeService({ bike, onClose }: Props): ReactElement
   const toast = useToast()
   const now = useNow()
   const isOut = bike?.inService === false
-  const [body, setBody] = useStateWhile<Service>(bike, { inService: isOut, outUntil: null })
+  const [body, setBody] = useKeyedState<Service>(bike, { inService: isOut, outUntil: null })
   const isPast = body.outUntil !== null && !isBefore(now, body.outUntil)
   const request = bike && !isPast ? { params: { id: bike.id }, body } : null
   const preview = usePreviewSetBikeServiceQuery(request ?? skipToken)

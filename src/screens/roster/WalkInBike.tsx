@@ -33,13 +33,14 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
   const showRefusal = useDeskRefusal()
   const rosterQuery = useReadRosterQuery({ params: { id: classId } })
   const query = useCheckWalkInQuery({ params: { id: classId, riderId } })
-  const [bookWalkIn] = useBookWalkInMutation()
+  const [bookWalkIn, booking] = useBookWalkInMutation()
   const [bikeId, setBikeId] = useState(route.params.bikeId)
   const [checkInOverride, setCheckInOverride] = useState<boolean>()
 
   const roster = rosterQuery.data
   const check = query.data
   const freeBikes = roster && takesWalkIns(roster, now) ? freeBikesIn(roster) : []
+  const selectedBike = roster?.bikes.find(({ id }) => id === bikeId)
   const bike = freeBikes.find(({ id }) => id === bikeId) ?? freeBikes[0]
   // Defaults to true within an hour of the start. Earlier bookings are usually made by phone.
   const checkIn =
@@ -88,6 +89,9 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
           <ButtonsWalkIn
             check={check}
             bikeNumber={bike.number}
+            selectedNumber={
+              booking.isLoading || booking.isSuccess ? undefined : selectedBike?.number
+            }
             onBook={(useTrial) => bookRider(useTrial).catch(showRefusal)}
             onSell={() => navigation.navigate('DeskSale', { riderId })}
           />

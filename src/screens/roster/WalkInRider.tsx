@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Screen from '../../components/common/Screen'
-import { takesWalkIns } from '../../components/roster/seats'
+import Tag from '../../components/common/Tag'
+import { ridingIn, takesWalkIns } from '../../components/roster/seats'
 import StateNoWalkIns from '../../components/roster/StateNoWalkIns'
 import { useClassLine } from '../../components/roster/useClassLine'
 import { useNow } from '../../global/hooks/useNow'
@@ -16,6 +17,15 @@ export default function WalkInRider({
   const { t } = useTranslation()
   const now = useNow()
   const { data: roster } = useReadRosterQuery({ params: { id: route.params.classId } })
+
+  function renderBookedTag(riderId: string): ReactElement | null {
+    const entry = roster && ridingIn(roster).find(({ userId }) => userId === riderId)
+    if (!entry) return null
+    return (
+      <Tag tone="warning" label={t('roster.walkIn.alreadyBooked', { number: entry.bikeNumber })} />
+    )
+  }
+
   return (
     <Screen
       body="fixed"
@@ -26,6 +36,7 @@ export default function WalkInRider({
       ) : (
         <SearchRiders
           autoFocus
+          renderTag={renderBookedTag}
           onPick={(riderId) => navigation.navigate('WalkInBike', { ...route.params, riderId })}
         />
       )}

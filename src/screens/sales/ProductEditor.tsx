@@ -8,6 +8,7 @@ import Note from '../../components/common/Note'
 import Screen from '../../components/common/Screen'
 import SheetConfirm from '../../components/common/SheetConfirm'
 import FieldsProduct from '../../components/sales/FieldsProduct'
+import { pickDirtyValues } from '../../components/studio/pickDirtyValues'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
@@ -36,16 +37,18 @@ export default function ProductEditor({
   const [update] = useUpdateProductMutation()
   const [retiring, setRetiring] = useState(false)
   const form = useZodForm(newProduct, product ?? blank)
+  const { dirtyFields } = form.formState
   const name = product ? format.pick(product, 'name') : ''
 
   /** Retiring and bringing back also save what she has edited. */
   function save(done: string, active?: boolean): () => Promise<void> {
-    return form.submit(async (body) => {
-      await (
-        product
-          ? update({ params: { id: product.id }, body: { ...body, active } })
-          : create({ body })
-      ).unwrap()
+    return form.submit(async (values) => {
+      if (product) {
+        const body = { ...pickDirtyValues(values, dirtyFields), active }
+        await update({ params: { id: product.id }, body }).unwrap()
+      } else {
+        await create({ body: values }).unwrap()
+      }
       toast.show(done)
       navigation.goBack()
     })

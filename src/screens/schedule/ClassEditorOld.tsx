@@ -1,6 +1,7 @@
 import type { Input } from '@nabda/core/contract'
 import { classSeries, type ScheduledClass } from '@nabda/core/contract/studio/schedule'
 import { isBefore, studioDateOf } from '@nabda/core/rules/time'
+import { skipToken } from '@reduxjs/toolkit/query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
@@ -14,7 +15,11 @@ import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useNow } from '../../global/hooks/useNow'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
-import { useEditClassMutation, useLazyPreviewEditClassQuery } from '../../redux/schedule/endpoints'
+import {
+  useEditClassMutation,
+  useLazyPreviewEditClassQuery,
+  usePreviewEditClassQuery,
+} from '../../redux/schedule/endpoints'
 import SheetCancelClass from './SheetCancelClass'
 import { useScheduleConflict } from './useScheduleConflict'
 
@@ -29,7 +34,8 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
   const conflict = useScheduleConflict(form, session.id)
   const [asking, setAsking] = useState<Input<'editClass'> | null>(null)
   const [cancelling, setCancelling] = useState(false)
-  const [askPreview, preview] = useLazyPreviewEditClassQuery()
+  const [fetchPreview] = useLazyPreviewEditClassQuery()
+  const preview = usePreviewEditClassQuery(asking ?? skipToken)
   const [edit] = useEditClassMutation()
 
   async function save(request: Input<'editClass'>): Promise<void> {
@@ -43,7 +49,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
     const request = { params: { id: session.id }, body }
     if (body.startsAt && !isBefore(now, body.startsAt)) {
       toast.warn(t('schedule.impact.reasons.in_the_past'))
-    } else if (countRiders(await askPreview(request).unwrap()) > 0) {
+    } else if (countRiders(await fetchPreview(request).unwrap()) > 0) {
       setAsking(request)
     } else {
       await save(request)
@@ -77,7 +83,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
             ? t('schedule.edit.newTime')
             : undefined
         }
-        preview={{ ...preview, refetch: submit }}
+        preview={preview}
         confirmLabel={t('schedule.edit.confirm')}
         cancelLabel={t('common.unsaved.keep')}
         onClose={() => setAsking(null)}

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Checkbox from '../../components/common/Checkbox'
 import SheetImpact from '../../components/schedule/SheetImpact'
+import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useToast } from '../../global/hooks/useToast'
 import { useCancelClassMutation, usePreviewCancelClassQuery } from '../../redux/schedule/endpoints'
-import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = { classId: string | null; onClose: () => void; onDone: () => void }
 
 export default function SheetCancelClass({ classId, onClose, onDone }: Props): ReactElement {
   const { t } = useTranslation()
   const toast = useToast()
-  const [returnForfeits, setReturnForfeits] = useStateWhile(classId, true)
+  const [returnForfeits, setReturnForfeits] = useKeyedState(classId, true)
   const request = classId ? { params: { id: classId }, body: { returnForfeits } } : null
   const preview = usePreviewCancelClassQuery(request ?? skipToken)
   const [cancel] = useCancelClassMutation()

@@ -6,17 +6,17 @@ import Checkbox from '../../components/common/Checkbox'
 import { countChanged } from '../../components/schedule/impact'
 import InputRange from '../../components/schedule/InputRange'
 import SheetImpact from '../../components/schedule/SheetImpact'
+import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useToast } from '../../global/hooks/useToast'
 import { useCloseDatesMutation, usePreviewCloseDatesQuery } from '../../redux/schedule/endpoints'
-import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = { visible: boolean; from: StudioDate; today: StudioDate; onClose: () => void }
 
 export default function SheetCloseDates({ visible, from, today, onClose }: Props): ReactElement {
   const { t } = useTranslation()
   const toast = useToast()
-  const [range, setRange] = useStateWhile(visible, { from, to: from })
-  const [returnForfeits, setReturnForfeits] = useStateWhile(visible, true)
+  const [range, setRange] = useKeyedState(visible, { from, to: from })
+  const [returnForfeits, setReturnForfeits] = useKeyedState(visible, true)
   const request = { body: { ...range, returnForfeits } }
   const preview = usePreviewCloseDatesQuery(visible ? request : skipToken)
   const [close] = useCloseDatesMutation()

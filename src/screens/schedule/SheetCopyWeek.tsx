@@ -10,6 +10,7 @@ import BarWeek from '../../components/schedule/BarWeek'
 import { countChanged } from '../../components/schedule/impact'
 import SheetImpact from '../../components/schedule/SheetImpact'
 import { isStanding, weekOf } from '../../components/schedule/week'
+import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import {
@@ -17,7 +18,6 @@ import {
   usePreviewCopyWeekQuery,
   useReadScheduleQuery,
 } from '../../redux/schedule/endpoints'
-import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = {
   visible: boolean
@@ -40,9 +40,9 @@ export default function SheetCopyWeek({
   const toast = useToast()
   const { from, to } = weekOf(source)
   const followingWeek = addStudioDays(from, WEEK_DAYS)
-  const [target, setTarget] = useStateWhile(visible, followingWeek > today ? followingWeek : today)
-  const [weeks, setWeeks] = useStateWhile(visible, 1)
-  const [includeCancelled, setIncludeCancelled] = useStateWhile(visible, false)
+  const [target, setTarget] = useKeyedState(visible, followingWeek > today ? followingWeek : today)
+  const [weeks, setWeeks] = useKeyedState(visible, 1)
+  const [includeCancelled, setIncludeCancelled] = useKeyedState(visible, false)
   const request = { body: { source, target, weeks, includeCancelled } }
   const preview = usePreviewCopyWeekQuery(visible ? request : skipToken)
   const original = useReadScheduleQuery(visible ? { query: { from, to } } : skipToken)

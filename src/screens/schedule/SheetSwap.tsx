@@ -9,6 +9,7 @@ import { countChanged } from '../../components/schedule/impact'
 import InputRange from '../../components/schedule/InputRange'
 import PairFields from '../../components/schedule/PairFields'
 import SheetImpact from '../../components/schedule/SheetImpact'
+import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useListInstructorsQuery } from '../../redux/instructors/endpoints'
@@ -16,7 +17,6 @@ import {
   usePreviewSwapInstructorQuery,
   useSwapInstructorMutation,
 } from '../../redux/schedule/endpoints'
-import { useStateWhile } from '../studio/useStateWhile'
 
 type Props = { visible: boolean; days: DateRange; today: StudioDate; onClose: () => void }
 
@@ -25,7 +25,7 @@ export default function SheetSwap({ visible, days, today, onClose }: Props): Rea
   const format = useFormat()
   const toast = useToast()
   const team = useListInstructorsQuery(visible ? undefined : skipToken)
-  const [body, setBody] = useStateWhile(visible, { ...days, instructorId: '', substituteId: '' })
+  const [body, setBody] = useKeyedState(visible, { ...days, instructorId: '', substituteId: '' })
   const isChosen = body.instructorId !== '' && body.substituteId !== ''
   const preview = usePreviewSwapInstructorQuery(isChosen ? { body } : skipToken)
   const [swap] = useSwapInstructorMutation()

@@ -152,6 +152,8 @@ export default {
     },
     cancelled: { title: 'هذه الحصة ملغاة', message: 'احجزي لها في حصة أخرى.' },
     blocked: 'لا يمكن الحجز لها',
+    alreadyBooked: 'لديها الدراجة {{number}} بالفعل',
+    bikeReplaced: 'الدراجة {{from}} لم تعد متاحة. اختيرت الدراجة {{to}} بدلًا منها.',
     checkAgain: 'التحقق مجددًا',
     checkIn: 'موجودة الآن: تسجيل حضورها أيضًا',
     pays: {

@@ -141,6 +141,7 @@ export default {
     confirm_other: 'إلغاء {{count}} حصة',
   },
   impact: {
+    changed: 'تغيّرت الحجوزات أو الحصص للتو. راجعي القائمة ثم أكّدي مجددًا.',
     nobody: 'لن تتأثر أي متدرّبة.',
     more: 'عرض المزيد ({{number}})',
     skipped_zero: 'ستُستثنى {{count}} حصة.',

@@ -130,6 +130,8 @@ export default {
     },
     cancelled: { title: 'This class is cancelled', message: 'Book her into another one.' },
     blocked: 'She cannot be booked',
+    alreadyBooked: 'Already on bike {{number}}',
+    bikeReplaced: 'Bike {{from}} is no longer free. Bike {{to}} is selected instead.',
     checkAgain: 'Check again',
     checkIn: 'She is here: check her in too',
     pays: {

@@ -110,6 +110,7 @@ export default {
     confirm_other: 'Cancel {{count}} classes',
   },
   impact: {
+    changed: 'Bookings or classes have just changed. Check the list, then confirm again.',
     nobody: 'No rider is affected.',
     more: 'Show more ({{number}})',
     skipped_one: '{{count}} class will be left out.',
