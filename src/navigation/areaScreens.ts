@@ -13,7 +13,6 @@ import { type RosterParams, rosterScreens } from './areas/roster'
 import { type SalesParams, salesScreens } from './areas/sales'
 import { type ScheduleParams, scheduleScreens } from './areas/schedule'
 import { type SettingsParams, settingsScreens } from './areas/settings'
-import { type StudioParams, studioScreens } from './areas/studio'
 import { type WalletParams, walletScreens } from './areas/wallet'
 
 export type AreaParams = AccountParams &
@@ -31,7 +30,6 @@ export type AreaParams = AccountParams &
   SalesParams &
   ScheduleParams &
   SettingsParams &
-  StudioParams &
   WalletParams
 
 /** Every screen that opens over the tabs. */
@@ -51,6 +49,5 @@ export const areaScreens = {
   ...salesScreens,
   ...scheduleScreens,
   ...settingsScreens,
-  ...studioScreens,
   ...walletScreens,
 }

@@ -60,3 +60,25 @@ test('a week copy can be retried after a lost response', async ({ studio, openAp
 
   await expect(page.getByRole('status')).toHaveText('Class published')
 })
+
+test('a week copy targets the first unpublished week', async ({ studio, openApp }) => {
+  await studio.addClass({ inHours: 7 * 24 })
+  await studio.addClass({ inHours: 14 * 24 })
+  const { page } = await openScheduleWithClass(studio, openApp)
+
+  await tap(page, 'Copy week')
+
+  await expect(page.getByRole('dialog')).toContainText('24 Jan – 30 Jan')
+})
+
+test('an outage preview lists a rider who loses her booking first', async ({ studio, openApp }) => {
+  const room = await studio.addRoom({ bikes: 2 })
+  await seatRiders(studio, await studio.addClass({ room, inHours: 24 }), { Noor: 1 })
+  await seatRiders(studio, await studio.addClass({ room, inHours: 48 }), { Sara: 1, Reem: 2 })
+  const page = await openApp(await addDesk(studio))
+  await openFromStudio(page, 'Rooms and bikes')
+
+  await tap(page, /^Bike 1,/)
+
+  await expect(page.getByRole('dialog')).toContainText(/Sara Ali.*Noor Ali/)
+})

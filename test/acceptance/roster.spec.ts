@@ -202,3 +202,13 @@ test('a double tap on Undo does not mark a no-show', async ({ studio, openApp })
   await expect(page.getByRole('button', { name: 'as a no-show' })).toBeEnabled()
   expect(await readEntries()).toEqual(['Aisha 1 booked'])
 })
+
+test('the room view adds a last initial to a shared first name', async ({ studio, openApp }) => {
+  const { page, session } = await openRosterFixture(studio, openApp)
+  const namesake = await studio.addRider({ lastName: 'Karim', credits: 1 })
+  await namesake.book(session, 2)
+
+  await openTab(page, 'Room')
+
+  await expect(page.getByText(/^Aisha [A-Z]$/)).toHaveText(['Aisha R', 'Aisha K'])
+})

@@ -18,7 +18,7 @@ export async function openRoster(page: Page, type = 'Climb') {
   await expect(page.getByRole('heading', { name: 'Roster' })).toBeVisible()
 }
 
-export async function openFromStudio(page: Page, item: 'Riders' | 'Schedule' | 'Settings') {
+export async function openFromStudio(page: Page, item: string) {
   await openTab(page, 'Studio')
   await tap(page, item)
 }

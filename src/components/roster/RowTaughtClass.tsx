@@ -6,19 +6,16 @@ import { useFormat } from '../../global/hooks/useFormat'
 import Row from '../common/Row'
 import Tag from '../common/Tag'
 
-type Props = { session: TaughtClass; now: number; onPress: () => void }
+type Props = { session: TaughtClass; onPress: () => void }
 
-export default function RowTaughtClass({ session, now, onPress }: Props): ReactElement {
+export default function RowTaughtClass({ session, onPress }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const { startsAt, durationMin, booked, playlistTitle } = session
   return (
     <Row
-      title={format.relativeDayTime(startsAt, now)}
-      detail={format.join(
-        format.pick(session, 'type'),
-        t('common.minutes', { count: durationMin }),
-      )}
+      title={format.join(format.time(startsAt), format.pick(session, 'type'))}
+      detail={t('common.minutes', { count: durationMin })}
       value={t('roster.teaching.riders', { count: booked })}
       onPress={onPress}>
       <Tag

@@ -19,6 +19,7 @@ import { useNow } from '../../global/hooks/useNow'
 import { dataToShow } from '../../global/query'
 import type { ScreenProps } from '../../global/routes'
 import { useReadReportQuery } from '../../redux/reports/endpoints'
+import { omitPreviousData } from '../studio/queries'
 import SheetExports from './SheetExports'
 
 export default function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
@@ -29,9 +30,7 @@ export default function Reports({ navigation }: ScreenProps<'Reports'>): ReactEl
   const [selection, setSelection] = useState<PeriodSelection>('last30Days')
   const [openSheet, setOpenSheet] = useState<'period' | 'exports' | null>(null)
   const period = typeof selection === 'string' ? resolvePreset(selection, today) : selection
-  const result = useReadReportQuery({ query: period })
-  // `result.data` would show the previous period's figures under the new dates while loading.
-  const query = { ...result, data: result.currentData }
+  const query = omitPreviousData(useReadReportQuery({ query: period }))
   const figures = useReportFigures(dataToShow(query), tab)
   const openPeriodSheet = (): void => setOpenSheet('period')
   const closeSheet = (): void => setOpenSheet(null)

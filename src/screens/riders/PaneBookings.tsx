@@ -17,6 +17,7 @@ import {
   useListRiderPastInfiniteQuery,
 } from '../../redux/riders/endpoints'
 import { useReturnForfeit } from '../roster/useReturnForfeit'
+import { combineRefetch } from '../studio/queries'
 
 type Props = { rider: RiderRecord }
 
@@ -46,7 +47,7 @@ export default function PaneBookings({ rider }: Props): ReactElement {
         const coming = [...upcoming, ...waitlist]
         return (
           <List
-            query={pages}
+            query={combineRefetch(pages, lists)}
             items={past}
             keyOf={({ id }) => id}
             renderItem={rowFor}

@@ -15,6 +15,7 @@ import {
   useReadRiderStatementInfiniteQuery,
   useReadRiderWalletQuery,
 } from '../../redux/riders/endpoints'
+import { combineRefetch } from '../studio/queries'
 
 type Props = { rider: RiderRecord }
 
@@ -40,7 +41,7 @@ export default function PaneCredits({ rider: { id: riderId } }: Props): ReactEle
       {(wallet) => (
         <>
           <List
-            query={ledger}
+            query={combineRefetch(ledger, query)}
             items={entries}
             keyOf={({ id }) => id}
             renderItem={(entry) => <RowStatement entry={entry} />}

@@ -2,10 +2,10 @@ import { addStudioDays, studioDateOf } from '@nabda/core/rules/time'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import List from '../../components/common/List'
 import Screen from '../../components/common/Screen'
 import StateEmpty from '../../components/common/StateEmpty'
 import RowTaughtClass from '../../components/roster/RowTaughtClass'
+import ListByDay from '../../components/studio/ListByDay'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useNow } from '../../global/hooks/useNow'
@@ -17,8 +17,7 @@ export default function MyClasses(): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const now = useNow()
-  const from = studioDateOf(now)
+  const from = studioDateOf(useNow())
   const query = useListTaughtClassesQuery({ query: { from, to: addStudioDays(from, DAYS_AHEAD) } })
   const why = query.data?.linked ? 'empty' : 'unlinked'
   return (
@@ -27,14 +26,15 @@ export default function MyClasses(): ReactElement {
       title={t('common.tabs.MyClasses')}
       subtitle={format.zoneNote() ?? undefined}
       query={query}>
-      <List
+      <ListByDay
         query={query}
         items={query.data?.classes}
         keyOf={({ id }) => id}
+        getTime={({ startsAt }) => startsAt}
         renderItem={(session) => (
           <RowTaughtClass
             session={session}
-            now={now}
+
             onPress={() => navigation.navigate('TaughtRoster', { classId: session.id })}
           />
         )}

@@ -22,6 +22,7 @@ import {
   useCheckWalkInQuery,
   useReadRosterQuery,
 } from '../../redux/roster/endpoints'
+import { combineRefetch } from '../studio/queries'
 import { useDeskRefusal } from './useDeskRefusal'
 
 export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBike'>): ReactElement {
@@ -82,7 +83,7 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
     <Screen
       title={t('roster.walkIn.title')}
       subtitle={useClassLine(roster?.class, now)}
-      query={query}
+      query={combineRefetch(query, rosterQuery)}
       footer={
         bike &&
         check?.obstacle === null && (

@@ -4,13 +4,12 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import List from '../../components/common/List'
 import Loaded from '../../components/common/Loaded'
 import Screen from '../../components/common/Screen'
-import SectionTitle from '../../components/common/SectionTitle'
 import StateEmpty from '../../components/common/StateEmpty'
 import RowScheduled from '../../components/schedule/RowScheduled'
 import { spansRooms } from '../../components/schedule/week'
+import ListByDay from '../../components/studio/ListByDay'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useNow } from '../../global/hooks/useNow'
 import type { ScreenProps } from '../../global/routes'
@@ -35,7 +34,6 @@ export default function WalkInClass({
   const classes = (query.data?.classes ?? []).filter(
     (session) => !classObstacle(session, bookingOpensAt(session.startsAt, opensDays), now),
   )
-  const dayLabels = classes.map((session) => format.relativeDay(session.startsAt, now))
   const showRoom = spansRooms(classes)
   return (
     <Screen
@@ -45,28 +43,24 @@ export default function WalkInClass({
       query={query}>
       <Loaded query={studioQuery}>
         {() => (
-          <List
+          <ListByDay
             dividers={false}
             query={query}
             items={classes}
             keyOf={({ id }) => id}
-            renderItem={(session, index) => (
-              <>
-                {dayLabels[index] !== dayLabels[index - 1] && (
-                  <SectionTitle inset title={format.relativeDay(session.startsAt, now)} />
-                )}
-                <RowScheduled
-                  session={session}
-                  showRoom={showRoom}
-                  onPress={() =>
-                    navigation.navigate('WalkInBike', {
-                      classId: session.id,
-                      riderId,
-                      fromProfile: true,
-                    })
-                  }
-                />
-              </>
+            getTime={({ startsAt }) => startsAt}
+            renderItem={(session) => (
+              <RowScheduled
+                session={session}
+                showRoom={showRoom}
+                onPress={() =>
+                  navigation.navigate('WalkInBike', {
+                    classId: session.id,
+                    riderId,
+                    fromProfile: true,
+                  })
+                }
+              />
             )}
             empty={
               <StateEmpty

@@ -15,6 +15,7 @@ import { useNow } from '../../global/hooks/useNow'
 import type { ScreenProps } from '../../global/routes'
 import { makeStyles } from '../../global/theme/makeStyles'
 import { useReadScheduleQuery } from '../../redux/schedule/endpoints'
+import { omitPreviousData } from '../studio/queries'
 import SheetCopyWeek from './SheetCopyWeek'
 import ToolsWeek from './ToolsWeek'
 import WeekClasses from './WeekClasses'
@@ -26,9 +27,7 @@ export default function Schedule({ navigation, route }: ScreenProps<'Schedule'>)
   const { cramped } = useLayout()
   const today = studioDateOf(useNow())
   const week = weekOf(route.params?.date ?? today)
-  const schedule = useReadScheduleQuery({ query: week })
-  // Another week's classes must not stand in while this one loads.
-  const query = { ...schedule, data: schedule.currentData }
+  const query = omitPreviousData(useReadScheduleQuery({ query: week }))
   const [copying, setCopying] = useState(false)
   const standing = query.data?.classes.filter(isStanding)
   const source = standing?.length === 0 ? addStudioDays(week.from, -WEEK_DAYS) : week.from

@@ -10,7 +10,8 @@ import { classesOn, isStanding, sumOf } from '../../components/schedule/week'
 import HeroOpening from '../../components/studio/HeroOpening'
 import ListDeskDay from '../../components/studio/ListDeskDay'
 import ListOpening from '../../components/studio/ListOpening'
-import MenuStudio from '../../components/studio/MenuStudio'
+import MenuDaily from '../../components/studio/MenuDaily'
+import MenuManage from '../../components/studio/MenuManage'
 import { openingSteps } from '../../components/studio/opening'
 import { useAppNavigation } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
@@ -18,6 +19,7 @@ import { useLayout } from '../../global/hooks/useLayout'
 import { useNow } from '../../global/hooks/useNow'
 import { useReadOpeningProgressQuery, useReadScheduleQuery } from '../../redux/schedule/endpoints'
 import PaneTasks from './PaneTasks'
+import { combineRefetch } from './queries'
 
 /** Leads a new studio to its first classes, and from then on is the desk's day. */
 export default function Studio(): ReactElement {
@@ -29,10 +31,7 @@ export default function Studio(): ReactElement {
   const date = studioDateOf(now)
   const progress = useReadOpeningProgressQuery()
   const schedule = useReadScheduleQuery({ query: { from: date, to: addStudioDays(date, 1) } })
-  const query = {
-    ...schedule,
-    refetch: () => Promise.all([progress.refetch(), schedule.refetch()]),
-  }
+  const query = combineRefetch(schedule, progress)
   const steps = progress.data?.lastClassAt === null ? openingSteps(progress.data) : null
   const classes = schedule.data?.classes.filter(isStanding) ?? []
   const today = classesOn(date, classes)
@@ -45,7 +44,7 @@ export default function Studio(): ReactElement {
     { value: t('schedule.seats', seats), label: t('studio.figures.booked') },
     { value: format.number(sumOf(today, 'checkedIn')), label: t('studio.figures.checkedIn') },
   ]
-  const daily = <MenuStudio menu="daily" onOpen={(screen) => navigation.navigate(screen)} />
+  const daily = <MenuDaily onOpen={(screen) => navigation.navigate(screen)} />
   const dailyLeads = !wide && !steps
 
   return (
@@ -88,7 +87,7 @@ export default function Studio(): ReactElement {
         <View style={wide && styles.side}>
           {!dailyLeads && daily}
           {progress.data && <PaneTasks progress={progress.data} now={now} />}
-          <MenuStudio menu="manage" onOpen={(screen) => navigation.navigate(screen)} />
+          <MenuManage onOpen={(screen) => navigation.navigate(screen)} />
         </View>
       </View>
     </Screen>
