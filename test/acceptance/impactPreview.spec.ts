@@ -22,9 +22,9 @@ async function openCancelSheet(page) {
 /** Taps the button, drops the response, and waits for the preview's refetch on reconnection. */
 async function confirmWithLostResponse(page, routeName, buttonName) {
   await loseReply(page, routeName)
+  const refetch = page.waitForEvent('requestfailed').then(() => page.waitForResponse(/\/preview$/))
   await tap(page, buttonName)
-  await expect(page.getByRole('status')).toBeVisible()
-  await page.waitForResponse(/\/preview$/)
+  await refetch
 }
 
 test('a preview that became stale is shown again instead of confirmed', async ({

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { useRiderName } from '../riders/useRiderName'
 import RoomLegend from '../room/RoomLegend'
 import FloorClass, { type Dressing } from './FloorClass'
-import { type FloorBike, holderOf } from './seats'
+import { formatBikeCaption } from './formatBikeCaption'
+import { type FloorBike, holderOf, ridingIn } from './seats'
 
 type Props = {
   roster: Roster
@@ -18,10 +19,11 @@ type Props = {
 export default function FloorPicker({ roster, value, onChange, ownBikeId }: Props): ReactElement {
   const { t } = useTranslation()
   const nameOf = useRiderName()
+  const riders = ridingIn(roster).map((entry) => entry.rider)
 
   function dress({ id }: FloorBike): Dressing {
     const rider = holderOf(roster, id)?.rider
-    const held = rider && { caption: rider.firstName ?? undefined, spoken: [nameOf(rider)] }
+    const held = rider && { caption: formatBikeCaption(rider, riders), spoken: [nameOf(rider)] }
     if (id === value) return { ...held, look: 'accent', selected: true }
     if (id === ownBikeId) return { ...held, look: 'tinted', disabled: true }
     return held ? { ...held, disabled: !ownBikeId } : { look: 'solid' }

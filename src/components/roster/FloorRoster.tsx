@@ -11,7 +11,8 @@ import { useRiderName } from '../riders/useRiderName'
 import RoomLegend from '../room/RoomLegend'
 import type { DeskActions } from './deskActions'
 import FloorClass, { type Dressing } from './FloorClass'
-import { type FloorBike, holderOf, takesWalkIns } from './seats'
+import { formatBikeCaption } from './formatBikeCaption'
+import { type FloorBike, holderOf, ridingIn, takesWalkIns } from './seats'
 
 type Props = { roster: Roster; now: number; desk: DeskActions }
 
@@ -25,6 +26,7 @@ export default function FloorRoster({ roster, now, desk }: Props): ReactElement 
   const { t } = useTranslation()
   const { cramped, height } = useLayout()
   const nameOf = useRiderName()
+  const riders = ridingIn(roster).map((entry) => entry.rider)
   const online = useOnline()
   const bookable = takesWalkIns(roster, now)
   const tapChecksIn = online && isBefore(roster.class.startsAt, now + TAP_CHECK_IN_LEAD_MS)
@@ -34,7 +36,7 @@ export default function FloorRoster({ roster, now, desk }: Props): ReactElement 
     if (!entry) return { disabled: !bookable }
     const first = entry.rideNumber === 1
     const rider = {
-      caption: entry.rider.firstName ?? undefined,
+      caption: formatBikeCaption(entry.rider, riders),
       spoken: [
         nameOf(entry.rider),
         t(`roster.status.${entry.status}`),

@@ -13,6 +13,7 @@ import StateEmpty from '../common/StateEmpty'
 import Tag from '../common/Tag'
 import { useRiderName } from '../riders/useRiderName'
 import FloorClass, { type Dressing } from './FloorClass'
+import { formatBikeCaption } from './formatBikeCaption'
 import PanesClass from './PanesClass'
 import RowSeat from './RowSeat'
 import type { FloorBike } from './seats'
@@ -29,7 +30,7 @@ export default function PanesTaught({ query, roster, onEditPlaylist }: Props): R
   function dress({ id }: FloorBike): Dressing {
     const rider = riders.find(({ bikeId }) => bikeId === id)
     if (!rider) return {}
-    const caption = rider.firstName ?? undefined
+    const caption = formatBikeCaption(rider, riders)
     return rider.firstRide
       ? { caption, spoken: [nameOf(rider), t('roster.firstRide')], look: 'tinted', badge: Star }
       : { caption, spoken: [nameOf(rider)], look: 'outlined' }

@@ -8,7 +8,7 @@ import Text from '../common/Text'
 
 type Props = {
   session: ScheduledClass
-  /** Rendered on the count's line. The count then omits the capacity, to fit. */
+  /** Rendered on the count's line. The capacity and check-ins are then omitted, to fit. */
   children?: ReactNode
 }
 
@@ -32,7 +32,7 @@ export default function MeterSeats({ session, children }: Props): ReactElement {
       <View aria-hidden style={isCancelled && styles.invisible}>
         <ProgressBar progress={booked / capacity} label={t('studio.figures.booked')} />
       </View>
-      {checkedIn > 0 && (
+      {checkedIn > 0 && !children && (
         <Text variant="caption" color="quiet">
           {t('schedule.checkedIn', { number: checkedIn })}
         </Text>

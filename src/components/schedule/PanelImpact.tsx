@@ -1,4 +1,4 @@
-import type { AffectedClass, Impact } from '@nabda/core/contract/studio/impact'
+import type { Impact } from '@nabda/core/contract/studio/impact'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, useState } from 'react'
@@ -9,7 +9,7 @@ import Button from '../common/Button'
 import Note from '../common/Note'
 import StateError from '../common/StateError'
 import StateLoading from '../common/StateLoading'
-import { countChanged, countRiders } from './impact'
+import { countChanged, countRiders, sortByPriority } from './impact'
 import RowImpact from './RowImpact'
 
 type Props = { preview: Query<Impact>; nothing?: string }
@@ -17,7 +17,7 @@ type Props = { preview: Query<Impact>; nothing?: string }
 const FIRST_CLASSES = 3
 const MORE_CLASSES = 20
 
-/** What a change would do: first the classes that it leaves out, then those with riders. */
+/** The classes and riders that a change affects, the most urgent first. */
 export default function PanelImpact({ preview, nothing }: Props): ReactElement {
   const { t } = useTranslation()
   const [limit, setLimit] = useState(FIRST_CLASSES)
@@ -31,9 +31,7 @@ export default function PanelImpact({ preview, nothing }: Props): ReactElement {
 
   const skipped = impact.classes.length - countChanged(impact)
   const riders = countRiders(impact)
-  const urgency = (each: AffectedClass): number =>
-    each.skipped ? 2 : Math.sign(each.riders.length)
-  const ordered = [...impact.classes].sort((a, b) => urgency(b) - urgency(a))
+  const ordered = sortByPriority(impact.classes)
   return (
     <View aria-busy={preview.isFetching} style={styles.panel}>
       {skipped > 0 && (

@@ -1,4 +1,4 @@
-import type { AffectedClass, AffectedRider } from '@nabda/core/contract/studio/impact'
+import type { AffectedClass } from '@nabda/core/contract/studio/impact'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -6,11 +6,10 @@ import { useFormat } from '../../global/hooks/useFormat'
 import { makeStyles } from '../../global/theme/makeStyles'
 import Inline from '../common/Inline'
 import Text from '../common/Text'
+import { hasAdverseOutcome } from './impact'
 import { useSkipText } from './useSkipText'
 
 type Props = { affected: AffectedClass }
-
-const worrying: AffectedRider['outcome'][] = ['double_booked', 'waitlisted']
 
 export default function RowImpact({ affected }: Props): ReactElement {
   const { class: session, skipped, riders } = affected
@@ -34,11 +33,14 @@ export default function RowImpact({ affected }: Props): ReactElement {
           {describeSkip(skipped)}
         </Text>
       )}
-      {riders.map(({ name, outcome, fromBike, toBike }, index) => (
+      {riders.map((rider, index) => (
         <Inline accessible spread gap={4} key={index}>
-          <Text variant="small">{name}</Text>
-          <Text variant="caption" color={worrying.includes(outcome) ? 'danger' : 'quiet'}>
-            {t(`schedule.impact.outcomes.${outcome}`, { from: fromBike, to: toBike })}
+          <Text variant="small">{rider.name}</Text>
+          <Text variant="caption" color={hasAdverseOutcome(rider) ? 'danger' : 'quiet'}>
+            {t(`schedule.impact.outcomes.${rider.outcome}`, {
+              from: rider.fromBike,
+              to: rider.toBike,
+            })}
           </Text>
         </Inline>
       ))}

@@ -40,3 +40,26 @@ export function sumOf(
 ): number {
   return classes.reduce((sum, session) => sum + session[figure], 0)
 }
+
+function countClassesInWeek(weekStart: StudioDate, classes: ScheduledClass[]): number {
+  return classes.filter(({ startsAt }) => weekStartOf(studioDateOf(startsAt)) === weekStart).length
+}
+
+/**
+ * The first week after `source` that has not ended and has under half as many classes. The
+ * threshold keeps a single advance class from counting as a published week.
+ */
+export function findUnpublishedWeek(
+  source: StudioDate,
+  today: StudioDate,
+  classes: ScheduledClass[],
+): StudioDate {
+  const sourceWeek = weekStartOf(source)
+  const minPublishedCount = Math.max(1, countClassesInWeek(sourceWeek, classes) / 2)
+  const followingWeek = addStudioDays(sourceWeek, WEEK_DAYS)
+  let week = followingWeek > today ? followingWeek : weekStartOf(today)
+  while (countClassesInWeek(week, classes) >= minPublishedCount) {
+    week = addStudioDays(week, WEEK_DAYS)
+  }
+  return week
+}

@@ -1,6 +1,6 @@
 import { MAX_COPY_WEEKS } from '@nabda/core/contract/studio/schedule'
 import { WEEK_DAYS } from '@nabda/core/rules/schedule'
-import { addStudioDays, type StudioDate } from '@nabda/core/rules/time'
+import { addStudioDays, type StudioDate, studioDateOf } from '@nabda/core/rules/time'
 import { skipToken } from '@reduxjs/toolkit/query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +9,7 @@ import Stepper from '../../components/common/Stepper'
 import BarWeek from '../../components/schedule/BarWeek'
 import { countChanged } from '../../components/schedule/impact'
 import SheetImpact from '../../components/schedule/SheetImpact'
-import { isStanding, weekOf } from '../../components/schedule/week'
+import { findUnpublishedWeek, isStanding, weekOf } from '../../components/schedule/week'
 import { useKeyedState } from '../../components/studio/useKeyedState'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
@@ -28,6 +28,9 @@ type Props = {
   onDone: (target: StudioDate) => void
 }
 
+/** The range searched for an unpublished week. `readSchedule` accepts at most 62 days. */
+const LOOKAHEAD_DAYS = 8 * WEEK_DAYS
+
 export default function SheetCopyWeek({
   visible,
   source,
@@ -39,18 +42,25 @@ export default function SheetCopyWeek({
   const format = useFormat()
   const toast = useToast()
   const { from, to } = weekOf(source)
-  const followingWeek = addStudioDays(from, WEEK_DAYS)
-  const [target, setTarget] = useKeyedState(visible, followingWeek > today ? followingWeek : today)
+  const range = { from, to: addStudioDays(from, LOOKAHEAD_DAYS - 1) }
+  const schedule = useReadScheduleQuery(visible ? { query: range } : skipToken)
+  const classes = schedule.currentData?.classes ?? []
+  const isTargetKnown = schedule.currentData !== undefined || schedule.isError
+  const [selectedTarget, setTarget] = useKeyedState<StudioDate | null>(visible, null)
+  const target = selectedTarget ?? findUnpublishedWeek(source, today, classes)
   const [weeks, setWeeks] = useKeyedState(visible, 1)
   const [includeCancelled, setIncludeCancelled] = useKeyedState(visible, false)
   const request = { body: { source, target, weeks, includeCancelled } }
-  const preview = usePreviewCopyWeekQuery(visible ? request : skipToken)
-  const original = useReadScheduleQuery(visible ? { query: { from, to } } : skipToken)
-  const hasCancelled = original.currentData?.classes.every(isStanding) === false
+  const preview = usePreviewCopyWeekQuery(isTargetKnown ? request : skipToken)
+  const hasCancelled = classes.some(
+    (session) => !isStanding(session) && studioDateOf(session.startsAt) <= to,
+  )
   const [copy] = useCopyWeekMutation()
   const count = countChanged(preview.currentData)
 
-  async function confirm(): Promise<void> {
+  async function publishCopy(): Promise<void> {
+    // Publishing advances the default target, but a retry must repeat the same request.
+    setTarget(target)
     const { done } = await copy(request).unwrap()
     toast.show(t('schedule.published', { count: done }))
     onDone(target)
@@ -66,7 +76,7 @@ export default function SheetCopyWeek({
       confirmLabel={count > 0 ? t('schedule.publishCount', { count }) : t('schedule.publish')}
       disabled={count === 0}
       onClose={onClose}
-      onConfirm={confirm}>
+      onConfirm={publishCopy}>
       <BarWeek date={target} onChange={setTarget} />
       <Stepper
         label={t('schedule.weeks')}
