@@ -1,6 +1,7 @@
 import { expect, test } from '../support/app'
 import { addDesk } from '../support/desk'
 import { findRider, openFromStudio, openRoster, shown, tapRow } from '../support/deskScreens'
+import { queueRider } from '../support/manager'
 import { openTab, tap } from '../support/phone'
 import { createRosterFixture } from '../support/rosterFixture'
 import { addProducts } from '../support/shop'
@@ -130,4 +131,21 @@ test('the walk-in search marks a rider who is already booked', async ({ studio, 
   await tap(page, 'Book a walk-in')
 
   await expect(page.getByRole('button', { name: /Aisha Rahman.*Already on bike 1/ })).toBeVisible()
+})
+
+test("the walk-in search offers a no-show's bike to the waitlist", async ({ studio, openApp }) => {
+  const { desk, session, booking, readEntries } = await createRosterFixture(studio, {
+    bikeCount: 1,
+  })
+  await queueRider(studio, session, 'Sara')
+  await desk.mark(booking, 'no_show')
+  const page = await openApp(desk)
+  await openRoster(page)
+  await tap(page, 'Book a walk-in')
+  await expect(page.getByRole('searchbox')).toBeVisible()
+
+  await tapRow(page, 'Number 1 on the waitlist Sara Ali')
+  await tap(page, 'Book her')
+
+  await expect.poll(readEntries).toEqual(['Aisha 1 no_show', 'Sara 1 attended'])
 })

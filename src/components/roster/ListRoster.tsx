@@ -47,7 +47,13 @@ export default function ListRoster({ query, roster, now, desk, header }: Props):
         <>
           {waitlist.length > 0 && <SectionTitle inset title={t('roster.waitlist')} />}
           {waitlist.map((rider) => (
-            <RowWaiting key={rider.userId} rider={rider} bookable={bookable} desk={desk} />
+            <RowWaiting
+              key={rider.userId}
+              rider={rider}
+              bookable={bookable}
+              onPress={desk.openProfile}
+              onBook={(riderId) => desk.bookWalkIn({ riderId })}
+            />
           ))}
           {lateCancels.length > 0 && <SectionTitle inset title={t('roster.lateCancels')} />}
           {lateCancels.map(rowFor)}

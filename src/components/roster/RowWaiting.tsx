@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next'
 import Button from '../common/Button'
 import Text from '../common/Text'
 import { useRiderName } from '../riders/useRiderName'
-import type { DeskActions } from './deskActions'
 import RowSeat from './RowSeat'
 
-type Props = { rider: WaitingRider; bookable: boolean; desk: DeskActions }
+type Props = {
+  rider: WaitingRider
+  bookable: boolean
+  onPress: (riderId: string) => void
+  onBook: (riderId: string) => void
+}
 
-export default function RowWaiting({ rider, bookable, desk }: Props): ReactElement {
+export default function RowWaiting({ rider, bookable, onPress, onBook }: Props): ReactElement {
   const { t } = useTranslation()
   const name = useRiderName()(rider)
   const { position, skippedFor, userId } = rider
@@ -19,7 +23,7 @@ export default function RowWaiting({ rider, bookable, desk }: Props): ReactEleme
       number={position}
       spokenNumber={t('roster.position', { position })}
       name={name}
-      onPress={() => desk.openProfile(userId)}
+      onPress={() => onPress(userId)}
       actions={
         bookable && (
           <Button
@@ -27,7 +31,7 @@ export default function RowWaiting({ rider, bookable, desk }: Props): ReactEleme
             variant="outlined"
             label={t('roster.giveBike')}
             spokenLabel={t('roster.giveBikeTo', { name })}
-            onPress={() => desk.bookWalkIn({ riderId: userId })}
+            onPress={() => onBook(userId)}
           />
         )
       }>

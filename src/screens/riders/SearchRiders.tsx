@@ -15,11 +15,19 @@ import { useSearchRidersInfiniteQuery } from '../../redux/riders/endpoints'
 type Props = {
   group?: RiderGroup
   autoFocus?: boolean
+  /** Rendered above the results while the search is empty. */
+  suggestions?: ReactNode
   renderTag?: (riderId: string) => ReactNode
   onPick: (riderId: string) => void
 }
 
-export default function SearchRiders({ group, autoFocus, renderTag, onPick }: Props): ReactElement {
+export default function SearchRiders({
+  group,
+  autoFocus,
+  suggestions,
+  renderTag,
+  onPick,
+}: Props): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const [typed, setTyped] = useState('')
@@ -39,6 +47,7 @@ export default function SearchRiders({ group, autoFocus, renderTag, onPick }: Pr
       </View>
       <List
         query={query}
+        header={q === '' && suggestions}
         items={query.data?.pages.flatMap((page) => page.riders)}
         keyOf={({ id }) => id}
         renderItem={(rider) => (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Screen from '../../components/common/Screen'
 import Tag from '../../components/common/Tag'
+import ListWaitlistSuggestions from '../../components/roster/ListWaitlistSuggestions'
 import { ridingIn, takesWalkIns } from '../../components/roster/seats'
 import StateNoWalkIns from '../../components/roster/StateNoWalkIns'
 import { useClassLine } from '../../components/roster/useClassLine'
@@ -17,6 +18,10 @@ export default function WalkInRider({
   const { t } = useTranslation()
   const now = useNow()
   const { data: roster } = useReadRosterQuery({ params: { id: route.params.classId } })
+
+  function selectRider(riderId: string): void {
+    navigation.navigate('WalkInBike', { ...route.params, riderId })
+  }
 
   function renderBookedTag(riderId: string): ReactElement | null {
     const entry = roster && ridingIn(roster).find(({ userId }) => userId === riderId)
@@ -37,7 +42,10 @@ export default function WalkInRider({
         <SearchRiders
           autoFocus
           renderTag={renderBookedTag}
-          onPick={(riderId) => navigation.navigate('WalkInBike', { ...route.params, riderId })}
+          suggestions={
+            <ListWaitlistSuggestions waitlist={roster?.waitlist ?? []} onSelect={selectRider} />
+          }
+          onPick={selectRider}
         />
       )}
     </Screen>
