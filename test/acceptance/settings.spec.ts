@@ -1,7 +1,7 @@
 import { expect, test } from '../support/app'
 import { addDesk } from '../support/desk'
 import { openFromStudio, shown, tapRow } from '../support/deskScreens'
-import { tap } from '../support/phone'
+import { holdRoute, tap } from '../support/phone'
 
 async function openSetting(studio, openApp, title: string) {
   const page = await openApp(await addDesk(studio))
@@ -81,4 +81,18 @@ test('publishing a waiver invalidates earlier acceptances', async ({ studio, ope
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible()
   expect(await rider.call('readMe')).toMatchObject({ waiverCurrent: false })
+})
+
+test('a save that completes after Back closes no other screen', async ({ studio, openApp }) => {
+  const page = await openSetting(studio, openApp, 'Booking rules')
+  await page.getByLabel('Hours before').fill('6')
+  const releaseRoute = await holdRoute(page, 'changeSettings')
+  await tap(page, 'Save')
+  await tap(page, 'Back')
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible()
+
+  await releaseRoute()
+
+  await expect(page.getByRole('status')).toContainText('Saved')
+  await expect(shown(page, 'Cancel 6 hours before')).toBeVisible()
 })

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import type { ZodForm } from '../../global/hooks/useZodForm'
 import Button from '../common/Button'
@@ -23,13 +23,13 @@ export default function ScreenForm<Typed extends FieldValues, Clean extends Fiel
 ): ReactElement {
   const { title, form, onSave, children } = props
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const { dirtyFields } = form.formState
   const save = form.submit(async (values) => {
     await onSave(pickDirtyValues(values, dirtyFields))
     toast.show(t('common.saved'))
-    navigation.goBack()
+    closeScreen()
   })
   return (
     <Screen title={title} footer={<Button needsNetwork label={t('common.save')} onPress={save} />}>

@@ -8,7 +8,7 @@ import Screen from '../../components/common/Screen'
 import FieldsInstructor from '../../components/instructors/FieldsInstructor'
 import InputPortrait, { type PortraitChoice } from '../../components/instructors/InputPortrait'
 import ButtonRetire from '../../components/studio/ButtonRetire'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
@@ -20,7 +20,7 @@ type Props = { instructor?: Instructor }
 export default function InstructorForm({ instructor }: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const {
     name = '',
@@ -39,7 +39,7 @@ export default function InstructorForm({ instructor }: Props): ReactElement {
 
   function leave(news: string): void {
     toast.show(news)
-    navigation.goBack()
+    closeScreen()
   }
 
   const submit = form.submit(async (body) => {

@@ -13,7 +13,7 @@ import { useLayoutEditor } from '../../components/rooms/useLayoutEditor'
 import { countRiders } from '../../components/schedule/impact'
 import SheetImpact from '../../components/schedule/SheetImpact'
 import ButtonRetire from '../../components/studio/ButtonRetire'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import {
@@ -27,7 +27,7 @@ type Props = { room: StudioRoom }
 
 export default function RoomForm({ room }: Props): ReactElement {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const form = useZodForm(roomName, { name: room.name })
   const editor = useLayoutEditor(room, ({ id }) =>
@@ -48,7 +48,7 @@ export default function RoomForm({ room }: Props): ReactElement {
   ): Promise<void> {
     await write.unwrap()
     toast.show(news)
-    navigation.goBack()
+    closeScreen()
   }
 
   const submit = form.submit(async ({ name }) => {

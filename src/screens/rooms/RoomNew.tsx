@@ -12,16 +12,17 @@ import ButtonUndo from '../../components/rooms/ButtonUndo'
 import PanelLayout from '../../components/rooms/PanelLayout'
 import ScreenRoom from '../../components/rooms/ScreenRoom'
 import { useLayoutEditor } from '../../components/rooms/useLayoutEditor'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
-import type { ScreenProps } from '../../global/routes'
 import { useCreateRoomMutation } from '../../redux/rooms/endpoints'
 
 const MAX_ROWS = 12
 
 /** Generates a layout from a bike count and a row count, which can then be edited manually. */
-export default function RoomNew({ navigation }: ScreenProps<'RoomNew'>): ReactElement {
+export default function RoomNew(): ReactElement {
   const { t } = useTranslation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const form = useZodForm(roomName, { name: t('rooms.usualName') })
   const [bikes, setBikes] = useState(24)
@@ -35,7 +36,7 @@ export default function RoomNew({ navigation }: ScreenProps<'RoomNew'>): ReactEl
   const submit = form.submit(async ({ name }) => {
     await create({ body: { ...editor.layout, name } }).unwrap()
     toast.show(t('common.saved'))
-    navigation.goBack()
+    closeScreen()
   })
 
   return (

@@ -52,9 +52,10 @@ export default function WalkInBike({ navigation, route }: ScreenProps<'WalkInBik
     if (!bike || !check) return
     const body = { riderId, bikeId: bike.id, useTrial, checkIn }
     await bookWalkIn({ params: { id: classId }, body }).unwrap()
+    toast.show(t('roster.seated', { name: formatName(check.rider), number: bike.number }))
+    if (!navigation.isFocused()) return
     if (fromProfile) navigation.popTo('RiderProfile', { riderId })
     else returnToRoster()
-    toast.show(t('roster.seated', { name: formatName(check.rider), number: bike.number }))
   }
 
   function renderPicker(loadedRoster: Roster): ReactElement {

@@ -10,6 +10,7 @@ import NotesBuyer from '../../components/sales/NotesBuyer'
 import { type Sale, saleSchema } from '../../components/sales/saleSchema'
 import SheetDeskSale from '../../components/sales/SheetDeskSale'
 import { formatBalance } from '../../components/wallet/wording'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
@@ -20,6 +21,7 @@ import { useListProductsQuery } from '../../redux/wallet/endpoints'
 export default function DeskSale({ navigation, route }: ScreenProps<'DeskSale'>): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const params = { id: route.params.riderId }
   const shop = useListProductsQuery()
@@ -34,7 +36,7 @@ export default function DeskSale({ navigation, route }: ScreenProps<'DeskSale'>)
   async function recordSale(body: Sale): Promise<void> {
     const order = await sellAtDesk({ params, body }).unwrap()
     toast.show(t('sales.desk.done', { product: format.pick(order, 'name'), name: buyer?.name }))
-    navigation.goBack()
+    closeScreen()
   }
 
   return (

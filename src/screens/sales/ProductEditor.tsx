@@ -9,6 +9,7 @@ import Screen from '../../components/common/Screen'
 import SheetConfirm from '../../components/common/SheetConfirm'
 import FieldsProduct from '../../components/sales/FieldsProduct'
 import { pickDirtyValues } from '../../components/studio/pickDirtyValues'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useFormat } from '../../global/hooks/useFormat'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
@@ -25,13 +26,11 @@ const blank = {
   storeId: '',
 } as const
 
-export default function ProductEditor({
-  navigation,
-  route,
-}: ScreenProps<'ProductEditor'>): ReactElement {
+export default function ProductEditor({ route }: ScreenProps<'ProductEditor'>): ReactElement {
   const { product } = route.params
   const { t } = useTranslation()
   const format = useFormat()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const [create] = useCreateProductMutation()
   const [update] = useUpdateProductMutation()
@@ -50,7 +49,7 @@ export default function ProductEditor({
         await create({ body: values }).unwrap()
       }
       toast.show(done)
-      navigation.goBack()
+      closeScreen()
     })
   }
 

@@ -50,6 +50,7 @@ export default function ClassEditorNew({ choices, like, date }: Props): ReactEle
 
   function finish(values: ClassValues, published: number): void {
     toast.show(t('schedule.published', { count: published }))
+    if (!navigation.isFocused()) return
     navigation.popTo('Schedule', { date: (repeats && seriesDates(values)[0]) || values.from })
   }
 

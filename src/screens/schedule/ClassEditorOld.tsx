@@ -11,7 +11,7 @@ import { changesBetween, type ClassChoices, valuesOf } from '../../components/sc
 import FormClass from '../../components/schedule/FormClass'
 import { countRiders } from '../../components/schedule/impact'
 import SheetImpact from '../../components/schedule/SheetImpact'
-import { useAppNavigation } from '../../global/hooks/useAppNavigation'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useNow } from '../../global/hooks/useNow'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
@@ -27,7 +27,7 @@ type Props = { choices: ClassChoices; session: ScheduledClass }
 
 export default function ClassEditorOld({ choices, session }: Props): ReactElement {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const now = useNow()
   const form = useZodForm(classSeries, valuesOf(session))
@@ -41,7 +41,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
   async function save(request: Input<'editClass'>): Promise<void> {
     await edit(request).unwrap()
     toast.show(t('common.saved'))
-    navigation.goBack()
+    closeScreen()
   }
 
   const submit = form.submit(async (values) => {
@@ -92,7 +92,7 @@ export default function ClassEditorOld({ choices, session }: Props): ReactElemen
       <SheetCancelClass
         classId={cancelling ? session.id : null}
         onClose={() => setCancelling(false)}
-        onDone={() => navigation.goBack()}
+        onDone={closeScreen}
       />
     </Screen>
   )

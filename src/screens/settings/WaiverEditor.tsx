@@ -8,18 +8,17 @@ import Screen from '../../components/common/Screen'
 import SheetConfirm from '../../components/common/SheetConfirm'
 import FieldsDocument from '../../components/settings/FieldsDocument'
 import { errorCode } from '../../global/apiError'
+import { useCloseScreen } from '../../global/hooks/useAppNavigation'
 import { useToast } from '../../global/hooks/useToast'
 import { useZodForm } from '../../global/hooks/useZodForm'
 import type { ScreenProps } from '../../global/routes'
 import { usePublishWaiverMutation } from '../../redux/settings/endpoints'
 
-export default function WaiverEditor({
-  navigation,
-  route,
-}: ScreenProps<'WaiverEditor'>): ReactElement {
+export default function WaiverEditor({ route }: ScreenProps<'WaiverEditor'>): ReactElement {
   const { version: replaces, ...texts } = route.params.waiver
   const version = replaces + 1
   const { t } = useTranslation()
+  const closeScreen = useCloseScreen()
   const toast = useToast()
   const [publishWaiver] = usePublishWaiverMutation()
   const [asking, setAsking] = useState(false)
@@ -31,7 +30,7 @@ export default function WaiverEditor({
     try {
       await publishWaiver({ body: { ...values, replaces } }).unwrap()
       toast.show(t('settings.waiver.published', { version }))
-      navigation.goBack()
+      closeScreen()
     } catch (error) {
       if (errorCode(error) !== 'waiver_outdated') throw error
       toast.warn(t('settings.waiver.overtaken'))
