@@ -85,6 +85,7 @@ test('a class', async ({ studio, openApp }) => {
   await tap(page, 'Schedule')
   await tap(page, /5 of 23/)
   await tap(page, 'Add another like it')
+  await page.getByLabel('Start time').fill('09:30')
   await expect(page.getByRole('alert')).toContainText('The room has Rhythm')
   await shoot(page, 'schedule-new')
   await page.getByRole('switch', { name: /Repeat/ }).click()
