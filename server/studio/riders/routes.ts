@@ -1,5 +1,4 @@
 import type { riderRoutes } from '@nabda/core/contract/studio/riders'
-import { readUser } from '../../account/queries'
 import type { Area } from '../../area'
 import { listBookings, listPast } from '../../bookings/lists'
 import { readStatement, readWallet } from '../../wallet/wallet'
@@ -15,12 +14,12 @@ export const riderArea: Area<typeof riderRoutes> = {
     correctRider,
     listRiderBookings: (call, { params }) => listBookings(call, params.id),
     listRiderPast: async (call, { params, query }) => {
-      const rider = await readUser(call.db, params.id)
+      const rider = await readRecord(call.db, params.id)
       return listPast(call, rider.id, query.after)
     },
     readRiderWallet: (call, { params }) => readWallet(call, params.id),
     readRiderStatement: async (call, { params, query }) => {
-      const rider = await readUser(call.db, params.id)
+      const rider = await readRecord(call.db, params.id)
       return readStatement(call, rider.id, query.after)
     },
     adjustCredits,

@@ -882,6 +882,7 @@ CREATE TABLE public.users (
     sharing_decided boolean DEFAULT false NOT NULL,
     earlier_rides integer DEFAULT 0 NOT NULL,
     search_text text GENERATED ALWAYS AS ((((((((' '::text || public.fold_for_search(first_name)) || ' '::text) || public.fold_for_search(last_name)) || ' '::text) || public.fold_for_search(email)) || ' '::text) || COALESCE(phone, ''::text))) STORED NOT NULL,
+    has_imported_history boolean DEFAULT false NOT NULL,
     CONSTRAINT users_check CHECK (((waiver_version IS NULL) = (waiver_accepted_at IS NULL))),
     CONSTRAINT users_check1 CHECK (((email IS NULL) = (deleted_at IS NOT NULL))),
     CONSTRAINT users_check2 CHECK (((friend_code IS NULL) = (deleted_at IS NOT NULL))),
@@ -914,292 +915,293 @@ CREATE TABLE public.waivers (
 );
 
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(10, NULL, 2, '{}', 0, '2027-01-09 03:59:38.422792+00', 0, 25, NULL, '2027-01-09 03:59:38.422792+00', '2027-01-09 03:59:38.422792+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(11, NULL, 2, '{}', 0, '2027-01-09 03:59:38.443774+00', 0, 25, NULL, '2027-01-09 03:59:38.443774+00', '2027-01-09 03:59:38.443774+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(12, NULL, 1, '{}', 0, '2027-01-09 03:59:38.466179+00', 0, 25, NULL, '2027-01-09 03:59:38.466179+00', '2027-01-09 03:59:38.466179+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(13, NULL, 2, '{}', 0, '2027-01-09 03:59:38.652479+00', 0, 25, NULL, '2027-01-09 03:59:38.652479+00', '2027-01-09 03:59:38.652479+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(10, NULL, 2, '{}', 0, '2027-01-09 04:48:17.019241+00', 0, 25, NULL, '2027-01-09 04:48:17.019241+00', '2027-01-09 04:48:17.019241+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(11, NULL, 2, '{}', 0, '2027-01-09 04:48:17.033469+00', 0, 25, NULL, '2027-01-09 04:48:17.033469+00', '2027-01-09 04:48:17.033469+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(12, NULL, 1, '{}', 0, '2027-01-09 04:48:17.055952+00', 0, 25, NULL, '2027-01-09 04:48:17.055952+00', '2027-01-09 04:48:17.055952+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(13, NULL, 2, '{}', 0, '2027-01-09 04:48:17.276089+00', 0, 25, NULL, '2027-01-09 04:48:17.276089+00', '2027-01-09 04:48:17.276089+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'sendMail'),
 	(2, 'deliverNotices');
 
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-09 03:59:37.172003+00', true),
-	(2, '2027-01-09 03:59:37.180576+00', false),
-	(3, '2027-01-09 03:59:37.184215+00', true),
-	(4, '2027-01-09 03:59:37.186387+00', false),
-	(5, '2027-01-09 03:59:37.18815+00', false),
-	(6, '2027-01-09 03:59:37.190102+00', false),
-	(7, '2027-01-09 03:59:37.192918+00', false),
-	(8, '2027-01-09 03:59:37.19452+00', false),
-	(9, '2027-01-09 03:59:37.198039+00', false),
-	(10, '2027-01-09 03:59:37.199254+00', false),
-	(11, '2027-01-09 03:59:37.200015+00', true),
-	(12, '2027-01-09 03:59:37.225535+00', false),
-	(13, '2027-01-09 03:59:37.22847+00', true),
-	(14, '2027-01-09 03:59:37.230907+00', true),
-	(15, '2027-01-09 03:59:37.232553+00', false),
-	(16, '2027-01-09 03:59:37.233806+00', true),
-	(17, '2027-01-09 03:59:37.23851+00', false),
-	(18, '2027-01-09 03:59:37.241088+00', false),
-	(19, '2027-01-09 03:59:37.242935+00', true);
+	(1, '2027-01-09 04:48:14.906224+00', true),
+	(2, '2027-01-09 04:48:14.946786+00', false),
+	(3, '2027-01-09 04:48:14.957928+00', true),
+	(4, '2027-01-09 04:48:14.967489+00', false),
+	(5, '2027-01-09 04:48:14.972658+00', false),
+	(6, '2027-01-09 04:48:14.979273+00', false),
+	(7, '2027-01-09 04:48:14.989593+00', false),
+	(8, '2027-01-09 04:48:14.996459+00', false),
+	(9, '2027-01-09 04:48:15.008033+00', false),
+	(10, '2027-01-09 04:48:15.012563+00', false),
+	(11, '2027-01-09 04:48:15.015364+00', true),
+	(12, '2027-01-09 04:48:15.106633+00', false),
+	(13, '2027-01-09 04:48:15.111114+00', true),
+	(14, '2027-01-09 04:48:15.117007+00', true),
+	(15, '2027-01-09 04:48:15.119936+00', false),
+	(16, '2027-01-09 04:48:15.122284+00', true),
+	(17, '2027-01-09 04:48:15.129631+00', false),
+	(18, '2027-01-09 04:48:15.138898+00', false),
+	(19, '2027-01-09 04:48:15.143296+00', true);
 
 INSERT INTO public.bikes VALUES
-	('2f38afe7-d728-4349-bf6b-046166fbcbae', '7784c1e9-7e04-4bce-948b-72572398d303', 1, 0, 1, 'fan', true, NULL, NULL),
-	('6cb4f9bf-958e-40ae-b978-af1f5be5432f', '7784c1e9-7e04-4bce-948b-72572398d303', 2, 1, 1, 'fan', true, NULL, NULL),
-	('dea46531-f889-4937-a046-fbc19882e388', '7784c1e9-7e04-4bce-948b-72572398d303', 3, 2, 1, 'front', true, NULL, NULL),
-	('97d6d7e6-52b3-4771-99e7-c4c6061158e8', '7784c1e9-7e04-4bce-948b-72572398d303', 4, 3, 1, 'front', true, NULL, NULL),
-	('6df6a59c-cab6-4e47-8e1a-2b06e021abaa', '7784c1e9-7e04-4bce-948b-72572398d303', 5, 4, 1, 'fan', true, NULL, NULL),
-	('7a293d9f-897b-47ff-b135-2bb339b8a6c6', '7784c1e9-7e04-4bce-948b-72572398d303', 6, 5, 1, 'fan', true, NULL, NULL),
-	('c527b614-e539-4c5d-afce-be4be13aa8bb', '7784c1e9-7e04-4bce-948b-72572398d303', 7, 0, 2, 'none', true, NULL, NULL),
-	('b6fa1938-cd0d-4d05-a17d-ab5ea49480c4', '7784c1e9-7e04-4bce-948b-72572398d303', 8, 1, 2, 'none', true, NULL, NULL),
-	('6908fef8-b2bf-4e70-a6f5-670056a512e5', '7784c1e9-7e04-4bce-948b-72572398d303', 9, 2, 2, 'none', true, NULL, NULL),
-	('0a3ba617-c6c8-4471-9e45-0ab58f11b186', '7784c1e9-7e04-4bce-948b-72572398d303', 10, 3, 2, 'none', true, NULL, NULL),
-	('6670523b-ce89-4640-a699-613cffd4f761', '7784c1e9-7e04-4bce-948b-72572398d303', 11, 4, 2, 'none', true, NULL, NULL),
-	('8d8998c4-1bf9-4eda-925f-39d510bc5103', '7784c1e9-7e04-4bce-948b-72572398d303', 12, 5, 2, 'none', true, NULL, NULL),
-	('5d1dbf5b-aa12-4a99-b115-c0bdabaf3c67', '7784c1e9-7e04-4bce-948b-72572398d303', 13, 0, 3, 'none', true, NULL, NULL),
-	('90190c0f-ad58-426e-83d4-616a7de2e4e6', '7784c1e9-7e04-4bce-948b-72572398d303', 14, 1, 3, 'none', true, NULL, NULL),
-	('29dd73af-9aa3-4945-91c9-5878773e731f', '7784c1e9-7e04-4bce-948b-72572398d303', 15, 2, 3, 'none', true, NULL, NULL),
-	('aa684ff0-ce03-4085-9786-e4745363bafc', '7784c1e9-7e04-4bce-948b-72572398d303', 16, 3, 3, 'none', true, NULL, NULL),
-	('c1147fba-ba79-46a8-a060-8405b403486d', '7784c1e9-7e04-4bce-948b-72572398d303', 17, 4, 3, 'none', true, NULL, NULL),
-	('95060acc-4fff-4013-a4db-5a118c8fef47', '7784c1e9-7e04-4bce-948b-72572398d303', 18, 5, 3, 'none', true, NULL, NULL),
-	('cfd540d7-17aa-41c0-a108-a3289e2e51c7', '7784c1e9-7e04-4bce-948b-72572398d303', 19, 0, 4, 'door', true, NULL, NULL),
-	('dd532065-7bfc-43a4-89d6-4afbc44fa033', '7784c1e9-7e04-4bce-948b-72572398d303', 20, 1, 4, 'door', true, NULL, NULL),
-	('ad12c0cd-9700-4590-87da-56c1abaf5bb7', '7784c1e9-7e04-4bce-948b-72572398d303', 21, 2, 4, 'none', true, NULL, NULL),
-	('fa5826a3-cb41-4739-b129-e4f61263c9f3', '7784c1e9-7e04-4bce-948b-72572398d303', 22, 3, 4, 'none', true, NULL, NULL),
-	('5fb9615e-92ca-4b6b-9f49-6a0ea07ba271', '7784c1e9-7e04-4bce-948b-72572398d303', 23, 4, 4, 'none', true, NULL, NULL),
-	('38b7fb54-b974-4988-a138-8dcec47c226b', '7784c1e9-7e04-4bce-948b-72572398d303', 24, 5, 4, 'none', true, NULL, NULL),
-	('227e14d1-9fa3-49b0-8153-16fd652c41d0', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 1, 0, 1, 'fan', true, NULL, NULL),
-	('13932fb5-8bdd-45d0-8087-11b267214800', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 2, 1, 1, 'fan', true, NULL, NULL),
-	('095081ff-d4a5-45e3-96fa-e5aa7b08e786', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 3, 2, 1, 'front', true, NULL, NULL),
-	('2ffe4cf1-a027-4629-96f6-1151c947cf19', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 4, 3, 1, 'front', true, NULL, NULL),
-	('c7b06729-8455-43d9-8de7-0257af76abc1', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 5, 4, 1, 'fan', true, NULL, NULL),
-	('72ac3601-79a5-41a8-8d60-7e68887a1cfc', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 6, 5, 1, 'fan', true, NULL, NULL),
-	('0305794b-b6ab-48c6-832d-63a5d7bd0946', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 7, 0, 2, 'none', true, NULL, NULL),
-	('66884011-df60-4f0d-b1c3-b730d880ad55', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 8, 1, 2, 'none', true, NULL, NULL),
-	('4fc54216-3d63-4a8a-b74f-af23ceb457ec', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 9, 2, 2, 'none', true, NULL, NULL),
-	('185cd4d7-f534-493b-9b20-76190991e96c', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 10, 3, 2, 'none', true, NULL, NULL),
-	('7cfddfd7-27e1-4a39-90a8-b80bd03940b9', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 11, 4, 2, 'none', true, NULL, NULL),
-	('270b6f8a-e4cb-4858-8152-4ce1dc721fd2', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 12, 5, 2, 'none', true, NULL, NULL),
-	('be4e57b2-37e6-496b-b10f-52cbbf1ac783', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 13, 0, 3, 'none', true, NULL, NULL),
-	('ce5725af-ed85-4d0e-aba2-c88d27975b39', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 14, 1, 3, 'none', true, NULL, NULL),
-	('96388276-750e-4deb-adc1-19184ca3cc28', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 15, 2, 3, 'none', true, NULL, NULL),
-	('9d5b55cc-62f6-4d3b-a8d7-52555ce0bed8', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 16, 3, 3, 'none', true, NULL, NULL),
-	('71349fae-9511-4729-9ab1-84037bb8da81', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 17, 4, 3, 'none', true, NULL, NULL),
-	('39bec935-1809-4a1e-9c29-a5a18d0acb82', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 18, 5, 3, 'none', true, NULL, NULL),
-	('0f222fa4-8e72-445f-b9d9-4c24d2ee80ca', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 19, 0, 4, 'door', true, NULL, NULL),
-	('ace61872-43bf-4eac-a517-b1a96cc907b1', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 20, 1, 4, 'door', true, NULL, NULL),
-	('1421f0ec-3a06-4dc9-a8e1-41135c68047a', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 21, 2, 4, 'none', true, NULL, NULL),
-	('b106337b-4358-4fcc-bbc3-a813af18c5bb', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 22, 3, 4, 'none', true, NULL, NULL),
-	('d9be8f66-d320-4656-a4af-aaf3f8af8209', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 23, 4, 4, 'none', true, NULL, NULL),
-	('ec5d6c9a-3cc8-4387-a2fc-7da305c6d217', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 24, 5, 4, 'none', true, NULL, NULL),
-	('381d64a1-4540-4f2c-94f9-d73c59ec3ede', '287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', 1, 0, 1, 'fan', true, NULL, NULL),
-	('f40abc47-5ecb-4117-877e-5ddb74985aa2', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 1, 0, 1, 'fan', true, NULL, NULL),
-	('ed9c5350-20a6-4a17-97e6-a2d3838b4720', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 2, 1, 1, 'fan', true, NULL, NULL),
-	('f467d072-b82e-4b97-84cb-4bdab1c86abd', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 3, 2, 1, 'front', true, NULL, NULL),
-	('a0c504da-cbbe-4b3f-a946-7809be2a758a', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 4, 3, 1, 'front', true, NULL, NULL),
-	('0ae14b97-48e9-4108-ac53-82a3719c320d', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 5, 4, 1, 'fan', true, NULL, NULL),
-	('9a668335-9cc5-4654-8cd3-af801b61eea3', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 6, 5, 1, 'fan', true, NULL, NULL),
-	('bf3cf8b3-30e9-4b86-aaa2-077f51f794a8', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 7, 0, 2, 'none', true, NULL, NULL),
-	('650150ac-9f1f-4b01-9759-01b64fc6cccc', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 8, 1, 2, 'none', true, NULL, NULL),
-	('d440acf7-3f0e-45e3-8a8b-49946067bea0', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 9, 2, 2, 'none', true, NULL, NULL),
-	('920443de-feea-435c-b940-327a567513cc', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 10, 3, 2, 'none', true, NULL, NULL),
-	('a937b47d-d9c1-4189-86ea-7314b4b9032f', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 11, 4, 2, 'none', true, NULL, NULL),
-	('4631eed3-83b3-44cc-a17d-dd1dd9c6d995', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 12, 5, 2, 'none', true, NULL, NULL),
-	('bfe0a3f5-03e2-4f1b-9813-0321d768b0e7', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 13, 0, 3, 'none', true, NULL, NULL),
-	('8e8676c2-fcb6-42d9-829a-29b9e959b461', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 14, 1, 3, 'none', true, NULL, NULL),
-	('6b14b6e4-b5da-4e90-9726-96b5a2622ce1', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 15, 2, 3, 'none', true, NULL, NULL),
-	('8eadf82a-bd81-4800-bb55-974c443658f4', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 16, 3, 3, 'none', true, NULL, NULL),
-	('9c0e5523-a6d2-47d0-802b-769dbef673df', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 17, 4, 3, 'none', true, NULL, NULL),
-	('7c5daadb-1178-473d-809f-cb74f2c1f05e', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 18, 5, 3, 'none', true, NULL, NULL),
-	('19a64b12-b4d2-4de1-bac3-0a6cc3c5c085', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 19, 0, 4, 'door', true, NULL, NULL),
-	('344215a0-2225-42e9-9071-35266ed2ee57', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 20, 1, 4, 'door', true, NULL, NULL),
-	('84325e86-5347-4bf5-adcf-d783c5d98824', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 21, 2, 4, 'none', true, NULL, NULL),
-	('c344d51b-687c-42ea-9e5a-f5b726de7a27', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 22, 3, 4, 'none', true, NULL, NULL),
-	('8981db3a-5719-49d5-a4c9-01f783423ff8', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 23, 4, 4, 'none', true, NULL, NULL),
-	('6ce9443f-bfde-4648-8de8-806841d41a74', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 24, 5, 4, 'none', true, NULL, NULL),
-	('1d90b54e-17ed-49eb-9e71-1ad27e3fb64d', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 1, 0, 1, 'fan', true, NULL, NULL),
-	('0180c1bd-2d28-4f72-b9e9-77bc797b3ebd', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 2, 1, 1, 'fan', true, NULL, NULL),
-	('984bca69-1038-4174-aa02-4dfc39827715', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 3, 2, 1, 'front', true, NULL, NULL),
-	('b24ab01e-27b1-498c-9155-f36d34bdfd73', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 4, 3, 1, 'front', true, NULL, NULL),
-	('892101e9-e98b-45e9-8b1c-c542abce78a0', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 5, 4, 1, 'fan', true, NULL, NULL),
-	('df6685f1-0387-4ef1-a5eb-9541e85233df', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 6, 5, 1, 'fan', true, NULL, NULL),
-	('b9a9470f-c2fe-4535-820f-089b4ef02ff1', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 7, 0, 2, 'none', true, NULL, NULL),
-	('922726aa-6f00-4e85-859c-9755115ba91c', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 8, 1, 2, 'none', true, NULL, NULL),
-	('a7a582f7-946c-49df-bb7c-53c2256e9c00', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 9, 2, 2, 'none', true, NULL, NULL),
-	('93f2e1a9-7cad-418c-9fcc-f4890887ba63', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 10, 3, 2, 'none', true, NULL, NULL),
-	('db2c5c35-25b9-4c1c-b2d9-f590ed4f6db8', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 11, 4, 2, 'none', true, NULL, NULL),
-	('a044ce6e-d8d2-460e-83dc-a7f2f8e31e08', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 12, 5, 2, 'none', true, NULL, NULL),
-	('97d90825-62e3-42ee-b84f-e785dd8b7547', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 13, 0, 3, 'none', true, NULL, NULL),
-	('dc1f2442-0c90-4111-9b12-f1763d6d9858', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 14, 1, 3, 'none', true, NULL, NULL),
-	('fa66f14b-daa3-4d04-b535-da5414b4c72e', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 15, 2, 3, 'none', true, NULL, NULL),
-	('ef694256-ac4a-4e99-9516-d56b708abe1c', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 16, 3, 3, 'none', true, NULL, NULL),
-	('5d09b1f1-a310-47e9-beae-d0277569c8bf', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 17, 4, 3, 'none', true, NULL, NULL),
-	('99aee246-164f-4422-8edb-71d3bed2e409', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 18, 5, 3, 'none', true, NULL, NULL),
-	('afcbce5a-83ae-49f6-beba-67eaded21f57', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 19, 0, 4, 'door', true, NULL, NULL),
-	('1346473d-99e0-4eab-ae11-ae543fc5e94b', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 20, 1, 4, 'door', true, NULL, NULL),
-	('10192291-4fed-4e92-b8fe-8265e4341e25', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 21, 2, 4, 'none', true, NULL, NULL),
-	('48f4cf56-644c-4d02-b161-e5f739799601', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 22, 3, 4, 'none', true, NULL, NULL),
-	('27d9aec7-985d-41e9-9369-52b93626a808', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 23, 4, 4, 'none', true, NULL, NULL),
-	('48374af3-d394-42e4-9c63-59071778377e', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 24, 5, 4, 'none', true, NULL, NULL);
+	('aba2cf63-43c5-4b74-920d-086328c4d605', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 1, 0, 1, 'fan', true, NULL, NULL),
+	('ca6fae96-f1ec-4094-9483-1dd7effea120', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 2, 1, 1, 'fan', true, NULL, NULL),
+	('49dd2ed1-55e2-4149-9644-231e2f8d0cd3', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 3, 2, 1, 'front', true, NULL, NULL),
+	('6ea22e65-af96-4a75-ad69-8deb4b2bbb01', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 4, 3, 1, 'front', true, NULL, NULL),
+	('fbfe1eb6-e075-4c43-b64e-78cd211552e0', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 5, 4, 1, 'fan', true, NULL, NULL),
+	('933d89c0-eed3-4585-8dcc-867cbbc90948', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 6, 5, 1, 'fan', true, NULL, NULL),
+	('cb64006f-65ce-4bda-877b-5cae4dac6d86', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 7, 0, 2, 'none', true, NULL, NULL),
+	('fc02c7f8-cb81-4b97-9b3f-8ae5d6238583', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 8, 1, 2, 'none', true, NULL, NULL),
+	('1331c79a-6213-4eb0-816b-a6957a8449e7', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 9, 2, 2, 'none', true, NULL, NULL),
+	('d5fe6730-ce22-4414-ab02-b4e7a9b33670', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 10, 3, 2, 'none', true, NULL, NULL),
+	('21bf27ea-de09-4a10-8ef9-1560f51cdcfa', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 11, 4, 2, 'none', true, NULL, NULL),
+	('f5d9a507-bb20-47e2-859b-822c7c5ae094', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 12, 5, 2, 'none', true, NULL, NULL),
+	('0c45e877-d017-4fea-975b-26980f99b2c0', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 13, 0, 3, 'none', true, NULL, NULL),
+	('b59177b5-da1c-4ae8-8e13-6eb0bc1cfb34', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 14, 1, 3, 'none', true, NULL, NULL),
+	('e9a340a6-dc21-4ddc-872d-e7103ccc940d', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 15, 2, 3, 'none', true, NULL, NULL),
+	('aed12d4d-b7c2-48f2-92fd-d69a12f96ca6', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 16, 3, 3, 'none', true, NULL, NULL),
+	('a1a998de-1578-4940-913f-51a5a04e703d', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 17, 4, 3, 'none', true, NULL, NULL),
+	('8532bf0a-11e3-4df2-9797-b51da771a704', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 18, 5, 3, 'none', true, NULL, NULL),
+	('ef23b266-9b88-4ec3-b748-5d7ce116a502', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 19, 0, 4, 'door', true, NULL, NULL),
+	('ac2a61b8-dcbb-4757-a029-9f8b81884c09', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 20, 1, 4, 'door', true, NULL, NULL),
+	('0573bbcd-5a14-430e-870c-0170606a3773', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 21, 2, 4, 'none', true, NULL, NULL),
+	('76762c02-1b2a-45f0-9858-331a592f60cd', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 22, 3, 4, 'none', true, NULL, NULL),
+	('8d98736a-77cf-4d55-b1ad-28a6ceb60417', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 23, 4, 4, 'none', true, NULL, NULL),
+	('89f5cb3f-6486-403f-9296-f17d119faa9c', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 24, 5, 4, 'none', true, NULL, NULL),
+	('e811a851-b291-4f4e-81c4-fb7f13851d76', '1b64bac9-132e-4857-be92-53250dd5a84e', 1, 0, 1, 'fan', true, NULL, NULL),
+	('a557a60c-ca28-4057-a563-1f67067192e7', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 1, 0, 1, 'fan', true, NULL, NULL),
+	('dbb451ec-8ee7-435d-a85a-5458364a6e5d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 2, 1, 1, 'fan', true, NULL, NULL),
+	('3bc4008b-b57c-44d2-84a1-e826652571f8', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 3, 2, 1, 'front', true, NULL, NULL),
+	('06aabb68-4418-4235-bbc5-2a6034d85591', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 4, 3, 1, 'front', true, NULL, NULL),
+	('f6237bd1-be27-4a5b-80fe-674d550a9d8d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 5, 4, 1, 'fan', true, NULL, NULL),
+	('91d1a90b-c7b3-454e-8947-9cda063988a9', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 6, 5, 1, 'fan', true, NULL, NULL),
+	('e690ef65-6035-49cd-9be2-5ddcd9fd6ba5', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 7, 0, 2, 'none', true, NULL, NULL),
+	('1ea21063-d132-46a5-b4b2-a834bf2e30d0', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 8, 1, 2, 'none', true, NULL, NULL),
+	('1ba44df9-b7a5-4638-b2ea-9fd5af907d6d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 9, 2, 2, 'none', true, NULL, NULL),
+	('98443ad0-93a4-41fd-b4ae-ac468603191b', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 10, 3, 2, 'none', true, NULL, NULL),
+	('2a62750f-76f6-4e22-bf05-872d7a321a19', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 11, 4, 2, 'none', true, NULL, NULL),
+	('613b1c5f-10c9-418f-8d47-18607e9ec5f8', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 12, 5, 2, 'none', true, NULL, NULL),
+	('70678055-a678-4a87-bcca-8b8c52593bc0', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 13, 0, 3, 'none', true, NULL, NULL),
+	('f7df348e-613b-45d0-9e27-bbfcf1962e75', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 14, 1, 3, 'none', true, NULL, NULL),
+	('ea2726a6-0a6c-4fd0-9c63-be70bbd53157', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 15, 2, 3, 'none', true, NULL, NULL),
+	('744a63a2-ebcc-4d38-bda7-7e90af75c8e7', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 16, 3, 3, 'none', true, NULL, NULL),
+	('37339761-decc-43e4-8da1-2a4f5d3b5072', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 17, 4, 3, 'none', true, NULL, NULL),
+	('0c4885e3-4396-47a1-9802-13f05ee715f6', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 18, 5, 3, 'none', true, NULL, NULL),
+	('6926ddd7-4522-4610-ac1d-bb8d3e6a8d79', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 19, 0, 4, 'door', true, NULL, NULL),
+	('a39603df-af25-4263-914c-eea364f0f9c2', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 20, 1, 4, 'door', true, NULL, NULL),
+	('683500d7-2f0b-4c54-b1d9-fd161a49e16a', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 21, 2, 4, 'none', true, NULL, NULL),
+	('3752ee98-f726-472f-ba7f-78041d102d55', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 22, 3, 4, 'none', true, NULL, NULL),
+	('24489171-05a7-445f-80aa-f8ef4ade1bc1', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 23, 4, 4, 'none', true, NULL, NULL),
+	('dde4f522-3467-4d18-b8c1-c80566ba43ee', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 24, 5, 4, 'none', true, NULL, NULL),
+	('5729a37f-4484-469d-933d-a0d9526097b0', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 1, 0, 1, 'fan', true, NULL, NULL),
+	('568d18d0-e055-44a8-986c-e6520fde34ed', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 2, 1, 1, 'fan', true, NULL, NULL),
+	('5b9e4f3c-6d22-4614-b4be-eb143fce2011', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 3, 2, 1, 'front', true, NULL, NULL),
+	('59c6d4f1-7754-45ff-84d5-b9b28ecbe7ff', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 4, 3, 1, 'front', true, NULL, NULL),
+	('e587050b-f894-4be8-879b-fccc50d98c35', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 5, 4, 1, 'fan', true, NULL, NULL),
+	('ffbae33d-befa-4681-b0b7-6aed57de1a87', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 6, 5, 1, 'fan', true, NULL, NULL),
+	('fd5fc687-5beb-49f7-bd6e-ac5a24951c57', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 7, 0, 2, 'none', true, NULL, NULL),
+	('7ab55b22-8b64-4ac5-8221-a156793f7c72', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 8, 1, 2, 'none', true, NULL, NULL),
+	('d017e0c6-de36-4bed-95f2-8a47bdf5d276', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 9, 2, 2, 'none', true, NULL, NULL),
+	('a757ce39-debf-49ab-ab2e-429d754b93fa', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 10, 3, 2, 'none', true, NULL, NULL),
+	('bdae4d83-abf1-4d03-bc7c-9cf018515a5e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 11, 4, 2, 'none', true, NULL, NULL),
+	('8ca48126-20a4-446f-b93e-4882b02bf340', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 12, 5, 2, 'none', true, NULL, NULL),
+	('584f0943-a570-4115-badd-77fa25f6153a', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 13, 0, 3, 'none', true, NULL, NULL),
+	('b3c71d18-9acf-415c-9980-43a4c0d2402e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 14, 1, 3, 'none', true, NULL, NULL),
+	('0441f7c1-0edf-4a81-a59f-ae8ddbe7818e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 15, 2, 3, 'none', true, NULL, NULL),
+	('3cd42e50-89c0-41c4-97c8-4b72e1eb6893', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 16, 3, 3, 'none', true, NULL, NULL),
+	('3e389da9-836b-4cc1-90f0-e988fa4a6c48', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 17, 4, 3, 'none', true, NULL, NULL),
+	('4d455a67-3959-499a-bad1-4fc6fe20b6c0', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 18, 5, 3, 'none', true, NULL, NULL),
+	('c460bd58-cf63-412d-8f73-50db50bf0cfc', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 19, 0, 4, 'door', true, NULL, NULL),
+	('f0b700a2-d211-4043-99a6-986e7ae98c60', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 20, 1, 4, 'door', true, NULL, NULL),
+	('4b72f91a-8c22-4d69-a6e4-a2fb9e6a4584', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 21, 2, 4, 'none', true, NULL, NULL),
+	('56fcfdba-249d-4cf6-8cdc-ac856b532b93', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 22, 3, 4, 'none', true, NULL, NULL),
+	('0b4dff3d-d6b3-4ab6-8ffb-e48ae1a7aa0a', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 23, 4, 4, 'none', true, NULL, NULL),
+	('67fee69e-1bed-4c4e-b0a8-11725dbd6596', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 24, 5, 4, 'none', true, NULL, NULL),
+	('0329b5e7-e9b3-4451-a868-53b826c2b254', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 1, 0, 1, 'fan', true, NULL, NULL),
+	('c2f3ae76-12aa-4fe1-8a61-337859fab14e', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 2, 1, 1, 'fan', true, NULL, NULL),
+	('e02e1a61-237f-43e8-81e4-40648a152b1e', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 3, 2, 1, 'front', true, NULL, NULL),
+	('1169501e-700b-499f-b700-2ac0320e4eb5', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 4, 3, 1, 'front', true, NULL, NULL),
+	('eda3b91c-782e-4b0b-a5c6-1959d4ee6b98', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 5, 4, 1, 'fan', true, NULL, NULL),
+	('59e6b6fd-9037-47a0-adce-36fcf25b4bda', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 6, 5, 1, 'fan', true, NULL, NULL),
+	('828e7726-d789-44a0-84be-935c3b8af93f', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 7, 0, 2, 'none', true, NULL, NULL),
+	('60bdc390-7829-4f3c-bdcc-f4835c642851', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 8, 1, 2, 'none', true, NULL, NULL),
+	('826a8f3f-0ef3-411b-af1a-e3569d955838', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 9, 2, 2, 'none', true, NULL, NULL),
+	('7b8a3194-eb76-4f12-a690-c554fb72489a', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 10, 3, 2, 'none', true, NULL, NULL),
+	('4deda5fa-c509-4927-8bab-cde299bad149', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 11, 4, 2, 'none', true, NULL, NULL),
+	('98b94f19-6525-4347-b06d-3629ef0b8b27', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 12, 5, 2, 'none', true, NULL, NULL),
+	('ef5dff31-b0c3-4805-94e8-3b9dc8aeeebe', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 13, 0, 3, 'none', true, NULL, NULL),
+	('f3dbe0a3-ea6a-4ead-9717-4f6801fc5a9d', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 14, 1, 3, 'none', true, NULL, NULL),
+	('9c24dfa0-f2f8-45f3-ae54-b4e416b1ff14', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 15, 2, 3, 'none', true, NULL, NULL),
+	('e6df6a3b-a800-48b1-b11b-ff846392a065', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 16, 3, 3, 'none', true, NULL, NULL),
+	('d2d31d7a-b117-46ec-a034-1d40d3a184f1', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 17, 4, 3, 'none', true, NULL, NULL),
+	('4bd606d0-273c-43e6-a3aa-2889adc41ae9', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 18, 5, 3, 'none', true, NULL, NULL),
+	('cc3c77ac-c9db-4d7d-84a8-f52caf5abb9f', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 19, 0, 4, 'door', true, NULL, NULL),
+	('d25f35ca-0f4c-4fe0-8b3f-20197adda696', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 20, 1, 4, 'door', true, NULL, NULL),
+	('8c1b6e9f-51ad-42d4-96c9-7460900dc7e6', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 21, 2, 4, 'none', true, NULL, NULL),
+	('8569bd51-68b6-4dbe-81b4-c058d06fce09', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 22, 3, 4, 'none', true, NULL, NULL),
+	('4744ba79-8301-4797-ba53-e296a266c619', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 23, 4, 4, 'none', true, NULL, NULL),
+	('196bfd42-756b-4a6d-a5b1-46454fd027c5', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 24, 5, 4, 'none', true, NULL, NULL);
 
 INSERT INTO public.bookings VALUES
-	('3629c315-20fe-4772-9ea4-d455a00d2e8f', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '1a24eb1e-846f-4e34-ab59-47b44156b601', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', '2f38afe7-d728-4349-bf6b-046166fbcbae', 'credit', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('6dab4ad9-9f49-473c-85f6-b245e4652bc2', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', '0305794b-b6ab-48c6-832d-63a5d7bd0946', 'credit', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('231f0f00-31d0-4e28-95de-1887d580f10a', 'b1089585-160e-454b-a18b-821f9d3a1286', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', '381d64a1-4540-4f2c-94f9-d73c59ec3ede', 'credit', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('5a5ba38a-5a35-44ef-bd17-b80166861e13', '90f0ba16-15ea-473d-9046-61eb260e57c6', 'c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', 'f40abc47-5ecb-4117-877e-5ddb74985aa2', 'membership', 'e5b1213d-3b0b-414a-ac29-86113e8f96ad', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
-	('417d8f71-1951-49b5-a6e5-d67da5a96278', 'b2f6933c-f222-4956-885e-5ea219c17c9e', '9e0d4888-6918-436b-815a-334f433a3658', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', '1d90b54e-17ed-49eb-9e71-1ad27e3fb64d', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
+	('9f102611-1d3a-41c9-b581-aa0a7108acd5', '41882e07-5c40-4914-8df5-02ae41a03cee', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', 'e690ef65-6035-49cd-9be2-5ddcd9fd6ba5', 'credit', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('ee4fa40e-6bd6-4c98-b7be-c6a9eac4f77a', '41882e07-5c40-4914-8df5-02ae41a03cee', '76aad11b-7d41-46b2-b914-47c2ad9a7cff', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', 'aba2cf63-43c5-4b74-920d-086328c4d605', 'credit', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('56412a77-7957-47ce-84d4-5d32de4b9754', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'f57c7509-958e-450a-9730-fceb1cf214b3', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', 'e811a851-b291-4f4e-81c4-fb7f13851d76', 'credit', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('23916cbf-501b-4258-9f06-dc7fcff68e14', 'e492da97-c817-42d5-8c19-cc69929a1eeb', '4bc0adca-e561-45d2-9019-4efe1a58db4e', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', '5729a37f-4484-469d-933d-a0d9526097b0', 'membership', 'eb813513-a03b-47b7-b2df-7023d59ea11c', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
+	('242d594a-8546-45d2-ab17-15f19c3600f8', 'dcda6e8e-d2ca-493b-a58c-5d65f66ce68e', '87bfead2-a02a-4f99-91d8-95aede745dc3', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', '0329b5e7-e9b3-4451-a868-53b826c2b254', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
 
 INSERT INTO public.classes VALUES
-	('1a24eb1e-846f-4e34-ab59-47b44156b601', '7784c1e9-7e04-4bce-948b-72572398d303', '97a15c3b-b086-49fb-b068-4be9cb7a1550', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('c7f20325-ac3c-45cb-ac02-fd0300a23683', '287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', '2160066c-b907-400c-9b70-56402d05b410', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'cfa0e582-f303-44d7-9a50-e5a75e941921', 'd62626f3-572c-44a1-af85-3c90b185f41d', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4', '67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 'ff7792b5-ff09-4853-ae67-d4accde9b886', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('9e0d4888-6918-436b-815a-334f433a3658', '28e98d7e-ee94-46df-a0cd-d7c0a2d16059', '8b1af2ac-22db-4d5e-a0d6-7b9936f1ed75', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
+	('76aad11b-7d41-46b2-b914-47c2ad9a7cff', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 'e0b5cbe7-3c4f-4d44-b133-f1a027e3be0f', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('f57c7509-958e-450a-9730-fceb1cf214b3', '1b64bac9-132e-4857-be92-53250dd5a84e', '9f959aa5-bf74-42c4-97a7-1f6e36f8e849', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', '3fed94af-6d6d-4664-833a-3eb0b166fb39', '5d1e8bb0-617f-42d3-80f1-303793551d11', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('4bc0adca-e561-45d2-9019-4efe1a58db4e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', '43d37566-d257-4a5d-a810-39cdedd9a2da', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('87bfead2-a02a-4f99-91d8-95aede745dc3', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 'e3492594-513e-4cd2-8c47-24f3bda60ae6', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
 
 INSERT INTO public.closed_days VALUES
 	('2027-01-27');
 
 INSERT INTO public.credit_lots VALUES
-	('4d86a03c-2019-455f-9e03-6ec9cdc1b635', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '3d77a779-29ee-4387-ab71-35465f114a16', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
-	('62dbbe14-0eb4-4c21-9280-9bbcee1715ae', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('da1c252c-e269-49fc-b0b5-00b4a7276e7b', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('f5ad3658-72bf-4915-aa18-5f86cc6cf289', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('346e2ea1-2917-468c-80d4-8a08ef4c7ff5', 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('f731aadb-8230-4b84-95ca-be182452d9ad', 'b1089585-160e-454b-a18b-821f9d3a1286', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('d6636370-9f39-4037-8713-392f993c16a2', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'd5dc2c62-7fcb-43d5-a261-8d262c9d49eb', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
-	('e5b1213d-3b0b-414a-ac29-86113e8f96ad', '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('fb3a3837-1332-427f-8f55-64c393f6123c', 'ee3cbe6f-da7a-4595-8eb6-083de904422d', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
+	('c64c9de4-03a8-4a22-bf31-4a000aeba5db', '41882e07-5c40-4914-8df5-02ae41a03cee', '481c243a-1b34-453a-959a-4a63393ccc29', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
+	('a61aee38-9cae-463e-b15b-9df511a01e56', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('029b5d2e-42e6-4092-a2c9-7a1ea4f36aae', '3e723326-6e0f-4948-896a-f39c7184ea5a', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('e833f71d-2a9c-48fb-bb88-26dfbec0a671', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('c5d8cc02-99f4-428a-b48d-1c3da7f58165', '37c25723-0cd9-45fa-a75e-c20a1a2fe217', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('095c9da7-3e20-49bd-aee8-43ea4adc5d1a', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('40c164bd-3a32-4120-9b67-eb3549692bdc', '41882e07-5c40-4914-8df5-02ae41a03cee', 'cf7318e7-9356-409b-9d16-cf944e54eff6', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
+	('eb813513-a03b-47b7-b2df-7023d59ea11c', 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('1cd73119-fd9e-4cb3-805f-033cd8c1688e', '45180b1f-bba9-4c7d-8a57-813ce8cec7fb', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
 
 INSERT INTO public.departed_addresses VALUES
-	('\x7e52f8a52030764f4713038d69e871259f8b3694676724e1b311dc1c453d9741', true, false);
+	('\x845f65d6be6367dcdbb1c4cebcfac75ae82d11f8d159ee665dc89804ff650637', true, false);
 
 INSERT INTO public.former_terms OVERRIDING SYSTEM VALUE VALUES
-	(1, '01395c11-9527-49d2-acf6-e5b47a8cf6b6', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
+	(1, '3c796663-963b-411e-9cc2-f87361117c43', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.friend_barriers VALUES
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'blocked'),
-	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'blocked');
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '3e723326-6e0f-4948-896a-f39c7184ea5a', 'blocked'),
+	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', '41882e07-5c40-4914-8df5-02ae41a03cee', 'blocked');
 
 INSERT INTO public.friendships VALUES
-	('c541c5ef-e8d7-4e92-9548-c1940bc72065', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'accepted', '2027-01-07 06:00:00+00'),
-	('3b17f4e2-1257-4c69-b182-4d09b5e23f73', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', 'pending', '2027-01-07 06:00:00+00');
+	('34238e3f-51dc-4b20-ad38-c0ea480d4fdf', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'accepted', '2027-01-07 06:00:00+00'),
+	('178a9b86-0527-4a79-9e29-69b63b27f515', '41882e07-5c40-4914-8df5-02ae41a03cee', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', 'pending', '2027-01-07 06:00:00+00');
 
 INSERT INTO public.instructor_photos VALUES
-	('8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98', 'ca5a5375-367f-405b-ac90-29955370a3d0', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
+	('f386ab32-7260-45ef-a27c-c52a567e43ba', 'a075b22b-41a4-420a-ae98-f2d1cd78fa82', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
 
 INSERT INTO public.instructors VALUES
-	('b7bf0921-6de6-46f8-a613-58f24e999758', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('97a15c3b-b086-49fb-b068-4be9cb7a1550', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('2160066c-b907-400c-9b70-56402d05b410', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('d62626f3-572c-44a1-af85-3c90b185f41d', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('ff7792b5-ff09-4853-ae67-d4accde9b886', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('8b1af2ac-22db-4d5e-a0d6-7b9936f1ed75', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('ca5a5375-367f-405b-ac90-29955370a3d0', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98', NULL);
+	('0aee4273-87d0-403a-b097-4957dc085297', '41882e07-5c40-4914-8df5-02ae41a03cee', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('e0b5cbe7-3c4f-4d44-b133-f1a027e3be0f', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('9f959aa5-bf74-42c4-97a7-1f6e36f8e849', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('5d1e8bb0-617f-42d3-80f1-303793551d11', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('43d37566-d257-4a5d-a810-39cdedd9a2da', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('e3492594-513e-4cd2-8c47-24f3bda60ae6', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('a075b22b-41a4-420a-ae98-f2d1cd78fa82', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/f386ab32-7260-45ef-a27c-c52a567e43ba', NULL);
 
 INSERT INTO public.invites VALUES
-	('faca54ec-54a7-4e0f-90de-0c1fddfe1fed', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'booked', false, '2027-01-07 06:00:00+00'),
-	('086e2bca-06f0-453d-bb71-bbdb3d5dd913', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', '5f20644c-8c4a-49ea-8de1-edec78c1bdb2', 'sent', false, '2027-01-07 09:00:00+00'),
-	('6da6ac5c-a8c1-4e1b-ace3-bc2479b19654', 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', 'sent', false, '2027-01-07 09:00:00+00');
+	('5cf3763b-9920-480d-9a9b-33e912aae62b', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', 'booked', false, '2027-01-07 06:00:00+00'),
+	('ec5a9b00-e1f3-47e5-8f53-4729dfb4dbf3', '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', 'sent', false, '2027-01-07 09:00:00+00'),
+	('39d02989-3e1f-4abe-84f5-380cd5f562f5', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'f57c7509-958e-450a-9730-fceb1cf214b3', 'sent', false, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-09T03:59:36.947Z'),
-	('002-studio', '2027-01-09T03:59:36.968Z'),
-	('003-schedule', '2027-01-09T03:59:37.025Z'),
-	('004-shop', '2027-01-09T03:59:37.046Z'),
-	('005-bookings', '2027-01-09T03:59:37.072Z'),
-	('006-friends', '2027-01-09T03:59:37.087Z'),
-	('007-notices', '2027-01-09T03:59:37.123Z'),
-	('008-staff', '2027-01-09T03:59:37.130Z'),
-	('009-passkeys', '2027-01-09T03:59:37.138Z'),
-	('010-desk', '2027-01-09T03:59:37.151Z'),
-	('011-reports', '2027-01-09T03:59:37.158Z'),
-	('012-imports', '2027-01-09T03:59:37.159Z');
+	('001-accounts', '2027-01-09T04:48:14.278Z'),
+	('002-studio', '2027-01-09T04:48:14.296Z'),
+	('003-schedule', '2027-01-09T04:48:14.427Z'),
+	('004-shop', '2027-01-09T04:48:14.496Z'),
+	('005-bookings', '2027-01-09T04:48:14.589Z'),
+	('006-friends', '2027-01-09T04:48:14.661Z'),
+	('007-notices', '2027-01-09T04:48:14.734Z'),
+	('008-staff', '2027-01-09T04:48:14.757Z'),
+	('009-passkeys', '2027-01-09T04:48:14.788Z'),
+	('010-desk', '2027-01-09T04:48:14.824Z'),
+	('011-reports', '2027-01-09T04:48:14.854Z'),
+	('012-imports', '2027-01-09T04:48:14.860Z'),
+	('013-imported-history', '2027-01-09T04:48:14.863Z');
 
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 
 INSERT INTO public.ledger OVERRIDING SYSTEM VALUE VALUES
-	(1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'added', 2, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(2, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '4d86a03c-2019-455f-9e03-6ec9cdc1b635', 'added', 5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '3d77a779-29ee-4387-ab71-35465f114a16', NULL, '2027-01-07 06:00:00+00'),
-	(3, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '4d86a03c-2019-455f-9e03-6ec9cdc1b635', 'voided', -5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '3d77a779-29ee-4387-ab71-35465f114a16', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(4, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'spent', -1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '3629c315-20fe-4772-9ea4-d455a00d2e8f', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '62dbbe14-0eb4-4c21-9280-9bbcee1715ae', 'spent', -1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', '6dab4ad9-9f49-473c-85f6-b245e4652bc2', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(6, 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'f5ad3658-72bf-4915-aa18-5f86cc6cf289', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(7, 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', 'da1c252c-e269-49fc-b0b5-00b4a7276e7b', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(8, 'b1089585-160e-454b-a18b-821f9d3a1286', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(9, 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '346e2ea1-2917-468c-80d4-8a08ef4c7ff5', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(10, 'b1089585-160e-454b-a18b-821f9d3a1286', 'f731aadb-8230-4b84-95ca-be182452d9ad', 'spent', -1, 'b1089585-160e-454b-a18b-821f9d3a1286', '231f0f00-31d0-4e28-95de-1887d580f10a', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(11, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'd6636370-9f39-4037-8713-392f993c16a2', 'added', 5, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, 'd5dc2c62-7fcb-43d5-a261-8d262c9d49eb', NULL, '2027-01-07 09:00:00+00'),
-	(12, '90f0ba16-15ea-473d-9046-61eb260e57c6', 'e5b1213d-3b0b-414a-ac29-86113e8f96ad', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
-	(13, 'ee3cbe6f-da7a-4595-8eb6-083de904422d', 'fb3a3837-1332-427f-8f55-64c393f6123c', 'added', 4, '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
+	(1, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'added', 2, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(2, '41882e07-5c40-4914-8df5-02ae41a03cee', 'c64c9de4-03a8-4a22-bf31-4a000aeba5db', 'added', 5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '481c243a-1b34-453a-959a-4a63393ccc29', NULL, '2027-01-07 06:00:00+00'),
+	(3, '41882e07-5c40-4914-8df5-02ae41a03cee', 'c64c9de4-03a8-4a22-bf31-4a000aeba5db', 'voided', -5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '481c243a-1b34-453a-959a-4a63393ccc29', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(4, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'spent', -1, '41882e07-5c40-4914-8df5-02ae41a03cee', '9f102611-1d3a-41c9-b581-aa0a7108acd5', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'spent', -1, '41882e07-5c40-4914-8df5-02ae41a03cee', 'ee4fa40e-6bd6-4c98-b7be-c6a9eac4f77a', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(6, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(7, '3e723326-6e0f-4948-896a-f39c7184ea5a', '029b5d2e-42e6-4092-a2c9-7a1ea4f36aae', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(8, '0c59aada-6afd-4796-a9c5-4ac09c4599f2', 'e833f71d-2a9c-48fb-bb88-26dfbec0a671', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(9, '37c25723-0cd9-45fa-a75e-c20a1a2fe217', 'c5d8cc02-99f4-428a-b48d-1c3da7f58165', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(10, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'spent', -1, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '56412a77-7957-47ce-84d4-5d32de4b9754', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(11, '41882e07-5c40-4914-8df5-02ae41a03cee', '40c164bd-3a32-4120-9b67-eb3549692bdc', 'added', 5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, 'cf7318e7-9356-409b-9d16-cf944e54eff6', NULL, '2027-01-07 09:00:00+00'),
+	(12, 'e492da97-c817-42d5-8c19-cc69929a1eeb', 'eb813513-a03b-47b7-b2df-7023d59ea11c', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
+	(13, '45180b1f-bba9-4c7d-8a57-813ce8cec7fb', '1cd73119-fd9e-4cb3-805f-033cd8c1688e', 'added', 4, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.mail_outbox OVERRIDING SYSTEM VALUE VALUES
-	('17cb62df-9fe4-45f8-9f0a-3dae1f4ca6cf', 4, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
+	('ad557aa5-2e80-4db9-ab0a-71e1b98dbdbe', 4, '41882e07-5c40-4914-8df5-02ae41a03cee', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
 
 INSERT INTO public.notice_marks VALUES
-	('5a5ba38a-5a35-44ef-bd17-b80166861e13', '2027-01-07 12:00:00+00');
+	('23916cbf-501b-4258-9f06-dc7fcff68e14', '2027-01-07 12:00:00+00');
 
 INSERT INTO public.notice_outbox OVERRIDING SYSTEM VALUE VALUES
-	('18b62eb0-ebb0-4867-a5a4-608137eba83c', 7, 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '{"kind": "invite", "class": {"id": "5f20644c-8c4a-49ea-8de1-edec78c1bdb2", "type": "Climb", "roomId": "cfa0e582-f303-44d7-9a50-e5a75e941921", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "d62626f3-572c-44a1-af85-3c90b185f41d"}, "friendId": "5b2cb4f8-5f22-4035-b067-e0f661181f34", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
-	('63406d8b-8ca8-4dcb-abd2-a426ff55e58a', 8, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', '{"kind": "invite", "class": {"id": "c7f20325-ac3c-45cb-ac02-fd0300a23683", "type": "Climb", "roomId": "287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "2160066c-b907-400c-9b70-56402d05b410"}, "friendId": "b1089585-160e-454b-a18b-821f9d3a1286", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
-	('61d9e1de-22c5-4d02-b790-b15477262ac3', 9, '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, '{"kind": "reminder", "class": {"id": "c04bf6a3-d7e5-4a36-8c62-d9dbfa6264a4", "type": "Climb", "roomId": "67470bb8-6c5e-40b8-9276-1f801f0f7d6f", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "ff7792b5-ff09-4853-ae67-d4accde9b886"}, "bookingId": "5a5ba38a-5a35-44ef-bd17-b80166861e13", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
+	('fc36566b-c069-45a5-971c-f25991804d3a', 7, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', '{"kind": "invite", "class": {"id": "5f49a026-54a9-4cb1-8f6b-1e4bd70107b9", "type": "Climb", "roomId": "3fed94af-6d6d-4664-833a-3eb0b166fb39", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "5d1e8bb0-617f-42d3-80f1-303793551d11"}, "friendId": "41882e07-5c40-4914-8df5-02ae41a03cee", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
+	('5f122c93-8829-4b28-af91-d0c6f80576c1', 8, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '{"kind": "invite", "class": {"id": "f57c7509-958e-450a-9730-fceb1cf214b3", "type": "Climb", "roomId": "1b64bac9-132e-4857-be92-53250dd5a84e", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "9f959aa5-bf74-42c4-97a7-1f6e36f8e849"}, "friendId": "873a87e1-3527-4f2c-8a86-4bd6232f23f1", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
+	('706b2222-ae90-4395-aff4-a7078c2776c4', 9, 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, '{"kind": "reminder", "class": {"id": "4bc0adca-e561-45d2-9019-4efe1a58db4e", "type": "Climb", "roomId": "c4b9646d-18d2-49ac-a0f9-1068a189993a", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "43d37566-d257-4a5d-a810-39cdedd9a2da"}, "bookingId": "23916cbf-501b-4258-9f06-dc7fcff68e14", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
 
 INSERT INTO public.notice_settings VALUES
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', true, true, true);
+	('41882e07-5c40-4914-8df5-02ae41a03cee', true, true, true);
 
 INSERT INTO public.notifications VALUES
-	('9efa10c0-eae4-4e38-8aae-6f7f3ec5bca2', 1, '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('4df4e4b4-79d1-4969-b020-5d09eadbd889', 2, '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('bb8759df-0f34-461d-972f-dd4760602f9d', 3, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('af0990a7-73d7-4651-84e6-6c2227f2b12b', 4, 'b1089585-160e-454b-a18b-821f9d3a1286', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('48c0618b-0e78-4b9e-aaa3-816343440c1c', 5, 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('6d5bbf4e-e5f3-4587-af35-f9ffca7ad5a5', 6, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b1089585-160e-454b-a18b-821f9d3a1286', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "5f20644c-8c4a-49ea-8de1-edec78c1bdb2", "friendId": "b1089585-160e-454b-a18b-821f9d3a1286"}', '2027-01-07 06:00:00+00', NULL);
+	('a6ae7a79-cffd-43d6-9370-6966658bd39e', 1, '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('7ba8f2e5-e67a-4151-9e78-2a2bc07f830b', 2, '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('16daab46-9ebb-4699-ba58-896dd0d550bb', 3, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('115897a9-1284-49af-847e-cc88b2b577a0', 4, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('423f0498-a4e2-42da-a1bf-9f23e2fe2f79', 5, '0c59aada-6afd-4796-a9c5-4ac09c4599f2', '41882e07-5c40-4914-8df5-02ae41a03cee', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('8240d7be-c4c5-4064-8c9d-2843fd1f0400', 6, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "5f49a026-54a9-4cb1-8f6b-1e4bd70107b9", "friendId": "873a87e1-3527-4f2c-8a86-4bd6232f23f1"}', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.one_time_codes VALUES
-	('\x2a37671a7710b71a782ef8e5e7d7439896f6351f945d8aa58dc0fd3679ba833c', 'sign_in', '\xce0f7210b2a6b8db60733888af425fb6feb936699f0ccda905993cf8970a0ebc', 0, '2027-01-07 09:10:00+00');
+	('\x34662499c71dfce3ae5ae0274855bcdf92ae9bbdeae55a3da465738507f91a43', 'sign_in', '\xaeeeecc42bc37c48b5dc1cc8263a1816505669e9ddf4e08788d0f16b4a823439', 0, '2027-01-07 09:10:00+00');
 
 INSERT INTO public.orders OVERRIDING SYSTEM VALUE VALUES
-	('3d77a779-29ee-4387-ab71-35465f114a16', 1001, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c89cc885-40f0-4377-a41f-0685705ba001', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '9c091f8b-c392-4452-9456-5fabb3a03f39'),
-	('d5dc2c62-7fcb-43d5-a261-8d262c9d49eb', 1002, '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'b29f042a-e3d3-43c1-aa4a-f9a2e5b37551', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
+	('481c243a-1b34-453a-959a-4a63393ccc29', 1001, '41882e07-5c40-4914-8df5-02ae41a03cee', 'ad5c6549-3acd-449a-a46c-b97756f61da5', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86'),
+	('cf7318e7-9356-409b-9d16-cf944e54eff6', 1002, '41882e07-5c40-4914-8df5-02ae41a03cee', 'dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
 
 INSERT INTO public.passkey_challenges VALUES
-	('\x1755075979b9cd5321595baa12c9454b5e17ab722df983513cdad491de4596cf', '5b2cb4f8-5f22-4035-b067-e0f661181f34', '2027-01-07 06:05:00+00');
+	('\x100d7d802ea6eb053ac441473117aafbf497e0ceb17a31a574ea5898a55ba9b7', '41882e07-5c40-4914-8df5-02ae41a03cee', '2027-01-07 06:05:00+00');
 
 INSERT INTO public.passkeys VALUES
-	('a454da86-bb09-433f-bd51-178445ec3380', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'EYBsKjEhu6cHDAGc09ZQlg', '\xa5010203262001215820d3d9cdaf05633783aeaf061307662b367c46c042c43b6e6e997246c817048fb52258201354f5d8eb46cecffead5e9de3ae490fff5c50b4dbcd618606a80fb67eff922d', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
+	('156c8842-8a14-4c10-a05f-62a58d62dc85', '41882e07-5c40-4914-8df5-02ae41a03cee', 'Zf7ilQlKtx_-ihgXHyFQMg', '\xa501020326200121582054dd0633a801fcd41e91504cec35d39f145cb87d4daabbf8ac28112d5ef3bda6225820d2a1e1d05cff1fe07a0e23f1beb665f8e7f1fd4a3158e7bfc24915402a10fe89', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.products VALUES
-	('c89cc885-40f0-4377-a41f-0685705ba001', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_c89cc885'),
-	('b29f042a-e3d3-43c1-aa4a-f9a2e5b37551', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_b29f042a'),
-	('01395c11-9527-49d2-acf6-e5b47a8cf6b6', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
+	('ad5c6549-3acd-449a-a46c-b97756f61da5', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_ad5c6549'),
+	('dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_dd3b4c14'),
+	('3c796663-963b-411e-9cc2-f87361117c43', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
 
 INSERT INTO public.rate_limits VALUES
-	('friend-searches:c6AavYQxsOf945g_A-vLSlkz7bKdS6SJRc1Jaui2DVg', 1, 1799470777812),
-	('friend-searches-day:c6AavYQxsOf945g_A-vLSlkz7bKdS6SJRc1Jaui2DVg', 1, 1799553577822),
-	('friend-searches:baiKB6QD3VkoNSqExgoYVGLpxvRgjRO5hilRoaZU0cM', 1, 1799470777858),
-	('friend-searches-day:baiKB6QD3VkoNSqExgoYVGLpxvRgjRO5hilRoaZU0cM', 1, 1799553577860),
-	('friend-searches:g1jthfeVlDemT2_ByDSPl5K8D_x9ciWR4Jnw2GQfM9k', 1, 1799470777876),
-	('friend-searches-day:g1jthfeVlDemT2_ByDSPl5K8D_x9ciWR4Jnw2GQfM9k', 1, 1799553577878),
-	('network-searches:EiuvYr2ZM8FecHu8jy3UAEZKoIms4P3raWuoE-GmUH4', 3, 1799470777823),
-	('network-sends:EiuvYr2ZM8FecHu8jy3UAEZKoIms4P3raWuoE-GmUH4', 1, 1799470778482),
-	('code-sends:KjdnGncQtxp4Lvjl59dDmJb2NR-UXYqljcD9Nnm6gzw', 1, 1799468078486);
+	('friend-searches:Q2WLX9bdqGs2vh6d1d-MbSopBqpVdridXbUJ6cPOje8', 1, 1799473696193),
+	('friend-searches-day:Q2WLX9bdqGs2vh6d1d-MbSopBqpVdridXbUJ6cPOje8', 1, 1799556496197),
+	('friend-searches:ujZ7Cto7B2gOABesf6Ov8BsqaLK_VruE_S1xQdemP_M', 1, 1799473696267),
+	('friend-searches-day:ujZ7Cto7B2gOABesf6Ov8BsqaLK_VruE_S1xQdemP_M', 1, 1799556496275),
+	('friend-searches:_CNgFjc2e1rfeNewBqKJYXp9gHhJRhyypN2SwfpOHtE', 1, 1799473696301),
+	('friend-searches-day:_CNgFjc2e1rfeNewBqKJYXp9gHhJRhyypN2SwfpOHtE', 1, 1799556496302),
+	('network-searches:ZPMtHKtjFCHbVU7yc8y-SAsl8abQF-evOja9D8xQH_0', 3, 1799473696199),
+	('network-sends:ZPMtHKtjFCHbVU7yc8y-SAsl8abQF-evOja9D8xQH_0', 1, 1799473697082),
+	('code-sends:NGYkmccd_OOuWuAnSFW835Kum73q5Vo9pGVzhQf5GkM', 1, 1799470997087);
 
 INSERT INTO public.rooms VALUES
-	('7784c1e9-7e04-4bce-948b-72572398d303', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('cfa0e582-f303-44d7-9a50-e5a75e941921', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
-	('67470bb8-6c5e-40b8-9276-1f801f0f7d6f', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('28e98d7e-ee94-46df-a0cd-d7c0a2d16059', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
+	('544e6ba0-1068-4deb-bdb4-b78a91bd5217', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('1b64bac9-132e-4857-be92-53250dd5a84e', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
+	('3fed94af-6d6d-4664-833a-3eb0b166fb39', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('c4b9646d-18d2-49ac-a0f9-1068a189993a', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('8914d061-e735-4d0e-8ed9-f1b1c4021800', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
 
 INSERT INTO public.sessions VALUES
-	('4b5e586e-09d3-48fc-97f5-22041edb7f58', '\xe483840721678b3ea2cc9fa9c867712ab27b6e4ac04a27ba8a0f33042f86afc2', '9c091f8b-c392-4452-9456-5fabb3a03f39', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('c6ae2194-5951-4e46-9a24-f927f05936c8', '\x0fc7c94ec3bc78daebbb79b79bfe7271dc480e30dd43e9a6861db7aad1d32fbf', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('ea29cf27-7172-4c5d-837a-1b485456b6c0', '\x9b0a0f1b3106f01d23b753cc6a5c162a17365e492ee1de8eb5c8e9c43ea56713', 'bea5dba7-7bc3-493a-b38c-0a43b5e75051', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('54d0e64a-8f6d-418c-93fb-e08f83c6fdf9', '\x079519962e60da5668ec03e958792d872d9747855e19ee51d0ff32baa1014f2f', 'bf51fb51-e77d-4139-aa5f-6f32eae4c301', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('d2bf5440-2a0a-40fa-a5e1-a91670910f09', '\xb6ee7153558a02574b10c1d685a029d64e20b6c4b660d6e8063ee6dae786744f', 'b1089585-160e-454b-a18b-821f9d3a1286', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('3e7dd6e6-745c-4de7-a546-9c7e8581cbfe', '\xd0c53ea85a2aaa09b25d1bcee69e56b687c43fb33e8f4cc58b5499743f6c6ec4', 'a34d4b48-9377-41f3-b0fd-3a6b599f1f66', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('0ffb024f-98a4-4cb6-9e6e-4f245aeef4e5', '\x6ab1fb1a39282244a390ad1f6be7a187bd508680bc2254035e247e89ca8a50fc', '90f0ba16-15ea-473d-9046-61eb260e57c6', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
+	('35be4aa7-48c1-4406-bca7-ef5333162bcc', '\x1320db98c87cf7804a0173043aa2de49ac07da1a708305895d2f0a8e8399e5d0', '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('225a8e52-b322-41ee-bd1a-cbacc7acb28f', '\x6a252445bc572e504cec673c192c6ae452dfaedb390e6d0657afa36f9d9da58d', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('6c9c3fe3-f6e5-465f-ac67-dc59afc07da3', '\x44507f6fa1e2842576fbd517d6a4a7bcaa75998d9ed536e5e921992986facf33', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('5e374712-a3e9-4865-a543-644c76969488', '\x4483cea4963cbfc40d0e4fd609518e0af1012cf7b0af4baac60e02a306f25b58', '3e723326-6e0f-4948-896a-f39c7184ea5a', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('d31fc677-6a95-44d8-9820-aaee164e57a7', '\xc13a5ffc71b357e88f9a065d688aed714dfd70e66e2bcc3716259393177a5a65', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('60377330-0eb7-46a7-ab18-a921b4a576f3', '\xf35aedd630473075e6342058b6ab425670396a4252afdf9559308cc2e98c2216', '37c25723-0cd9-45fa-a75e-c20a1a2fe217', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('df38e40c-1103-4e41-8827-d78eed9c4691', '\xb6810cd5786f426b873e241a993c08aa35502bab00818cff7ae2ee175d21f388', 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
 
 INSERT INTO public.settings VALUES
 	(true, 12, 14, 10, 'Nabda', 'نبضة', '', '', '', 'Come 15 minutes before your first class and we will fit the bike to you. Bring water and a towel.', 'احضري قبل حصتكِ الأولى بـ 15 دقيقة لنضبط الدراجة على مقاسكِ. أحضري معكِ ماءً ومنشفة.', 'We keep your name, e-mail address, phone number, date of birth, emergency contact, bike settings, bookings and purchases. We use them to run your bookings and to look after you in class. We ask no health questions, show no advertising and sell nothing about you.
@@ -1217,61 +1219,62 @@ You can get a copy of your data, or delete your account, under Account. Deletion
 يمكنكِ الحصول على نسخة من بياناتكِ أو حذف حسابكِ من «حسابي». يزيل الحذف بياناتكِ الشخصية، وتبقى الطلبات والحجوزات وسجلات الأرصدة لأغراض المحاسبة دون اسمكِ. نحتفظ أيضًا ببصمة مشفّرة بمفتاح لبريدكِ الإلكتروني لا يمكن قراءتها، حتى تُمنح الحصة التجريبية مرة واحدة ويبقى إيقاف الحساب ساريًا.');
 
 INSERT INTO public.staff_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'rider_edited', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(2, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'credits_adjusted', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(3, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(4, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_recorded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_refunded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(6, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(7, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'sale_recorded', '5b2cb4f8-5f22-4035-b067-e0f661181f34', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(8, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(9, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(10, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(11, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
-	(12, '9c091f8b-c392-4452-9456-5fabb3a03f39', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
+	(1, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'rider_edited', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(2, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'credits_adjusted', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(3, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(4, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_recorded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_refunded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(6, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(7, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_recorded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(8, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(9, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(10, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(11, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
+	(12, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.store_refunds VALUES
 	('app_store', '1000', true, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.stored_replies VALUES
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\xc2e638b8eb1d4fb414ec35c4bc308bf0980b30fb42257c716088ce96e42394db', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"QZREMB4M","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x6b86daaa64f5b710afbb6a2fcc0e29ab232708beca4b021ca3d000a29369703d', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x119b67f5e80111da1d26dac70b1a14cbe607d28fa96c9bd14cbfe1ad340f95c9', '{"id":"a454da86-bb09-433f-bd51-178445ec3380","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x2c06e0c43c0ba3e6e07d314712b70815f06c27a39ba0c1e3829848b0583caf00', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x0912565e102ae70292202b6aa1e4e038a043b6915709203460531407d1e598d8', '{"balance":2}', '2027-01-07 06:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x232a47ac9467919cb57f8458dcd2c9b9143da383aa724db7e76ce930f4681135', '{"id":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_c89cc885"}', '2027-01-07 06:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x5e74213bd7d0a3e741a977b0cd73e81f3b0807efe46a7221b1f27ef424004fa5', '{"id":"3d77a779-29ee-4387-ab71-35465f114a16","number":1001,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x07b69ffb2091218b687f92feec6616ed77a3ff72427310db846894f9ce3a756a', '{"id":"3d77a779-29ee-4387-ab71-35465f114a16","number":1001,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"c89cc885-40f0-4377-a41f-0685705ba001","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\xef74b7a49ae565498dcaef422ca05d705cc05080abd61a8c6bb0afeba97ab431', '{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"QZREMB4M","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('b1089585-160e-454b-a18b-821f9d3a1286', '\x22f0594e86ad660f66e4e86420afeb51a79ef7edd4df6435aac305266e823d1d', '{"id":"c541c5ef-e8d7-4e92-9548-c1940bc72065","status":"pending","rider":{"id":"5b2cb4f8-5f22-4035-b067-e0f661181f34","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x26a2a548f39369a08fc77ff4236cf320c4341d930a05bb86a9418132dea52495', NULL, '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x8b535d0a35a2540f76828eb15091eb228a63e5d7f32312ecfa00fab585ec2838', '{"id":"3b17f4e2-1257-4c69-b182-4d09b5e23f73","status":"pending","rider":{"id":"bea5dba7-7bc3-493a-b38c-0a43b5e75051","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x2c5698057aa6ded9f2817cdd2165cae1992fcf96fe53040ca05974bb4d34f731', NULL, '2027-01-07 06:00:00+00'),
-	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '\x235543cfc95e50b789b6b1f4c20fa2f0cfce18f315afc537aaeda300a0fd7fdb', NULL, '2027-01-07 06:00:00+00'),
-	('b1089585-160e-454b-a18b-821f9d3a1286', '\x22a3f464ff0a0534aebb13e089a83b4ae6cf62f81c091a7061efdf0cd9fbedef', '{"id":"faca54ec-54a7-4e0f-90de-0c1fddfe1fed","fromUserId":"b1089585-160e-454b-a18b-821f9d3a1286","toUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","classId":"5f20644c-8c4a-49ea-8de1-edec78c1bdb2","status":"booked"}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x8bc9ae4679eee03842f3a3f3e4b1092562b80167f44a9a526e56303cd16c88ff', '{"id":"2cb73094-0cec-4a91-a903-fc5c5c5b7cc4","classId":"c7f20325-ac3c-45cb-ac02-fd0300a23683","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"c7f20325-ac3c-45cb-ac02-fd0300a23683","roomId":"287685fd-6fd0-4c3d-a6b9-95b5b1b98c6d","instructorId":"2160066c-b907-400c-9b70-56402d05b410","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '\x24580e7ac538e5d9f493a568f71c04c811bf91f82652988ce37d199ea35cbed7', '{"id":"086e2bca-06f0-453d-bb71-bbdb3d5dd913","fromUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","toUserId":"b1089585-160e-454b-a18b-821f9d3a1286","classId":"5f20644c-8c4a-49ea-8de1-edec78c1bdb2","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('b1089585-160e-454b-a18b-821f9d3a1286', '\xa23b4574dd13b89dce750e16d1ca261adc8c1e9d082b08e68ec79b68b03a07eb', '{"id":"6da6ac5c-a8c1-4e1b-ace3-bc2479b19654","fromUserId":"b1089585-160e-454b-a18b-821f9d3a1286","toUserId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","classId":"c7f20325-ac3c-45cb-ac02-fd0300a23683","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xff42f7c728b6e749fb305f30faf959d8d62dc7013889f41e3811b7ffd5cb51b2', '{"id":"b29f042a-e3d3-43c1-aa4a-f9a2e5b37551","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_b29f042a"}', '2027-01-07 09:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xca3c59163c209688705e7fd94d73a28a334174f033e20d40315635ffd5f45b7b', '{"id":"d5dc2c62-7fcb-43d5-a261-8d262c9d49eb","number":1002,"userId":"5b2cb4f8-5f22-4035-b067-e0f661181f34","productId":"b29f042a-e3d3-43c1-aa4a-f9a2e5b37551","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\xcce17d8042be9544a8b916c45a1e640a46f2f345617b21f9c8ef8d0f27ec3f10', '{"id":"01395c11-9527-49d2-acf6-e5b47a8cf6b6","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x577e0038b323efd7b06a595891f8720d496b54156d71b39139583e7a816ef11f', '{"id":"01395c11-9527-49d2-acf6-e5b47a8cf6b6","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x72006e01bf10f796be451e369a27ae9a3ab36800b71352a1943553616c7b2270', '{"id":"ca5a5375-367f-405b-ac90-29955370a3d0","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/8e1dfcee-a97e-4fe2-8fb8-3f4f88707f98","comingClasses":0}', '2027-01-07 10:00:00+00'),
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '\x1005e6ad65c59d8da7a055f438c6abfe1b3bf1c995843a4e96f0373eb174cf5f', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00');
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x4e35ea6560262f837fa624ceb75343f67678472422f6fe07bfdc5aac0c369832', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"S2873FFP","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x7b0bd6749cfd4763d2ce7362fcf10dfd39f05bb8a3e94449ccbc69477e6f9815', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x27f9e36103077275e96a304a12c6d072b85aab1dc139509f76272ac50e8069c3', '{"id":"156c8842-8a14-4c10-a05f-62a58d62dc85","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x8c86d0fa7f4cf01e6cae029bc549959328ea582142062089ffa0e7a530261fac', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xbd42a6195a9371a981d2a209f8d04ed12830cce27fa3dc992f4e2cc8167767e6', '{"balance":2}', '2027-01-07 06:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x4bb984e2df62a73113e15a4203354e777eb420eda9912bcd5987239b6b18265d', '{"id":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_ad5c6549"}', '2027-01-07 06:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x3e5ad6fd88f7c1ca4b0e76fb6020fb4a40c946fe012aed5ab549d65eca51e988', '{"id":"481c243a-1b34-453a-959a-4a63393ccc29","number":1001,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x3df241caab398541755dc31ba7c048db0bc0e50ce27157ce125a0bdce2fb0c16', '{"id":"481c243a-1b34-453a-959a-4a63393ccc29","number":1001,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x54363c677200adfd1073bf4eb2128b490a2119b2d3df14b347b6ebc24b55d4ae', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"S2873FFP","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x4ae5cc922ed1c122f08f1f09f83d4fdbe5db8254b2bfda2522883ab3c529fd15', '{"id":"34238e3f-51dc-4b20-ad38-c0ea480d4fdf","status":"pending","rider":{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\xb36b14548a4a57c8b45ab7d243f398b8e239d4315b53ab788dd789e783c1ec4c', NULL, '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\xcb9823225b4469f77357876db450d23442a708ced4157a07b60b5cee0d949af7', '{"id":"178a9b86-0527-4a79-9e29-69b63b27f515","status":"pending","rider":{"id":"0c59aada-6afd-4796-a9c5-4ac09c4599f2","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x4c92d9d4f9384fd850d5077f931e9d32eb6ff9cb8cc17c367374fba2c3a04ee8', NULL, '2027-01-07 06:00:00+00'),
+	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', '\xb957d185387a83ce05393d8594ee30c9ae99591b59dcf2c60f526379a73fd791', NULL, '2027-01-07 06:00:00+00'),
+	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x48ed2a7de2cd73b56c59128905b935233ded92083f61963f0e25f37106880499', '{"id":"5cf3763b-9920-480d-9a9b-33e912aae62b","fromUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","toUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","classId":"5f49a026-54a9-4cb1-8f6b-1e4bd70107b9","status":"booked"}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x43c7ec107f3b9497f9ad13d8ff41507c9006ca323909205b2ace01a18dc49d82', '{"id":"16135bbf-5965-4c86-bc8c-b282ee2b3ff4","classId":"f57c7509-958e-450a-9730-fceb1cf214b3","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"f57c7509-958e-450a-9730-fceb1cf214b3","roomId":"1b64bac9-132e-4857-be92-53250dd5a84e","instructorId":"9f959aa5-bf74-42c4-97a7-1f6e36f8e849","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x3de0df46e5ddf83ece954be22807609ee2327168539c875de859e03e10d853e4', '{"id":"ec5a9b00-e1f3-47e5-8f53-4729dfb4dbf3","fromUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","toUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","classId":"5f49a026-54a9-4cb1-8f6b-1e4bd70107b9","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x6c301ea76f9af925fdfd7e9f0e3bd52f367970049f128ed1e8868531954e13b3', '{"id":"39d02989-3e1f-4abe-84f5-380cd5f562f5","fromUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","toUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","classId":"f57c7509-958e-450a-9730-fceb1cf214b3","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x5942c28471cbfa83101573366bd7e73efde2f20d771c24c5d80f66554ff38988', '{"id":"dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_dd3b4c14"}', '2027-01-07 09:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x40d463794a283ecb3aa8addf0100b7169e818a590e058d79eca3906e954fbeb5', '{"id":"cf7318e7-9356-409b-9d16-cf944e54eff6","number":1002,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x36714f926c2673db97433600954c566b178573c88941099c22095953cc53d456', '{"id":"3c796663-963b-411e-9cc2-f87361117c43","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x5f4053397ae8e80d5de3d66b377d09138ecf1c790b3130a280dbc9716873b69f', '{"id":"3c796663-963b-411e-9cc2-f87361117c43","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xa584f2c4d85a30fb34d04d60799ea27a5d4267397e5a686fdfc454328c5310a6', '{"id":"a075b22b-41a4-420a-ae98-f2d1cd78fa82","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/f386ab32-7260-45ef-a27c-c52a567e43ba","comingClasses":0}', '2027-01-07 10:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xb23d739d610689f4e21fd2a8952cb737d476ed9902441b1f389c08750efd3e00', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00'),
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x75b6a7434dd36d530961eeebb1baebd50463eb318c30d789b621854fc10c17e4', '{"totals":{"created":1,"updated":0,"unchanged":0,"credits":4,"memberships":0,"undatedLots":1,"skippedRows":0},"defaultExpiresOn":"2027-04-07","outcomesByRow":{"2":"created"}}', '2027-01-07 10:00:00+00');
 
 INSERT INTO public.users VALUES
-	('9c091f8b-c392-4452-9456-5fabb3a03f39', '667ac031-60ef-435c-99b1-d0fcdd0a7c5b', 'b901b349-0976-43d9-801c-686d42c0cf37', 'staff', 'rider-d60cb5ce20@example.com', 'Huda', 'Nasser', '+97455933351', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'NJ3Y3PVS', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('bf51fb51-e77d-4139-aa5f-6f32eae4c301', 'f6e843fe-c2c6-4cc0-9354-a54c52a70e6a', 'b3650b3f-3e1c-4861-80b0-f4e1d82f9eff', 'rider', 'rider-69de5030b2@example.com', 'Reem', 'Rahman', '+97455597728', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'FM2G9VQC', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('bea5dba7-7bc3-493a-b38c-0a43b5e75051', '8e4b46f4-d8b5-4783-9316-e0e85c3ffa7d', '1b068501-6df4-485f-8498-4dcae71da550', 'rider', 'rider-ebac096fab@example.com', 'Sara', 'Rahman', '+97455358796', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'UN236F9B', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('b1089585-160e-454b-a18b-821f9d3a1286', 'a6c88eb4-2138-475f-b700-28a8412d645a', 'e9e031ac-6903-47ba-89f4-60f9c8b6c0f6', 'rider', 'rider-1656ebd8c4@example.com', 'Noor', 'Rahman', '+97455557741', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'URWHYW4F', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('a34d4b48-9377-41f3-b0fd-3a6b599f1f66', '5a8596df-c374-452f-b5c9-7e13f2c6182e', 'ca5168fd-0253-4466-8f3e-fe750afa5608', 'rider', 'rider-d5b39fd45c@example.com', 'Dana', 'Rahman', '+97455271126', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'BYYFJFX6', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('5b2cb4f8-5f22-4035-b067-e0f661181f34', '269eb17c-ddac-473f-87e5-13a0c03083b5', '892df0a2-b2ec-4f21-9709-ee21cb2e2caf', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'QZREMB4M', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT),
-	('90f0ba16-15ea-473d-9046-61eb260e57c6', '15193608-36d9-4aa2-b491-604712562dba', 'd08f9133-a97d-45a9-86a3-ed5c5d81bec4', 'rider', 'rider-9849251f61@example.com', 'Aisha', 'Rahman', '+97455184394', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'QH3H7WVT', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT),
-	('b2f6933c-f222-4956-885e-5ea219c17c9e', '3a14e021-ca3e-4198-a781-0ba8e24b4a53', 'b0fddfdf-7d0f-4243-94d0-8d99437b1370', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT),
-	('ee3cbe6f-da7a-4595-8eb6-083de904422d', '24b7d215-e981-408a-a892-ea2d599de54f', '112e4f82-7700-4050-bd73-1937289f799c', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'YXNU3QTR', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT);
+	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '0538d1fd-86ce-4f10-b8e9-3e80027df7bb', '1283beaa-2134-40e9-bdc8-de19ff5c1f09', 'staff', 'rider-36101d0b7d@example.com', 'Huda', 'Nasser', '+97455099540', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'ZHCWZ3N7', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '4f0b82e8-2683-4b2a-b922-726f3edff1e3', 'c96d05ce-f901-4fe9-ba4b-4449ef47fac6', 'rider', 'rider-532001f7f1@example.com', 'Noor', 'Rahman', '+97455624278', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'GY6HGSGY', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('3e723326-6e0f-4948-896a-f39c7184ea5a', 'f64e72fe-e62a-4aac-bca0-f9ba857108b5', '21869e3d-9820-4308-85cf-b3c95e1297e1', 'rider', 'rider-9f094a6877@example.com', 'Reem', 'Rahman', '+97455752985', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'DAD3X7W3', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('0c59aada-6afd-4796-a9c5-4ac09c4599f2', '3a4c12cd-1451-4ed8-9fe7-c7d13c6c04f5', 'c99d38eb-38e2-439e-93fa-c9dc52831b22', 'rider', 'rider-1886651165@example.com', 'Sara', 'Rahman', '+97455426526', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'NUVQJHVC', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', 'efea6cd6-df00-4ace-a6ac-851896eade36', '705588b1-297b-406b-a640-2927abb86c86', 'rider', 'rider-0cca5517c7@example.com', 'Dana', 'Rahman', '+97455511371', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'TQ3U8VKR', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('41882e07-5c40-4914-8df5-02ae41a03cee', '7698861d-4a61-45a7-aa13-ccaa4484081a', '2336cfe4-17f0-4263-b157-55be0384cca7', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'S2873FFP', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT, false),
+	('e492da97-c817-42d5-8c19-cc69929a1eeb', 'db97ae60-e2c6-4ee3-8243-9f23d8d6ee91', '06f9b133-bd56-4a94-9007-e0c1174346d9', 'rider', 'rider-8c5c86add4@example.com', 'Aisha', 'Rahman', '+97455198262', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'PQHC84P7', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('dcda6e8e-d2ca-493b-a58c-5d65f66ce68e', '17b37d8f-c1e8-46ed-a593-e7b3a1c1ce3f', '5057879e-1925-4414-b178-f04b45a8f7fb', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT, false),
+	('45180b1f-bba9-4c7d-8a57-813ce8cec7fb', '2afbfd5b-5547-4338-a2d7-ee7758a89576', 'd0678d0c-13d2-4cd1-bca4-8e3f49d9b3dd', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'TGP9MSDD', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, true);
 
 INSERT INTO public.waitlist_entries VALUES
-	('2cb73094-0cec-4a91-a903-fc5c5c5b7cc4', '5b2cb4f8-5f22-4035-b067-e0f661181f34', 'c7f20325-ac3c-45cb-ac02-fd0300a23683', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
+	('16135bbf-5965-4c86-bc8c-b282ee2b3ff4', '41882e07-5c40-4914-8df5-02ae41a03cee', 'f57c7509-958e-450a-9730-fceb1cf214b3', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
 
 INSERT INTO public.waivers VALUES
 	(1, 'Indoor cycling is hard exercise, and exercise carries a risk of injury. I choose to take part and accept that risk.
@@ -1290,7 +1293,7 @@ I understand that a late cancellation or a missed class uses up that ride.', 'ر
 
 الاستوديو للنساء فقط. لن أصوّر أي شخص فيه دون إذنها، وأنا المسؤولة عن متعلقاتي.
 
-أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 03:59:36.873249+00');
+أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 04:48:14.227727+00');
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 
