@@ -11,7 +11,7 @@ export const DAY = 24 * HOUR
 export const STUDIO_OFFSET = 3 * HOUR
 
 export function toMillis(instant: Instant): number {
-  return new Date(instant).getTime()
+  return typeof instant === 'string' ? Date.parse(instant) : instant.valueOf()
 }
 
 export function toIso(instant: Instant): string {

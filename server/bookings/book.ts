@@ -32,9 +32,11 @@ export async function bookSeat(
  * the only fact which one request can change for another is whether its bike is taken.
  */
 async function bookDistinctRiders(unit: Unit, requests: RiderRequest[]): Promise<Result[]> {
-  const replyKeys = requests.map(({ replyKey }) => replyKey)
-  const storedReplies = await readStoredReplies<Booking>(unit.db, replyKeys)
   const factsByIndex = await readEntryFactsBatch(unit, requests)
+  // A request can repeat a successful one only if its rider has booked that class before.
+  const mayContainRepeat = factsByIndex.some((facts) => facts?.hasBookedClass)
+  const replyKeys = requests.map(({ replyKey }) => replyKey)
+  const storedReplies = mayContainRepeat ? await readStoredReplies<Booking>(unit.db, replyKeys) : []
 
   const inserts: (BookingInsert & { replyKey: ReplyKey })[] = []
   const results = requests.map(({ riderId, useTrial, replyKey }, index): Result => {
@@ -88,11 +90,16 @@ export function bookBatch(ctx: Context, requests: RiderRequest[]): Promise<Resul
   })
 }
 
-const bookInBatch = batchCalls(bookBatch)
+// Two queues let Node and PostgreSQL work in parallel. They split the classes by id, so that
+// neither waits for the other's class locks.
+const bookLowClassId = batchCalls(bookBatch)
+const bookHighClassId = batchCalls(bookBatch)
+const MEDIAN_UUID = '80000000-0000-0000-0000-000000000000'
 
 export async function book(call: Call, { body }: ParsedInput<'createBooking'>): Promise<Booking> {
   const riderId = call.actor.id
   const replyKey = getReplyKey(call)
+  const bookInBatch = body.classId < MEDIAN_UUID ? bookLowClassId : bookHighClassId
   const result = await bookInBatch(call, { ...body, riderId, replyKey })
   if (typeof result === 'string') throw new Refusal(result)
   return result

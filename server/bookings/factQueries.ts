@@ -16,6 +16,8 @@ export type EntryFacts = Omit<BookingFacts, 'bike'> & {
   class: ClassSummary
   cancelWindowHours: number
   bike: Bike | null
+  /** Whether she has a booking of any status in the class. */
+  hasBookedClass: boolean
 }
 
 export type SeatFacts = EntryFacts & { bike: Bike }
@@ -51,6 +53,8 @@ export async function readEntryFactsBatch(
           'waiverCurrent', ${sql.raw(WAIVER_CURRENT)}, 'trialUsed', u.trial_used,
           'hasEverPaid', ${sql.raw(HAS_EVER_PAID)}) as rider,
         ${spendableLots(now)} as lots,
+        exists (select from bookings b
+          where b.user_id = u.id and b.ends_at = c.ends_at and b.class_id = c.id) as has_booked_class,
         (select coalesce(json_agg(json_build_object(
             'classId', b.class_id, 'startsAt', b.starts_at, 'endsAt', b.ends_at)), '[]')
           from bookings b where b.user_id = u.id and b.ends_at > ${now} and ${isActive('b')}) as diary,

@@ -18,9 +18,12 @@ import {
   type Selection,
 } from './timetableQueries'
 
+const MAX_CACHED_CLASSES = 5000
+
 // Never stale: every request asks the database whether its version still stands.
 const programmes = new LRUCache<string, { version: string; classes: TimetableClass[] }>({
-  max: 300,
+  maxSize: MAX_CACHED_CLASSES,
+  sizeCalculation: ({ classes }) => classes.length + 1,
 })
 
 /** The classes as they would look with nobody booked. */

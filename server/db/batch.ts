@@ -4,8 +4,9 @@ import type { Context } from '../context'
 import type { Db } from './tables'
 
 const MAX_BATCH_SIZE = 128
-const MAX_CONCURRENT_BATCHES = 2
-// A batch that runs longer, such as one waiting for a lock, stops counting toward the limit above.
+// Concurrent batches are smaller and wait for each other's locks, which lowers throughput.
+const CONCURRENCY = 1
+// A batch that runs longer, such as one waiting for a lock, no longer delays the next.
 const SLOW_BATCH_MS = 250
 
 /** Returns one output for each input, in order. */
@@ -23,14 +24,16 @@ function createQueue<Input, Output>(
     for (const [index, task] of tasks.entries()) {
       task.resolve(batch.then((outputs) => outputs[index] as Output))
     }
-    await Promise.race([Promise.allSettled([batch]), sleep(SLOW_BATCH_MS)])
+    // Discarding the outputs keeps the pending timer from retaining them.
+    const completion = Promise.allSettled([batch]).then(() => undefined)
+    await Promise.race([completion, sleep(SLOW_BATCH_MS)])
   }
-  return async.cargoQueue(async.asyncify(runTasks), MAX_CONCURRENT_BATCHES, MAX_BATCH_SIZE)
+  return async.cargoQueue(async.asyncify(runTasks), CONCURRENCY, MAX_BATCH_SIZE)
 }
 
 /**
  * Combines concurrent calls into one `runBatch` call. An idle server runs batches of one without
- * delay. On a busy one, calls queue behind the running batches and then share their round trips.
+ * delay. On a busy one, calls queue behind the running batch and then share their round trips.
  */
 export function batchCalls<Input, Output>(
   runBatch: RunBatch<Input, Output>,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import { rowsOf } from './fragments'
 import type { Db } from './tables'
 
@@ -14,10 +14,16 @@ export type Locks = {
   including?: 'waitlist' | 'everyone'
 }
 
+/** The subquery hides the array's length, so PostgreSQL caches one plan instead of planning each call. */
+function matchIds(idArray: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`id = any((select ${idArray})::uuid[])`
+}
+
 async function lockRows(db: Db, table: 'rooms' | 'classes', ids: string[]): Promise<void> {
   if (ids.length === 0) return
   await sql`
-    select from ${sql.table(table)} where id = any(${ids}::uuid[]) order by id for no key update
+    select from ${sql.table(table)} where ${matchIds(sql`${ids}::uuid[]`)}
+    order by id for no key update
   `.execute(db)
 }
 
@@ -41,7 +47,7 @@ export async function takeLocks(db: Db, locks: Locks): Promise<string[]> {
   const riders = await rowsOf(
     db,
     sql<{ id: string }>`
-      select id from users where id = any(${sql.join(groups, sql` || `)})
+      select id from users where ${matchIds(sql.join(groups, sql` || `))}
       order by id for no key update`,
   )
   return riders.map((rider) => rider.id)

@@ -95,6 +95,16 @@ describe('one batch of booking requests', () => {
     expect(repeated).toEqual(first)
   })
 
+  test('does not book again when a request repeats after its booking was cancelled', async () => {
+    const rider = await studio.addRider({ credits: 1 })
+    const request = buildRequest(rider, (await studio.addClass()).seat(1), 'key')
+    const [booking] = await bookBatch(studio.ctx, [request])
+    await rider.cancel(booking)
+
+    expect(await bookBatch(studio.ctx, [request])).toEqual([booking])
+    expect(await rider.balance()).toBe(1)
+  })
+
   test('refuses an unknown class without affecting the other requests', async () => {
     const seat = (await studio.addClass()).seat(1)
 
