@@ -6,6 +6,7 @@ import { route } from './route'
 export const skipReason = z.enum([
   'no_credit',
   'booking_limit',
+  'booking_not_open',
   'overlapping_booking',
   'waiver_required',
   'profile_incomplete',

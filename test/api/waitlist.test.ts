@@ -1,4 +1,4 @@
-import { HOUR } from '@nabda/core/rules/time'
+import { addMillis, DAY, HOUR, toIso } from '@nabda/core/rules/time'
 import { expect, test } from 'vitest'
 import { readBooking } from '../../server/bookings/queries'
 import { releaseBooking } from '../../server/bookings/release'
@@ -128,4 +128,16 @@ test('a bike freed after the start promotes nobody, and the entries go', async (
   expect(
     await studio.db.selectFrom('waitlistEntries').where('classId', '=', session.id).execute(),
   ).toEqual([])
+})
+
+test('a rider skipped because her class moved beyond the booking window is notified', async () => {
+  const { session, holder, booking, join } = await fullClass()
+  const rider = await join({ credits: 1 })
+  const staff = await studio.addRider({ role: 'staff' })
+  const startsAt = toIso(addMillis(session.startsAt, 20 * DAY))
+  await staff.call('editClass', { params: session, body: { startsAt } })
+
+  await holder.cancel(booking)
+
+  expect(await noticeKinds(rider)).toContain('waitlist_skipped')
 })

@@ -27,6 +27,7 @@ export default {
     body: 'A bike came free in {{type}} on {{when}},',
     no_credit: 'but you have no credit for it.',
     booking_limit: 'but you already have as many bookings as the studio allows.',
+    booking_not_open: 'but you will have to wait until booking opens for that date.',
     overlapping_booking: 'but you have another class at that time.',
     waiver_required: 'but you have not accepted the current waiver.',
     profile_incomplete: 'but your profile is not complete.',

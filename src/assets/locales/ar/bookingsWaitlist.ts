@@ -21,6 +21,7 @@ export default {
   skipReason: {
     no_credit: 'ليس لديكِ رصيد لهذه الحصة.',
     booking_limit: 'بلغتِ الحد الأقصى للحجوزات.',
+    booking_not_open: 'الحجز لموعدها لم يُفتح بعد.',
     overlapping_booking: 'لديكِ حصة أخرى في هذا الوقت.',
     waiver_required: 'لم توافقي على إقرار المسؤولية بعد.',
     profile_incomplete: 'ملفكِ الشخصي غير مكتمل.',

@@ -21,6 +21,7 @@ export default {
   skipReason: {
     no_credit: 'you have no credit for this class.',
     booking_limit: 'you have as many bookings as the studio allows.',
+    booking_not_open: 'booking has not opened for its date yet.',
     overlapping_booking: 'you have another class at this time.',
     waiver_required: 'there is a waiver to accept.',
     profile_incomplete: 'your profile is not finished.',
