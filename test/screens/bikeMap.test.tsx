@@ -72,7 +72,7 @@ test('selecting a bike announces its price and cancellation terms', async () => 
 
   await expect
     .poll(() => announce.mock.lastCall?.[0])
-    .toMatch(/^Bike 7 · 1 credit · 0 left after · Cancel or move free until Fri/)
+    .toMatch(/^Bike 7 · 1 credit · 0 left after · Cancel or move free until tomorrow at 9:00\sPM/)
 })
 
 test('the bike list holds only free bikes, favourites first', async () => {

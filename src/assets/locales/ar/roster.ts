@@ -79,6 +79,7 @@ export default {
   skipped: {
     no_credit: 'فاتها الدور: لا رصيد',
     booking_limit: 'فاتها الدور: بلغت حد الحجوزات',
+    booking_not_open: 'فاتها الدور: لم يُفتح الحجز',
     overlapping_booking: 'فاتها الدور: لديها حصة أخرى',
     waiver_required: 'فاتها الدور: لم تقبل الإقرار',
     profile_incomplete: 'فاتها الدور: ملفها غير مكتمل',

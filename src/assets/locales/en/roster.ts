@@ -64,6 +64,7 @@ export default {
   skipped: {
     no_credit: 'Skipped: no credit',
     booking_limit: 'Skipped: too many bookings',
+    booking_not_open: 'Skipped: booking not open',
     overlapping_booking: 'Skipped: in another class',
     waiver_required: 'Skipped: no waiver',
     profile_incomplete: 'Skipped: profile unfinished',
