@@ -6,6 +6,8 @@ import type { Db, Tables } from './tables'
 export type Database = { db: Db; pool: pg.Pool }
 
 const CONNECT_TIMEOUT_MS = 10_000
+// A new connection must prepare every statement again, so idle ones stay open between requests.
+const IDLE_TIMEOUT_MS = 300_000
 const KEEP_ALIVE_DELAY_MS = 10_000
 const MAX_PREPARED_STATEMENTS = 1000
 // Longer lists are bulk writes, whose text differs each time.
@@ -37,6 +39,7 @@ export function connect(url: string, poolSize: number, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: poolSize,
