@@ -9,6 +9,8 @@ const dropDatabases = await createTemplateDatabase()
 const studio = await startStudio()
 await populateDatabase(studio)
 const { stdout: dump } = await runProgram('pg_dump', [
+  // graphile-worker creates and migrates its own schema.
+  '--exclude-schema=graphile_worker',
   '--no-owner',
   '--no-privileges',
   '--no-comments',

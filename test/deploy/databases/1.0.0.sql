@@ -9,312 +9,9 @@ SET xmloption = content;
 SET client_min_messages = warning;
 SET row_security = off;
 
-CREATE SCHEMA graphile_worker;
-
 CREATE EXTENSION IF NOT EXISTS btree_gist WITH SCHEMA public;
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
-
-CREATE TYPE graphile_worker.job_spec AS (
-	identifier text,
-	payload json,
-	queue_name text,
-	run_at timestamp with time zone,
-	max_attempts smallint,
-	job_key text,
-	priority smallint,
-	flags text[]
-);
-
-SET default_tablespace = '';
-
-SET default_table_access_method = heap;
-
-CREATE TABLE graphile_worker._private_jobs (
-    id bigint NOT NULL,
-    job_queue_id integer,
-    task_id integer NOT NULL,
-    payload json DEFAULT '{}'::json NOT NULL,
-    priority smallint DEFAULT 0 NOT NULL,
-    run_at timestamp with time zone DEFAULT now() NOT NULL,
-    attempts smallint DEFAULT 0 NOT NULL,
-    max_attempts smallint DEFAULT 25 NOT NULL,
-    last_error text,
-    created_at timestamp with time zone DEFAULT now() NOT NULL,
-    updated_at timestamp with time zone DEFAULT now() NOT NULL,
-    key text,
-    locked_at timestamp with time zone,
-    locked_by text,
-    revision integer DEFAULT 0 NOT NULL,
-    flags jsonb,
-    is_available boolean GENERATED ALWAYS AS (((locked_at IS NULL) AND (attempts < max_attempts))) STORED NOT NULL,
-    CONSTRAINT jobs_key_check CHECK (((length(key) > 0) AND (length(key) <= 512))),
-    CONSTRAINT jobs_max_attempts_check CHECK ((max_attempts >= 1))
-);
-
-CREATE FUNCTION graphile_worker.add_job(identifier text, payload json DEFAULT NULL::json, queue_name text DEFAULT NULL::text, run_at timestamp with time zone DEFAULT NULL::timestamp with time zone, max_attempts integer DEFAULT NULL::integer, job_key text DEFAULT NULL::text, priority integer DEFAULT NULL::integer, flags text[] DEFAULT NULL::text[], job_key_mode text DEFAULT 'replace'::text) RETURNS graphile_worker._private_jobs
-    LANGUAGE plpgsql
-    AS $$
-declare
-  v_job "graphile_worker"._private_jobs;
-begin
-  if (job_key is null or job_key_mode is null or job_key_mode in ('replace', 'preserve_run_at')) then
-    select * into v_job
-    from "graphile_worker".add_jobs(
-      ARRAY[(
-        identifier,
-        payload,
-        queue_name,
-        run_at,
-        max_attempts::smallint,
-        job_key,
-        priority::smallint,
-        flags
-      )::"graphile_worker".job_spec],
-      (job_key_mode = 'preserve_run_at')
-    )
-    limit 1;
-    return v_job;
-  elsif job_key_mode = 'unsafe_dedupe' then
-    -- Ensure all the tasks exist
-    insert into "graphile_worker"._private_tasks as tasks (identifier)
-    values (add_job.identifier)
-    on conflict do nothing;
-    -- Ensure all the queues exist
-    if add_job.queue_name is not null then
-      insert into "graphile_worker"._private_job_queues as job_queues (queue_name)
-      values (add_job.queue_name)
-      on conflict do nothing;
-    end if;
-    -- Insert job, but if one already exists then do nothing, even if the
-    -- existing job has already started (and thus represents an out-of-date
-    -- world state). This is dangerous because it means that whatever state
-    -- change triggered this add_job may not be acted upon (since it happened
-    -- after the existing job started executing, but no further job is being
-    -- scheduled), but it is useful in very rare circumstances for
-    -- de-duplication. If in doubt, DO NOT USE THIS.
-    insert into "graphile_worker"._private_jobs as jobs (
-      job_queue_id,
-      task_id,
-      payload,
-      run_at,
-      max_attempts,
-      key,
-      priority,
-      flags
-    )
-      select
-        job_queues.id,
-        tasks.id,
-        coalesce(add_job.payload, '{}'::json),
-        coalesce(add_job.run_at, now()),
-        coalesce(add_job.max_attempts::smallint, 25::smallint),
-        add_job.job_key,
-        coalesce(add_job.priority::smallint, 0::smallint),
-        (
-          select jsonb_object_agg(flag, true)
-          from unnest(add_job.flags) as item(flag)
-        )
-      from "graphile_worker"._private_tasks as tasks
-      left join "graphile_worker"._private_job_queues as job_queues
-      on job_queues.queue_name = add_job.queue_name
-      where tasks.identifier = add_job.identifier
-    on conflict (key)
-      -- Bump the updated_at so that there's something to return
-      do update set
-        revision = jobs.revision + 1,
-        updated_at = now()
-      returning *
-      into v_job;
-    if v_job.revision = 0 then
-      perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":1}');
-    end if;
-    return v_job;
-  else
-    raise exception 'Invalid job_key_mode value, expected ''replace'', ''preserve_run_at'' or ''unsafe_dedupe''.' using errcode = 'GWBKM';
-  end if;
-end;
-$$;
-
-CREATE FUNCTION graphile_worker.add_jobs(specs graphile_worker.job_spec[], job_key_preserve_run_at boolean DEFAULT false) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE plpgsql
-    AS $$
-begin
-  -- Ensure all the tasks exist
-  insert into "graphile_worker"._private_tasks as tasks (identifier)
-  select distinct spec.identifier
-  from unnest(specs) spec
-  on conflict do nothing;
-  -- Ensure all the queues exist
-  insert into "graphile_worker"._private_job_queues as job_queues (queue_name)
-  select distinct spec.queue_name
-  from unnest(specs) spec
-  where spec.queue_name is not null
-  on conflict do nothing;
-  -- Ensure any locked jobs have their key cleared - in the case of locked
-  -- existing job create a new job instead as it must have already started
-  -- executing (i.e. it's world state is out of date, and the fact add_job
-  -- has been called again implies there's new information that needs to be
-  -- acted upon).
-  update "graphile_worker"._private_jobs as jobs
-  set
-    key = null,
-    attempts = jobs.max_attempts,
-    updated_at = now()
-  from unnest(specs) spec
-  where spec.job_key is not null
-  and jobs.key = spec.job_key
-  and is_available is not true;
-
-  -- WARNING: this count is not 100% accurate; 'on conflict' clause will cause it to be an overestimate
-  perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":' || array_length(specs, 1)::text || '}');
-
-  -- TODO: is there a risk that a conflict could occur depending on the
-  -- isolation level?
-  return query insert into "graphile_worker"._private_jobs as jobs (
-    job_queue_id,
-    task_id,
-    payload,
-    run_at,
-    max_attempts,
-    key,
-    priority,
-    flags
-  )
-    select
-      job_queues.id,
-      tasks.id,
-      coalesce(spec.payload, '{}'::json),
-      coalesce(spec.run_at, now()),
-      coalesce(spec.max_attempts, 25),
-      spec.job_key,
-      coalesce(spec.priority, 0),
-      (
-        select jsonb_object_agg(flag, true)
-        from unnest(spec.flags) as item(flag)
-      )
-    from unnest(specs) spec
-    inner join "graphile_worker"._private_tasks as tasks
-    on tasks.identifier = spec.identifier
-    left join "graphile_worker"._private_job_queues as job_queues
-    on job_queues.queue_name = spec.queue_name
-  on conflict (key) do update set
-    job_queue_id = excluded.job_queue_id,
-    task_id = excluded.task_id,
-    payload =
-      case
-      when json_typeof(jobs.payload) = 'array' and json_typeof(excluded.payload) = 'array' then
-        (jobs.payload::jsonb || excluded.payload::jsonb)::json
-      else
-        excluded.payload
-      end,
-    max_attempts = excluded.max_attempts,
-    run_at = (case
-      when job_key_preserve_run_at is true and jobs.attempts = 0 then jobs.run_at
-      else excluded.run_at
-    end),
-    priority = excluded.priority,
-    revision = jobs.revision + 1,
-    flags = excluded.flags,
-    -- always reset error/retry state
-    attempts = 0,
-    last_error = null,
-    updated_at = now()
-  where jobs.locked_at is null
-  returning *;
-end;
-$$;
-
-CREATE FUNCTION graphile_worker.complete_jobs(job_ids bigint[]) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  delete from "graphile_worker"._private_jobs as jobs
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < now() - interval '4 hours'
-    )
-    returning *;
-$$;
-
-CREATE FUNCTION graphile_worker.force_unlock_workers(worker_ids text[]) RETURNS void
-    LANGUAGE sql
-    AS $$
-update "graphile_worker"._private_jobs as jobs
-set locked_at = null, locked_by = null
-where locked_by = any(worker_ids);
-update "graphile_worker"._private_job_queues as job_queues
-set locked_at = null, locked_by = null
-where locked_by = any(worker_ids);
-$$;
-
-CREATE FUNCTION graphile_worker.permanently_fail_jobs(job_ids bigint[], error_message text DEFAULT NULL::text) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  update "graphile_worker"._private_jobs as jobs
-    set
-      last_error = coalesce(error_message, 'Manually marked as failed'),
-      attempts = max_attempts,
-      updated_at = now()
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-    returning *;
-$$;
-
-CREATE FUNCTION graphile_worker.remove_job(job_key text) RETURNS graphile_worker._private_jobs
-    LANGUAGE plpgsql STRICT
-    AS $$
-declare
-  v_job "graphile_worker"._private_jobs;
-begin
-  -- Delete job if not locked
-  delete from "graphile_worker"._private_jobs as jobs
-    where key = job_key
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-  returning * into v_job;
-  if not (v_job is null) then
-    perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":-1}');
-    return v_job;
-  end if;
-  -- Otherwise prevent job from retrying, and clear the key
-  update "graphile_worker"._private_jobs as jobs
-  set
-    key = null,
-    attempts = jobs.max_attempts,
-    updated_at = now()
-  where key = job_key
-  returning * into v_job;
-  return v_job;
-end;
-$$;
-
-CREATE FUNCTION graphile_worker.reschedule_jobs(job_ids bigint[], run_at timestamp with time zone DEFAULT NULL::timestamp with time zone, priority integer DEFAULT NULL::integer, attempts integer DEFAULT NULL::integer, max_attempts integer DEFAULT NULL::integer) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  update "graphile_worker"._private_jobs as jobs
-    set
-      run_at = coalesce(reschedule_jobs.run_at, jobs.run_at),
-      priority = coalesce(reschedule_jobs.priority::smallint, jobs.priority),
-      attempts = coalesce(reschedule_jobs.attempts::smallint, jobs.attempts),
-      max_attempts = coalesce(reschedule_jobs.max_attempts::smallint, jobs.max_attempts),
-      updated_at = now()
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-    returning *;
-$$;
 
 CREATE FUNCTION public.apply_ledger_row() RETURNS trigger
     LANGUAGE plpgsql
@@ -338,79 +35,9 @@ begin
   raise exception 'The ledger is append-only';
 end $$;
 
-CREATE TABLE graphile_worker._private_job_queues (
-    id integer NOT NULL,
-    queue_name text NOT NULL,
-    locked_at timestamp with time zone,
-    locked_by text,
-    is_available boolean GENERATED ALWAYS AS ((locked_at IS NULL)) STORED NOT NULL,
-    CONSTRAINT job_queues_queue_name_check CHECK ((length(queue_name) <= 128))
-);
+SET default_tablespace = '';
 
-CREATE TABLE graphile_worker._private_known_crontabs (
-    identifier text NOT NULL,
-    known_since timestamp with time zone NOT NULL,
-    last_execution timestamp with time zone
-);
-
-CREATE TABLE graphile_worker._private_tasks (
-    id integer NOT NULL,
-    identifier text NOT NULL,
-    CONSTRAINT tasks_identifier_check CHECK ((length(identifier) <= 128))
-);
-
-ALTER TABLE graphile_worker._private_job_queues ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.job_queues_id_seq
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
-
-CREATE VIEW graphile_worker.jobs AS
- SELECT jobs.id,
-    job_queues.queue_name,
-    tasks.identifier AS task_identifier,
-    jobs.priority,
-    jobs.run_at,
-    jobs.attempts,
-    jobs.max_attempts,
-    jobs.last_error,
-    jobs.created_at,
-    jobs.updated_at,
-    jobs.key,
-    jobs.locked_at,
-    jobs.locked_by,
-    jobs.revision,
-    jobs.flags
-   FROM ((graphile_worker._private_jobs jobs
-     JOIN graphile_worker._private_tasks tasks ON ((tasks.id = jobs.task_id)))
-     LEFT JOIN graphile_worker._private_job_queues job_queues ON ((job_queues.id = jobs.job_queue_id)));
-
-ALTER TABLE graphile_worker._private_jobs ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.jobs_id_seq1
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
-
-CREATE TABLE graphile_worker.migrations (
-    id integer NOT NULL,
-    ts timestamp with time zone DEFAULT now() NOT NULL,
-    breaking boolean DEFAULT false NOT NULL
-);
-
-ALTER TABLE graphile_worker._private_tasks ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.tasks_id_seq
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
+SET default_table_access_method = heap;
 
 CREATE TABLE public.bikes (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -914,294 +541,263 @@ CREATE TABLE public.waivers (
     CONSTRAINT waivers_version_check CHECK ((version > 0))
 );
 
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(10, NULL, 2, '{}', 0, '2027-01-09 04:48:17.019241+00', 0, 25, NULL, '2027-01-09 04:48:17.019241+00', '2027-01-09 04:48:17.019241+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(11, NULL, 2, '{}', 0, '2027-01-09 04:48:17.033469+00', 0, 25, NULL, '2027-01-09 04:48:17.033469+00', '2027-01-09 04:48:17.033469+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(12, NULL, 1, '{}', 0, '2027-01-09 04:48:17.055952+00', 0, 25, NULL, '2027-01-09 04:48:17.055952+00', '2027-01-09 04:48:17.055952+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(13, NULL, 2, '{}', 0, '2027-01-09 04:48:17.276089+00', 0, 25, NULL, '2027-01-09 04:48:17.276089+00', '2027-01-09 04:48:17.276089+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
-
-INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
-	(1, 'sendMail'),
-	(2, 'deliverNotices');
-
-INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-09 04:48:14.906224+00', true),
-	(2, '2027-01-09 04:48:14.946786+00', false),
-	(3, '2027-01-09 04:48:14.957928+00', true),
-	(4, '2027-01-09 04:48:14.967489+00', false),
-	(5, '2027-01-09 04:48:14.972658+00', false),
-	(6, '2027-01-09 04:48:14.979273+00', false),
-	(7, '2027-01-09 04:48:14.989593+00', false),
-	(8, '2027-01-09 04:48:14.996459+00', false),
-	(9, '2027-01-09 04:48:15.008033+00', false),
-	(10, '2027-01-09 04:48:15.012563+00', false),
-	(11, '2027-01-09 04:48:15.015364+00', true),
-	(12, '2027-01-09 04:48:15.106633+00', false),
-	(13, '2027-01-09 04:48:15.111114+00', true),
-	(14, '2027-01-09 04:48:15.117007+00', true),
-	(15, '2027-01-09 04:48:15.119936+00', false),
-	(16, '2027-01-09 04:48:15.122284+00', true),
-	(17, '2027-01-09 04:48:15.129631+00', false),
-	(18, '2027-01-09 04:48:15.138898+00', false),
-	(19, '2027-01-09 04:48:15.143296+00', true);
-
 INSERT INTO public.bikes VALUES
-	('aba2cf63-43c5-4b74-920d-086328c4d605', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 1, 0, 1, 'fan', true, NULL, NULL),
-	('ca6fae96-f1ec-4094-9483-1dd7effea120', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 2, 1, 1, 'fan', true, NULL, NULL),
-	('49dd2ed1-55e2-4149-9644-231e2f8d0cd3', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 3, 2, 1, 'front', true, NULL, NULL),
-	('6ea22e65-af96-4a75-ad69-8deb4b2bbb01', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 4, 3, 1, 'front', true, NULL, NULL),
-	('fbfe1eb6-e075-4c43-b64e-78cd211552e0', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 5, 4, 1, 'fan', true, NULL, NULL),
-	('933d89c0-eed3-4585-8dcc-867cbbc90948', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 6, 5, 1, 'fan', true, NULL, NULL),
-	('cb64006f-65ce-4bda-877b-5cae4dac6d86', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 7, 0, 2, 'none', true, NULL, NULL),
-	('fc02c7f8-cb81-4b97-9b3f-8ae5d6238583', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 8, 1, 2, 'none', true, NULL, NULL),
-	('1331c79a-6213-4eb0-816b-a6957a8449e7', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 9, 2, 2, 'none', true, NULL, NULL),
-	('d5fe6730-ce22-4414-ab02-b4e7a9b33670', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 10, 3, 2, 'none', true, NULL, NULL),
-	('21bf27ea-de09-4a10-8ef9-1560f51cdcfa', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 11, 4, 2, 'none', true, NULL, NULL),
-	('f5d9a507-bb20-47e2-859b-822c7c5ae094', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 12, 5, 2, 'none', true, NULL, NULL),
-	('0c45e877-d017-4fea-975b-26980f99b2c0', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 13, 0, 3, 'none', true, NULL, NULL),
-	('b59177b5-da1c-4ae8-8e13-6eb0bc1cfb34', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 14, 1, 3, 'none', true, NULL, NULL),
-	('e9a340a6-dc21-4ddc-872d-e7103ccc940d', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 15, 2, 3, 'none', true, NULL, NULL),
-	('aed12d4d-b7c2-48f2-92fd-d69a12f96ca6', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 16, 3, 3, 'none', true, NULL, NULL),
-	('a1a998de-1578-4940-913f-51a5a04e703d', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 17, 4, 3, 'none', true, NULL, NULL),
-	('8532bf0a-11e3-4df2-9797-b51da771a704', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 18, 5, 3, 'none', true, NULL, NULL),
-	('ef23b266-9b88-4ec3-b748-5d7ce116a502', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 19, 0, 4, 'door', true, NULL, NULL),
-	('ac2a61b8-dcbb-4757-a029-9f8b81884c09', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 20, 1, 4, 'door', true, NULL, NULL),
-	('0573bbcd-5a14-430e-870c-0170606a3773', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 21, 2, 4, 'none', true, NULL, NULL),
-	('76762c02-1b2a-45f0-9858-331a592f60cd', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 22, 3, 4, 'none', true, NULL, NULL),
-	('8d98736a-77cf-4d55-b1ad-28a6ceb60417', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 23, 4, 4, 'none', true, NULL, NULL),
-	('89f5cb3f-6486-403f-9296-f17d119faa9c', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 24, 5, 4, 'none', true, NULL, NULL),
-	('e811a851-b291-4f4e-81c4-fb7f13851d76', '1b64bac9-132e-4857-be92-53250dd5a84e', 1, 0, 1, 'fan', true, NULL, NULL),
-	('a557a60c-ca28-4057-a563-1f67067192e7', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 1, 0, 1, 'fan', true, NULL, NULL),
-	('dbb451ec-8ee7-435d-a85a-5458364a6e5d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 2, 1, 1, 'fan', true, NULL, NULL),
-	('3bc4008b-b57c-44d2-84a1-e826652571f8', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 3, 2, 1, 'front', true, NULL, NULL),
-	('06aabb68-4418-4235-bbc5-2a6034d85591', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 4, 3, 1, 'front', true, NULL, NULL),
-	('f6237bd1-be27-4a5b-80fe-674d550a9d8d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 5, 4, 1, 'fan', true, NULL, NULL),
-	('91d1a90b-c7b3-454e-8947-9cda063988a9', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 6, 5, 1, 'fan', true, NULL, NULL),
-	('e690ef65-6035-49cd-9be2-5ddcd9fd6ba5', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 7, 0, 2, 'none', true, NULL, NULL),
-	('1ea21063-d132-46a5-b4b2-a834bf2e30d0', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 8, 1, 2, 'none', true, NULL, NULL),
-	('1ba44df9-b7a5-4638-b2ea-9fd5af907d6d', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 9, 2, 2, 'none', true, NULL, NULL),
-	('98443ad0-93a4-41fd-b4ae-ac468603191b', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 10, 3, 2, 'none', true, NULL, NULL),
-	('2a62750f-76f6-4e22-bf05-872d7a321a19', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 11, 4, 2, 'none', true, NULL, NULL),
-	('613b1c5f-10c9-418f-8d47-18607e9ec5f8', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 12, 5, 2, 'none', true, NULL, NULL),
-	('70678055-a678-4a87-bcca-8b8c52593bc0', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 13, 0, 3, 'none', true, NULL, NULL),
-	('f7df348e-613b-45d0-9e27-bbfcf1962e75', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 14, 1, 3, 'none', true, NULL, NULL),
-	('ea2726a6-0a6c-4fd0-9c63-be70bbd53157', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 15, 2, 3, 'none', true, NULL, NULL),
-	('744a63a2-ebcc-4d38-bda7-7e90af75c8e7', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 16, 3, 3, 'none', true, NULL, NULL),
-	('37339761-decc-43e4-8da1-2a4f5d3b5072', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 17, 4, 3, 'none', true, NULL, NULL),
-	('0c4885e3-4396-47a1-9802-13f05ee715f6', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 18, 5, 3, 'none', true, NULL, NULL),
-	('6926ddd7-4522-4610-ac1d-bb8d3e6a8d79', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 19, 0, 4, 'door', true, NULL, NULL),
-	('a39603df-af25-4263-914c-eea364f0f9c2', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 20, 1, 4, 'door', true, NULL, NULL),
-	('683500d7-2f0b-4c54-b1d9-fd161a49e16a', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 21, 2, 4, 'none', true, NULL, NULL),
-	('3752ee98-f726-472f-ba7f-78041d102d55', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 22, 3, 4, 'none', true, NULL, NULL),
-	('24489171-05a7-445f-80aa-f8ef4ade1bc1', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 23, 4, 4, 'none', true, NULL, NULL),
-	('dde4f522-3467-4d18-b8c1-c80566ba43ee', '3fed94af-6d6d-4664-833a-3eb0b166fb39', 24, 5, 4, 'none', true, NULL, NULL),
-	('5729a37f-4484-469d-933d-a0d9526097b0', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 1, 0, 1, 'fan', true, NULL, NULL),
-	('568d18d0-e055-44a8-986c-e6520fde34ed', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 2, 1, 1, 'fan', true, NULL, NULL),
-	('5b9e4f3c-6d22-4614-b4be-eb143fce2011', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 3, 2, 1, 'front', true, NULL, NULL),
-	('59c6d4f1-7754-45ff-84d5-b9b28ecbe7ff', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 4, 3, 1, 'front', true, NULL, NULL),
-	('e587050b-f894-4be8-879b-fccc50d98c35', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 5, 4, 1, 'fan', true, NULL, NULL),
-	('ffbae33d-befa-4681-b0b7-6aed57de1a87', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 6, 5, 1, 'fan', true, NULL, NULL),
-	('fd5fc687-5beb-49f7-bd6e-ac5a24951c57', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 7, 0, 2, 'none', true, NULL, NULL),
-	('7ab55b22-8b64-4ac5-8221-a156793f7c72', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 8, 1, 2, 'none', true, NULL, NULL),
-	('d017e0c6-de36-4bed-95f2-8a47bdf5d276', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 9, 2, 2, 'none', true, NULL, NULL),
-	('a757ce39-debf-49ab-ab2e-429d754b93fa', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 10, 3, 2, 'none', true, NULL, NULL),
-	('bdae4d83-abf1-4d03-bc7c-9cf018515a5e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 11, 4, 2, 'none', true, NULL, NULL),
-	('8ca48126-20a4-446f-b93e-4882b02bf340', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 12, 5, 2, 'none', true, NULL, NULL),
-	('584f0943-a570-4115-badd-77fa25f6153a', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 13, 0, 3, 'none', true, NULL, NULL),
-	('b3c71d18-9acf-415c-9980-43a4c0d2402e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 14, 1, 3, 'none', true, NULL, NULL),
-	('0441f7c1-0edf-4a81-a59f-ae8ddbe7818e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 15, 2, 3, 'none', true, NULL, NULL),
-	('3cd42e50-89c0-41c4-97c8-4b72e1eb6893', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 16, 3, 3, 'none', true, NULL, NULL),
-	('3e389da9-836b-4cc1-90f0-e988fa4a6c48', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 17, 4, 3, 'none', true, NULL, NULL),
-	('4d455a67-3959-499a-bad1-4fc6fe20b6c0', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 18, 5, 3, 'none', true, NULL, NULL),
-	('c460bd58-cf63-412d-8f73-50db50bf0cfc', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 19, 0, 4, 'door', true, NULL, NULL),
-	('f0b700a2-d211-4043-99a6-986e7ae98c60', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 20, 1, 4, 'door', true, NULL, NULL),
-	('4b72f91a-8c22-4d69-a6e4-a2fb9e6a4584', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 21, 2, 4, 'none', true, NULL, NULL),
-	('56fcfdba-249d-4cf6-8cdc-ac856b532b93', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 22, 3, 4, 'none', true, NULL, NULL),
-	('0b4dff3d-d6b3-4ab6-8ffb-e48ae1a7aa0a', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 23, 4, 4, 'none', true, NULL, NULL),
-	('67fee69e-1bed-4c4e-b0a8-11725dbd6596', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', 24, 5, 4, 'none', true, NULL, NULL),
-	('0329b5e7-e9b3-4451-a868-53b826c2b254', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 1, 0, 1, 'fan', true, NULL, NULL),
-	('c2f3ae76-12aa-4fe1-8a61-337859fab14e', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 2, 1, 1, 'fan', true, NULL, NULL),
-	('e02e1a61-237f-43e8-81e4-40648a152b1e', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 3, 2, 1, 'front', true, NULL, NULL),
-	('1169501e-700b-499f-b700-2ac0320e4eb5', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 4, 3, 1, 'front', true, NULL, NULL),
-	('eda3b91c-782e-4b0b-a5c6-1959d4ee6b98', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 5, 4, 1, 'fan', true, NULL, NULL),
-	('59e6b6fd-9037-47a0-adce-36fcf25b4bda', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 6, 5, 1, 'fan', true, NULL, NULL),
-	('828e7726-d789-44a0-84be-935c3b8af93f', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 7, 0, 2, 'none', true, NULL, NULL),
-	('60bdc390-7829-4f3c-bdcc-f4835c642851', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 8, 1, 2, 'none', true, NULL, NULL),
-	('826a8f3f-0ef3-411b-af1a-e3569d955838', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 9, 2, 2, 'none', true, NULL, NULL),
-	('7b8a3194-eb76-4f12-a690-c554fb72489a', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 10, 3, 2, 'none', true, NULL, NULL),
-	('4deda5fa-c509-4927-8bab-cde299bad149', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 11, 4, 2, 'none', true, NULL, NULL),
-	('98b94f19-6525-4347-b06d-3629ef0b8b27', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 12, 5, 2, 'none', true, NULL, NULL),
-	('ef5dff31-b0c3-4805-94e8-3b9dc8aeeebe', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 13, 0, 3, 'none', true, NULL, NULL),
-	('f3dbe0a3-ea6a-4ead-9717-4f6801fc5a9d', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 14, 1, 3, 'none', true, NULL, NULL),
-	('9c24dfa0-f2f8-45f3-ae54-b4e416b1ff14', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 15, 2, 3, 'none', true, NULL, NULL),
-	('e6df6a3b-a800-48b1-b11b-ff846392a065', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 16, 3, 3, 'none', true, NULL, NULL),
-	('d2d31d7a-b117-46ec-a034-1d40d3a184f1', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 17, 4, 3, 'none', true, NULL, NULL),
-	('4bd606d0-273c-43e6-a3aa-2889adc41ae9', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 18, 5, 3, 'none', true, NULL, NULL),
-	('cc3c77ac-c9db-4d7d-84a8-f52caf5abb9f', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 19, 0, 4, 'door', true, NULL, NULL),
-	('d25f35ca-0f4c-4fe0-8b3f-20197adda696', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 20, 1, 4, 'door', true, NULL, NULL),
-	('8c1b6e9f-51ad-42d4-96c9-7460900dc7e6', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 21, 2, 4, 'none', true, NULL, NULL),
-	('8569bd51-68b6-4dbe-81b4-c058d06fce09', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 22, 3, 4, 'none', true, NULL, NULL),
-	('4744ba79-8301-4797-ba53-e296a266c619', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 23, 4, 4, 'none', true, NULL, NULL),
-	('196bfd42-756b-4a6d-a5b1-46454fd027c5', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 24, 5, 4, 'none', true, NULL, NULL);
+	('d51b1034-c8ba-4e9b-b397-8d5fb07ecca2', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 1, 0, 1, 'fan', true, NULL, NULL),
+	('a8a0cde1-8b5d-41c6-9fcf-53907d5156dd', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 2, 1, 1, 'fan', true, NULL, NULL),
+	('59dd7966-fe12-4638-8891-314c2154344e', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 3, 2, 1, 'front', true, NULL, NULL),
+	('b5733ca1-ff37-4a65-84a0-5dc779f9018a', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 4, 3, 1, 'front', true, NULL, NULL),
+	('05229b9d-5a4a-4c0f-b643-763db0175e03', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 5, 4, 1, 'fan', true, NULL, NULL),
+	('2acce447-27fb-41ad-a25e-9b619822cac3', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 6, 5, 1, 'fan', true, NULL, NULL),
+	('ae3fa7cf-9f34-4f1c-85b9-fa1b281b8471', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 7, 0, 2, 'none', true, NULL, NULL),
+	('f50cf8fb-db1a-479c-b37f-7f8943b74b0a', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 8, 1, 2, 'none', true, NULL, NULL),
+	('6f0d2acc-885b-4df1-9e7f-1ba026308c41', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 9, 2, 2, 'none', true, NULL, NULL),
+	('8080bc93-af88-49cb-b939-c73666ade7f8', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 10, 3, 2, 'none', true, NULL, NULL),
+	('ccc2de3c-f24a-4407-8c3b-9f7630852514', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 11, 4, 2, 'none', true, NULL, NULL),
+	('cc5c69fe-9b4b-44fa-912d-676bf9fb876e', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 12, 5, 2, 'none', true, NULL, NULL),
+	('585faaa0-279b-4d2b-baec-5090a1e49b31', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 13, 0, 3, 'none', true, NULL, NULL),
+	('1c208bb8-f574-4941-b92c-ef9500069245', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 14, 1, 3, 'none', true, NULL, NULL),
+	('11615e3c-c38f-4fdc-88a6-16becc081555', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 15, 2, 3, 'none', true, NULL, NULL),
+	('28fc69ce-cc80-490c-b415-91e80e2cb807', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 16, 3, 3, 'none', true, NULL, NULL),
+	('e2f5134c-19e1-4a14-a0e3-942eb4d4e367', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 17, 4, 3, 'none', true, NULL, NULL),
+	('197aba62-1479-42d0-a4f3-7762ab171bd4', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 18, 5, 3, 'none', true, NULL, NULL),
+	('6a6f4c31-6593-4669-91ca-7323bb49160a', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 19, 0, 4, 'door', true, NULL, NULL),
+	('7b047bf7-fa1a-4d02-ace9-c4873a403dc0', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 20, 1, 4, 'door', true, NULL, NULL),
+	('70e8a86b-424c-46f2-922b-8ac6375d0096', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 21, 2, 4, 'none', true, NULL, NULL),
+	('3aa88b4f-ebab-4dcf-9c8a-c516916227df', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 22, 3, 4, 'none', true, NULL, NULL),
+	('da9e0efe-dca2-465e-a518-362464df184b', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 23, 4, 4, 'none', true, NULL, NULL),
+	('fd97456b-2221-4d20-bbef-bcfa0da8a460', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', 24, 5, 4, 'none', true, NULL, NULL),
+	('f2a53317-ba57-4daf-b517-f256d78defed', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 1, 0, 1, 'fan', true, NULL, NULL),
+	('e5d4e929-b6ad-4f57-b9ae-b8b4642b167b', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 2, 1, 1, 'fan', true, NULL, NULL),
+	('f3a23a5c-fb3f-4a03-b7a9-303d31532158', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 3, 2, 1, 'front', true, NULL, NULL),
+	('f30ab6ec-dcac-4227-92cd-cd826ca5f8fa', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 4, 3, 1, 'front', true, NULL, NULL),
+	('6e1fff71-8d26-4219-ba76-d3c45c4c6ecf', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 5, 4, 1, 'fan', true, NULL, NULL),
+	('e3ac3f1a-813c-4f7d-b933-3f6e31ca2ce4', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 6, 5, 1, 'fan', true, NULL, NULL),
+	('8406b6bb-4070-46eb-b693-45dc79aa61d0', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 7, 0, 2, 'none', true, NULL, NULL),
+	('2314a8b3-5f1e-40dd-a936-633492fcd85a', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 8, 1, 2, 'none', true, NULL, NULL),
+	('7146b68a-879a-4c0a-91c6-4d790c82db2d', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 9, 2, 2, 'none', true, NULL, NULL),
+	('89095906-4d16-4e01-9b2b-eaf7f34131a0', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 10, 3, 2, 'none', true, NULL, NULL),
+	('288a4eb2-8031-4e94-a591-9bb19cd16655', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 11, 4, 2, 'none', true, NULL, NULL),
+	('b15b4e85-fae0-409b-ae68-230b88d7ac40', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 12, 5, 2, 'none', true, NULL, NULL),
+	('f50edcfd-06b3-4a08-ada9-5020e6e37fdf', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 13, 0, 3, 'none', true, NULL, NULL),
+	('d47e2640-8024-4792-b160-6b17b2e9ec17', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 14, 1, 3, 'none', true, NULL, NULL),
+	('34a07909-08cd-4961-a3bc-ff4c3ca12309', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 15, 2, 3, 'none', true, NULL, NULL),
+	('8174090a-c5b9-48e2-b0aa-1844d708f070', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 16, 3, 3, 'none', true, NULL, NULL),
+	('ce245164-08ac-4511-be00-3b8929563c43', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 17, 4, 3, 'none', true, NULL, NULL),
+	('98faa6ac-f3a5-49b8-83b1-95250b7c8940', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 18, 5, 3, 'none', true, NULL, NULL),
+	('19ae2f0b-87bb-4677-9d91-a77e4d70a459', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 19, 0, 4, 'door', true, NULL, NULL),
+	('afed6a77-f193-4f63-adb3-397904f700a7', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 20, 1, 4, 'door', true, NULL, NULL),
+	('2ce0eed8-4b51-4531-8644-f1ba75f6a64c', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 21, 2, 4, 'none', true, NULL, NULL),
+	('a2d3b87a-5f10-45d3-9e00-88460986d8d2', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 22, 3, 4, 'none', true, NULL, NULL),
+	('c13de808-90b7-4427-9cf4-533028683aa7', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 23, 4, 4, 'none', true, NULL, NULL),
+	('5a2c825c-e981-4859-9e5f-66c734a838dd', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 24, 5, 4, 'none', true, NULL, NULL),
+	('fffba64e-5dd5-459e-8443-0d09bda3d477', 'e5f07353-42e5-4172-b6c0-2fe395713fd1', 1, 0, 1, 'fan', true, NULL, NULL),
+	('6d508af5-80a0-45a7-9a40-338626cbe0ab', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 1, 0, 1, 'fan', true, NULL, NULL),
+	('a0f48b83-05ec-45b9-8292-ea5a25158f4e', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 2, 1, 1, 'fan', true, NULL, NULL),
+	('4d46161a-0a50-4d55-984e-f7c193e875db', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 3, 2, 1, 'front', true, NULL, NULL),
+	('6c89e9b8-557e-4eff-ad7c-fe52d70e06be', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 4, 3, 1, 'front', true, NULL, NULL),
+	('c8f6aab1-3e7d-4bd9-8f62-bcd71185e866', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 5, 4, 1, 'fan', true, NULL, NULL),
+	('d2b11376-5170-4852-a194-051bad845b50', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 6, 5, 1, 'fan', true, NULL, NULL),
+	('50e84e3a-3db8-4796-a5bc-b7f8cf55b991', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 7, 0, 2, 'none', true, NULL, NULL),
+	('51805919-0d3f-4c67-8a41-de2e69afa224', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 8, 1, 2, 'none', true, NULL, NULL),
+	('a6851d8a-082e-4504-8c69-101c86643ef6', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 9, 2, 2, 'none', true, NULL, NULL),
+	('2fd80682-d46b-478c-a140-d150afc5fd97', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 10, 3, 2, 'none', true, NULL, NULL),
+	('e2472980-3fed-444d-9085-1052817e0090', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 11, 4, 2, 'none', true, NULL, NULL),
+	('35528c08-3bf3-4f03-80c0-d7feac249bd4', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 12, 5, 2, 'none', true, NULL, NULL),
+	('a7edc3cf-17e2-4cdd-9414-7e66e15e5614', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 13, 0, 3, 'none', true, NULL, NULL),
+	('200da968-f7a2-4313-ae32-2fa7d170ca8a', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 14, 1, 3, 'none', true, NULL, NULL),
+	('05566d7e-1ae1-4f9d-aca7-4026a067e9b5', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 15, 2, 3, 'none', true, NULL, NULL),
+	('0a2532c0-91ca-4d01-b65e-1b2ab0b4b434', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 16, 3, 3, 'none', true, NULL, NULL),
+	('ef3db713-6ab8-44ad-b978-661428b9e356', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 17, 4, 3, 'none', true, NULL, NULL),
+	('8d211404-8301-4f31-b2b7-32bd72263343', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 18, 5, 3, 'none', true, NULL, NULL),
+	('d10cb332-cf13-4467-a11f-f76f4cd0c431', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 19, 0, 4, 'door', true, NULL, NULL),
+	('f6d46073-43f5-49aa-bbcc-710bad40c7db', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 20, 1, 4, 'door', true, NULL, NULL),
+	('5732b6dc-d286-4b60-afba-09c74c1c96a7', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 21, 2, 4, 'none', true, NULL, NULL),
+	('340e867b-b1da-4139-b6ee-8c42287accb6', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 22, 3, 4, 'none', true, NULL, NULL),
+	('6b798f9e-82af-4351-9c45-4797c1b564a7', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 23, 4, 4, 'none', true, NULL, NULL),
+	('68f22e5e-cab9-452e-9d1e-b26ba1f7c234', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 24, 5, 4, 'none', true, NULL, NULL),
+	('fd331f51-54bd-439c-86cf-f8760dc41997', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 1, 0, 1, 'fan', true, NULL, NULL),
+	('e1d76a1e-fa15-48ca-8b22-473af17d8099', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 2, 1, 1, 'fan', true, NULL, NULL),
+	('02588d9e-6e4e-42ab-9d44-ef12ae358459', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 3, 2, 1, 'front', true, NULL, NULL),
+	('5eaf35aa-b4f9-4af3-9baf-6e9dd2083b08', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 4, 3, 1, 'front', true, NULL, NULL),
+	('ebc48fa8-24ad-402d-92fb-abef5ace450f', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 5, 4, 1, 'fan', true, NULL, NULL),
+	('91779953-8c16-4191-bcfe-8e2149278795', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 6, 5, 1, 'fan', true, NULL, NULL),
+	('06fca7c6-6905-48d6-8afe-1c851445f614', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 7, 0, 2, 'none', true, NULL, NULL),
+	('31377198-8c64-4c82-8162-6904509ee810', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 8, 1, 2, 'none', true, NULL, NULL),
+	('f783d07c-898c-4257-a39c-191efe87982b', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 9, 2, 2, 'none', true, NULL, NULL),
+	('322465d6-964a-41ff-91c6-76e804df29df', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 10, 3, 2, 'none', true, NULL, NULL),
+	('c787308f-c830-48e6-92b6-26dd6980ec3a', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 11, 4, 2, 'none', true, NULL, NULL),
+	('eb8e658b-7c0a-493f-8a34-27b8c11c4b58', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 12, 5, 2, 'none', true, NULL, NULL),
+	('f6598f38-c90c-4f74-ae42-eeb8b31cda2e', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 13, 0, 3, 'none', true, NULL, NULL),
+	('383efb71-706b-4577-8bbd-7cb039a3f396', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 14, 1, 3, 'none', true, NULL, NULL),
+	('15aeebb8-4fc5-458b-8c86-e27e4a8f48c7', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 15, 2, 3, 'none', true, NULL, NULL),
+	('d9f7b458-bbfa-46a1-8143-e2fe3f325dee', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 16, 3, 3, 'none', true, NULL, NULL),
+	('8b6b846a-d9f7-436f-b782-2e007d504cd4', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 17, 4, 3, 'none', true, NULL, NULL),
+	('8e67d0fc-4631-4e18-9060-f87f11c11af6', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 18, 5, 3, 'none', true, NULL, NULL),
+	('0636d223-0600-49da-b147-358816ef8802', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 19, 0, 4, 'door', true, NULL, NULL),
+	('4d2eff9f-3c50-4dd0-b8d1-d4e6cfee1762', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 20, 1, 4, 'door', true, NULL, NULL),
+	('dc1566e7-51dd-439a-b4c9-4a7535d81294', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 21, 2, 4, 'none', true, NULL, NULL),
+	('51f95313-28c7-483c-aeb8-c9c796bea6e0', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 22, 3, 4, 'none', true, NULL, NULL),
+	('e335f80b-60c7-49c1-93e1-b2b94c5ade3e', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 23, 4, 4, 'none', true, NULL, NULL),
+	('79b7ecfc-397a-4e5a-9fce-64e54a015332', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 24, 5, 4, 'none', true, NULL, NULL);
 
 INSERT INTO public.bookings VALUES
-	('9f102611-1d3a-41c9-b581-aa0a7108acd5', '41882e07-5c40-4914-8df5-02ae41a03cee', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', 'e690ef65-6035-49cd-9be2-5ddcd9fd6ba5', 'credit', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('ee4fa40e-6bd6-4c98-b7be-c6a9eac4f77a', '41882e07-5c40-4914-8df5-02ae41a03cee', '76aad11b-7d41-46b2-b914-47c2ad9a7cff', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', 'aba2cf63-43c5-4b74-920d-086328c4d605', 'credit', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('56412a77-7957-47ce-84d4-5d32de4b9754', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'f57c7509-958e-450a-9730-fceb1cf214b3', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', 'e811a851-b291-4f4e-81c4-fb7f13851d76', 'credit', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
-	('23916cbf-501b-4258-9f06-dc7fcff68e14', 'e492da97-c817-42d5-8c19-cc69929a1eeb', '4bc0adca-e561-45d2-9019-4efe1a58db4e', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', '5729a37f-4484-469d-933d-a0d9526097b0', 'membership', 'eb813513-a03b-47b7-b2df-7023d59ea11c', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
-	('242d594a-8546-45d2-ab17-15f19c3600f8', 'dcda6e8e-d2ca-493b-a58c-5d65f66ce68e', '87bfead2-a02a-4f99-91d8-95aede745dc3', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', '0329b5e7-e9b3-4451-a868-53b826c2b254', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
+	('4bb4286a-732d-4552-8e69-a16989367fa3', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'ff24a094-5661-498c-87a9-c68307bd12f6', '2027-01-07 07:00:00+00', '2027-01-07 07:45:00+00', 'd51b1034-c8ba-4e9b-b397-8d5fb07ecca2', 'credit', '51f2084a-4ac3-4c93-8f61-62bf115e3e2f', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('76c0f0a6-30df-4d92-9f34-1297d468f82e', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '8e103496-2ccb-4354-9854-6ea090595744', '2027-01-08 12:00:00+00', '2027-01-08 12:45:00+00', '8406b6bb-4070-46eb-b693-45dc79aa61d0', 'credit', '51f2084a-4ac3-4c93-8f61-62bf115e3e2f', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('8801ba9d-a082-4c25-8bec-d8190c37d32e', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '024302c1-2b04-467a-8f6e-292b630dc369', '2027-01-09 08:00:00+00', '2027-01-09 08:45:00+00', 'fffba64e-5dd5-459e-8443-0d09bda3d477', 'credit', '0f5e1966-f104-43a6-8e2f-2a73cbd245aa', 'booked', 12, false, NULL, '2027-01-07 06:00:00+00', NULL, NULL, false),
+	('0f949920-8633-471b-be4b-ad7a8945a4ac', 'c06e3039-4838-4267-9e68-3f91d4d5354a', '3ec83824-c9d2-4f14-93bc-5540b81bb2c0', '2027-01-07 12:00:00+00', '2027-01-07 12:45:00+00', '6d508af5-80a0-45a7-9a40-338626cbe0ab', 'membership', 'e03e9778-06e5-4d09-8402-cd61257ab066', 'booked', 12, false, NULL, '2027-01-07 09:00:00+00', NULL, NULL, false),
+	('fecf2f5e-f3fc-4dea-abc0-fd483819e8db', '340f6cf5-7169-4fe6-830b-99c790cd5dbf', 'a44b457c-917f-492c-843a-f48791836d77', '2027-01-09 10:00:00+00', '2027-01-09 10:45:00+00', 'fd331f51-54bd-439c-86cf-f8760dc41997', 'trial', NULL, 'cancelled', 12, false, NULL, '2027-01-07 10:00:00+00', '2027-01-07 10:00:00+00', 'account_deleted', false);
 
 INSERT INTO public.classes VALUES
-	('76aad11b-7d41-46b2-b914-47c2ad9a7cff', '544e6ba0-1068-4deb-bdb4-b78a91bd5217', 'e0b5cbe7-3c4f-4d44-b133-f1a027e3be0f', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('f57c7509-958e-450a-9730-fceb1cf214b3', '1b64bac9-132e-4857-be92-53250dd5a84e', '9f959aa5-bf74-42c4-97a7-1f6e36f8e849', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', '3fed94af-6d6d-4664-833a-3eb0b166fb39', '5d1e8bb0-617f-42d3-80f1-303793551d11', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('4bc0adca-e561-45d2-9019-4efe1a58db4e', 'c4b9646d-18d2-49ac-a0f9-1068a189993a', '43d37566-d257-4a5d-a810-39cdedd9a2da', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
-	('87bfead2-a02a-4f99-91d8-95aede745dc3', '8914d061-e735-4d0e-8ed9-f1b1c4021800', 'e3492594-513e-4cd2-8c47-24f3bda60ae6', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
+	('ff24a094-5661-498c-87a9-c68307bd12f6', '716251bf-0a89-4cc9-8061-38f9cf37d2b0', '43c3a424-3c0d-40cf-9543-48437c39950f', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 07:00:00+00', 45, '2027-01-07 07:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('8e103496-2ccb-4354-9854-6ea090595744', '75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 'e26b3a49-7d1f-4899-be8b-458cc52e4cc8', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-08 12:00:00+00', 45, '2027-01-08 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('024302c1-2b04-467a-8f6e-292b630dc369', 'e5f07353-42e5-4172-b6c0-2fe395713fd1', 'ca3d4a78-7b02-4d7b-9a4b-ee92e138f8c4', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 08:00:00+00', 45, '2027-01-09 08:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('3ec83824-c9d2-4f14-93bc-5540b81bb2c0', '2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 'fe924de9-0c1a-4f91-9aa9-d7f208d702dc', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-07 12:00:00+00', 45, '2027-01-07 12:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL),
+	('a44b457c-917f-492c-843a-f48791836d77', '55c2051b-d145-4cfb-b864-e9df3ce3ad9f', '77dffdb2-c5c0-4a7b-b488-dfb476555430', 'Climb', 'صعود', 'Three long hills with heavy resistance and short recoveries.', '', '2027-01-09 10:00:00+00', 45, '2027-01-09 10:45:00+00', 'Afro House Ascent', '{"Afro house",Amapiano}', 'scheduled', NULL);
 
 INSERT INTO public.closed_days VALUES
 	('2027-01-27');
 
 INSERT INTO public.credit_lots VALUES
-	('c64c9de4-03a8-4a22-bf31-4a000aeba5db', '41882e07-5c40-4914-8df5-02ae41a03cee', '481c243a-1b34-453a-959a-4a63393ccc29', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
-	('a61aee38-9cae-463e-b15b-9df511a01e56', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('029b5d2e-42e6-4092-a2c9-7a1ea4f36aae', '3e723326-6e0f-4948-896a-f39c7184ea5a', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('e833f71d-2a9c-48fb-bb88-26dfbec0a671', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('c5d8cc02-99f4-428a-b48d-1c3da7f58165', '37c25723-0cd9-45fa-a75e-c20a1a2fe217', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('095c9da7-3e20-49bd-aee8-43ea4adc5d1a', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('40c164bd-3a32-4120-9b67-eb3549692bdc', '41882e07-5c40-4914-8df5-02ae41a03cee', 'cf7318e7-9356-409b-9d16-cf944e54eff6', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
-	('eb813513-a03b-47b7-b2df-7023d59ea11c', 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
-	('1cd73119-fd9e-4cb3-805f-033cd8c1688e', '45180b1f-bba9-4c7d-8a57-813ce8cec7fb', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
+	('c65e8325-4ec2-450c-9b09-0a3a7e1b629d', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'af18f8c1-26f0-40c5-88d2-aec6eae859e5', 'purchase', false, 5, 0, '2027-01-07 06:00:00+00', '2027-03-08 20:59:59.999+00', '2027-01-07 06:00:00+00'),
+	('51f2084a-4ac3-4c93-8f61-62bf115e3e2f', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, 'staff', false, 2, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('9f375de7-a5f5-4854-8c24-bc348a44848a', '1f471108-a09b-481b-85c2-3e8c6260e0e7', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('c05052a9-473c-4508-97d7-b03607ed4150', '193e35b4-184d-4848-9c63-cf1381b1209b', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('1039a586-0a0a-40d3-a5ce-47444fef01da', '0c794758-b3c7-4576-a784-ef3647611e33', NULL, 'staff', false, 1, 1, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('0f5e1966-f104-43a6-8e2f-2a73cbd245aa', 'a2fb2acc-7874-4afb-b95a-66b723e20077', NULL, 'staff', false, 1, 0, '2027-01-07 06:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('298705b1-5724-4b03-9d64-27279fa3e0aa', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '4a03bb25-7c91-4a14-9031-2f92b496eff9', 'purchase', false, 5, 5, '2027-01-07 09:00:00+00', '2027-03-08 20:59:59.999+00', NULL),
+	('e03e9778-06e5-4d09-8402-cd61257ab066', 'c06e3039-4838-4267-9e68-3f91d4d5354a', NULL, 'staff', true, 0, 0, '2027-01-07 09:00:00+00', '2027-02-06 20:59:59.999+00', NULL),
+	('598ed4be-3dfe-4e70-a357-6ae720c34c67', '535128ae-3b14-469c-b9b2-ee8c1288346e', NULL, 'import', false, 4, 4, '2027-01-07 10:00:00+00', '2027-04-07 20:59:59.999+00', NULL);
 
 INSERT INTO public.departed_addresses VALUES
-	('\x845f65d6be6367dcdbb1c4cebcfac75ae82d11f8d159ee665dc89804ff650637', true, false);
+	('\xa7f7145844a348bd0059353e820108f6d02999e6e7e4535121b7d65ba061d091', true, false);
 
 INSERT INTO public.former_terms OVERRIDING SYSTEM VALUE VALUES
-	(1, '3c796663-963b-411e-9cc2-f87361117c43', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
+	(1, '5c9a575f-bd8e-4249-a565-3eaa0be63338', 'single_ride', 'Single ride', 'جولة واحدة', 1, 100.00, 30, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.friend_barriers VALUES
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '3e723326-6e0f-4948-896a-f39c7184ea5a', 'blocked'),
-	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', '41882e07-5c40-4914-8df5-02ae41a03cee', 'blocked');
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '193e35b4-184d-4848-9c63-cf1381b1209b', 'blocked'),
+	('0c794758-b3c7-4576-a784-ef3647611e33', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'blocked');
 
 INSERT INTO public.friendships VALUES
-	('34238e3f-51dc-4b20-ad38-c0ea480d4fdf', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'accepted', '2027-01-07 06:00:00+00'),
-	('178a9b86-0527-4a79-9e29-69b63b27f515', '41882e07-5c40-4914-8df5-02ae41a03cee', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', 'pending', '2027-01-07 06:00:00+00');
+	('d51e53a2-28c5-4aea-8089-294a9c609f05', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'accepted', '2027-01-07 06:00:00+00'),
+	('be096b6a-5792-43bb-9f10-1efa0c9db636', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '1f471108-a09b-481b-85c2-3e8c6260e0e7', 'pending', '2027-01-07 06:00:00+00');
 
 INSERT INTO public.instructor_photos VALUES
-	('f386ab32-7260-45ef-a27c-c52a567e43ba', 'a075b22b-41a4-420a-ae98-f2d1cd78fa82', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
+	('a7ed3f46-dd42-4075-b30c-4dc1974dfd89', '75f954ee-4b65-4d87-9743-9ac0522c9315', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080200020003012200021101031101ffc40014000100000000000000000000000000000000ffc40014100100000000000000000000000000000000ffc40014010100000000000000000000000000000000ffc40014110100000000000000000000000000000000ffda000c03010002110311003f00000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000ffd9');
 
 INSERT INTO public.instructors VALUES
-	('0aee4273-87d0-403a-b097-4957dc085297', '41882e07-5c40-4914-8df5-02ae41a03cee', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('e0b5cbe7-3c4f-4d44-b133-f1a027e3be0f', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('9f959aa5-bf74-42c4-97a7-1f6e36f8e849', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('5d1e8bb0-617f-42d3-80f1-303793551d11', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('43d37566-d257-4a5d-a810-39cdedd9a2da', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('e3492594-513e-4cd2-8c47-24f3bda60ae6', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
-	('a075b22b-41a4-420a-ae98-f2d1cd78fa82', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/f386ab32-7260-45ef-a27c-c52a567e43ba', NULL);
+	('d27f1b4b-2d4e-4415-ae4a-9a4854c0e8ac', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('43c3a424-3c0d-40cf-9543-48437c39950f', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('e26b3a49-7d1f-4899-be8b-458cc52e4cc8', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('ca3d4a78-7b02-4d7b-9a4b-ee92e138f8c4', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('fe924de9-0c1a-4f91-9aa9-d7f208d702dc', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('77dffdb2-c5c0-4a7b-b488-dfb476555430', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', NULL, NULL),
+	('75f954ee-4b65-4d87-9743-9ac0522c9315', NULL, 'Maya', 'مايا', 'Former road racer who coaches by the beat.', '', '/photos/a7ed3f46-dd42-4075-b30c-4dc1974dfd89', NULL);
 
 INSERT INTO public.invites VALUES
-	('5cf3763b-9920-480d-9a9b-33e912aae62b', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', 'booked', false, '2027-01-07 06:00:00+00'),
-	('ec5a9b00-e1f3-47e5-8f53-4729dfb4dbf3', '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '5f49a026-54a9-4cb1-8f6b-1e4bd70107b9', 'sent', false, '2027-01-07 09:00:00+00'),
-	('39d02989-3e1f-4abe-84f5-380cd5f562f5', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'f57c7509-958e-450a-9730-fceb1cf214b3', 'sent', false, '2027-01-07 09:00:00+00');
+	('16efa78e-20c9-4da2-9165-25f1f934b923', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '8e103496-2ccb-4354-9854-6ea090595744', 'booked', false, '2027-01-07 06:00:00+00'),
+	('590b365d-852f-49a9-ade6-fc908140d5b3', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '8e103496-2ccb-4354-9854-6ea090595744', 'sent', false, '2027-01-07 09:00:00+00'),
+	('06443072-1251-45f1-b6c8-86822adb160b', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '024302c1-2b04-467a-8f6e-292b630dc369', 'sent', false, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-09T04:48:14.278Z'),
-	('002-studio', '2027-01-09T04:48:14.296Z'),
-	('003-schedule', '2027-01-09T04:48:14.427Z'),
-	('004-shop', '2027-01-09T04:48:14.496Z'),
-	('005-bookings', '2027-01-09T04:48:14.589Z'),
-	('006-friends', '2027-01-09T04:48:14.661Z'),
-	('007-notices', '2027-01-09T04:48:14.734Z'),
-	('008-staff', '2027-01-09T04:48:14.757Z'),
-	('009-passkeys', '2027-01-09T04:48:14.788Z'),
-	('010-desk', '2027-01-09T04:48:14.824Z'),
-	('011-reports', '2027-01-09T04:48:14.854Z'),
-	('012-imports', '2027-01-09T04:48:14.860Z'),
-	('013-imported-history', '2027-01-09T04:48:14.863Z');
+	('001-accounts', '2027-01-09T05:40:05.015Z'),
+	('002-studio', '2027-01-09T05:40:05.037Z'),
+	('003-schedule', '2027-01-09T05:40:05.133Z'),
+	('004-shop', '2027-01-09T05:40:05.165Z'),
+	('005-bookings', '2027-01-09T05:40:05.215Z'),
+	('006-friends', '2027-01-09T05:40:05.243Z'),
+	('007-notices', '2027-01-09T05:40:05.274Z'),
+	('008-staff', '2027-01-09T05:40:05.288Z'),
+	('009-passkeys', '2027-01-09T05:40:05.312Z'),
+	('010-desk', '2027-01-09T05:40:05.337Z'),
+	('011-reports', '2027-01-09T05:40:05.351Z'),
+	('012-imports', '2027-01-09T05:40:05.356Z'),
+	('013-imported-history', '2027-01-09T05:40:05.359Z');
 
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 
 INSERT INTO public.ledger OVERRIDING SYSTEM VALUE VALUES
-	(1, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'added', 2, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(2, '41882e07-5c40-4914-8df5-02ae41a03cee', 'c64c9de4-03a8-4a22-bf31-4a000aeba5db', 'added', 5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '481c243a-1b34-453a-959a-4a63393ccc29', NULL, '2027-01-07 06:00:00+00'),
-	(3, '41882e07-5c40-4914-8df5-02ae41a03cee', 'c64c9de4-03a8-4a22-bf31-4a000aeba5db', 'voided', -5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '481c243a-1b34-453a-959a-4a63393ccc29', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(4, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'spent', -1, '41882e07-5c40-4914-8df5-02ae41a03cee', '9f102611-1d3a-41c9-b581-aa0a7108acd5', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '41882e07-5c40-4914-8df5-02ae41a03cee', 'a61aee38-9cae-463e-b15b-9df511a01e56', 'spent', -1, '41882e07-5c40-4914-8df5-02ae41a03cee', 'ee4fa40e-6bd6-4c98-b7be-c6a9eac4f77a', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(6, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(7, '3e723326-6e0f-4948-896a-f39c7184ea5a', '029b5d2e-42e6-4092-a2c9-7a1ea4f36aae', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(8, '0c59aada-6afd-4796-a9c5-4ac09c4599f2', 'e833f71d-2a9c-48fb-bb88-26dfbec0a671', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(9, '37c25723-0cd9-45fa-a75e-c20a1a2fe217', 'c5d8cc02-99f4-428a-b48d-1c3da7f58165', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(10, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '095c9da7-3e20-49bd-aee8-43ea4adc5d1a', 'spent', -1, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '56412a77-7957-47ce-84d4-5d32de4b9754', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(11, '41882e07-5c40-4914-8df5-02ae41a03cee', '40c164bd-3a32-4120-9b67-eb3549692bdc', 'added', 5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, 'cf7318e7-9356-409b-9d16-cf944e54eff6', NULL, '2027-01-07 09:00:00+00'),
-	(12, 'e492da97-c817-42d5-8c19-cc69929a1eeb', 'eb813513-a03b-47b7-b2df-7023d59ea11c', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
-	(13, '45180b1f-bba9-4c7d-8a57-813ce8cec7fb', '1cd73119-fd9e-4cb3-805f-033cd8c1688e', 'added', 4, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
+	(1, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '51f2084a-4ac3-4c93-8f61-62bf115e3e2f', 'added', 2, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(2, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'c65e8325-4ec2-450c-9b09-0a3a7e1b629d', 'added', 5, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, 'af18f8c1-26f0-40c5-88d2-aec6eae859e5', NULL, '2027-01-07 06:00:00+00'),
+	(3, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'c65e8325-4ec2-450c-9b09-0a3a7e1b629d', 'voided', -5, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, 'af18f8c1-26f0-40c5-88d2-aec6eae859e5', 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(4, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '51f2084a-4ac3-4c93-8f61-62bf115e3e2f', 'spent', -1, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '4bb4286a-732d-4552-8e69-a16989367fa3', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '51f2084a-4ac3-4c93-8f61-62bf115e3e2f', 'spent', -1, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '76c0f0a6-30df-4d92-9f34-1297d468f82e', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(6, '1f471108-a09b-481b-85c2-3e8c6260e0e7', '9f375de7-a5f5-4854-8c24-bc348a44848a', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(7, 'a2fb2acc-7874-4afb-b95a-66b723e20077', '0f5e1966-f104-43a6-8e2f-2a73cbd245aa', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(8, '193e35b4-184d-4848-9c63-cf1381b1209b', 'c05052a9-473c-4508-97d7-b03607ed4150', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(9, '0c794758-b3c7-4576-a784-ef3647611e33', '1039a586-0a0a-40d3-a5ce-47444fef01da', 'added', 1, NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(10, 'a2fb2acc-7874-4afb-b95a-66b723e20077', '0f5e1966-f104-43a6-8e2f-2a73cbd245aa', 'spent', -1, 'a2fb2acc-7874-4afb-b95a-66b723e20077', '8801ba9d-a082-4c25-8bec-d8190c37d32e', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(11, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '298705b1-5724-4b03-9d64-27279fa3e0aa', 'added', 5, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, '4a03bb25-7c91-4a14-9031-2f92b496eff9', NULL, '2027-01-07 09:00:00+00'),
+	(12, 'c06e3039-4838-4267-9e68-3f91d4d5354a', 'e03e9778-06e5-4d09-8402-cd61257ab066', 'added', 0, NULL, NULL, NULL, NULL, '2027-01-07 09:00:00+00'),
+	(13, '535128ae-3b14-469c-b9b2-ee8c1288346e', '598ed4be-3dfe-4e70-a357-6ae720c34c67', 'added', 4, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, NULL, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.mail_outbox OVERRIDING SYSTEM VALUE VALUES
-	('ad557aa5-2e80-4db9-ab0a-71e1b98dbdbe', 4, '41882e07-5c40-4914-8df5-02ae41a03cee', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
+	('c9c09a05-eba3-4e85-8475-7f0b83bc0474', 4, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'en', '{"note": "Valid only at this studio. Keep this e-mail as your receipt.", "facts": [{"label": "Receipt no.", "value": "1002"}, {"label": "Date", "value": "7 Jan 2027"}, {"label": "Item", "value": "5-pack"}, {"label": "Amount", "value": "QAR 450"}, {"label": "Payment", "value": "Cash"}, {"label": "Valid until", "value": "8 Mar 2027"}], "heading": "Thank you", "subject": "Your receipt for 5-pack (no. 1002)", "paragraphs": ["Your 5 credits are in your wallet, ready for your next ride."]}', 0, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00');
 
 INSERT INTO public.notice_marks VALUES
-	('23916cbf-501b-4258-9f06-dc7fcff68e14', '2027-01-07 12:00:00+00');
+	('0f949920-8633-471b-be4b-ad7a8945a4ac', '2027-01-07 12:00:00+00');
 
 INSERT INTO public.notice_outbox OVERRIDING SYSTEM VALUE VALUES
-	('fc36566b-c069-45a5-971c-f25991804d3a', 7, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', '{"kind": "invite", "class": {"id": "5f49a026-54a9-4cb1-8f6b-1e4bd70107b9", "type": "Climb", "roomId": "3fed94af-6d6d-4664-833a-3eb0b166fb39", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "5d1e8bb0-617f-42d3-80f1-303793551d11"}, "friendId": "41882e07-5c40-4914-8df5-02ae41a03cee", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
-	('5f122c93-8829-4b28-af91-d0c6f80576c1', 8, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '{"kind": "invite", "class": {"id": "f57c7509-958e-450a-9730-fceb1cf214b3", "type": "Climb", "roomId": "1b64bac9-132e-4857-be92-53250dd5a84e", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "9f959aa5-bf74-42c4-97a7-1f6e36f8e849"}, "friendId": "873a87e1-3527-4f2c-8a86-4bd6232f23f1", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
-	('706b2222-ae90-4395-aff4-a7078c2776c4', 9, 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, '{"kind": "reminder", "class": {"id": "4bc0adca-e561-45d2-9019-4efe1a58db4e", "type": "Climb", "roomId": "c4b9646d-18d2-49ac-a0f9-1068a189993a", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "43d37566-d257-4a5d-a810-39cdedd9a2da"}, "bookingId": "23916cbf-501b-4258-9f06-dc7fcff68e14", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
+	('f0af0d2d-0f85-46c4-a1e7-75e5f77cb63e', 7, 'a2fb2acc-7874-4afb-b95a-66b723e20077', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '{"kind": "invite", "class": {"id": "8e103496-2ccb-4354-9854-6ea090595744", "type": "Climb", "roomId": "75ac8b87-9332-4abb-9ac8-05e2e8cc6ead", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-08T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "e26b3a49-7d1f-4899-be8b-458cc52e4cc8"}, "friendId": "06ebe9f6-e457-4556-93a2-e2ceb3e8aa93", "friendName": "Zumurrud Q."}', '2027-01-07 09:00:00+00', NULL),
+	('db438167-549b-46cb-9c57-090dc3d46c7c', 8, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'a2fb2acc-7874-4afb-b95a-66b723e20077', '{"kind": "invite", "class": {"id": "024302c1-2b04-467a-8f6e-292b630dc369", "type": "Climb", "roomId": "e5f07353-42e5-4172-b6c0-2fe395713fd1", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-09T08:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "ca3d4a78-7b02-4d7b-9a4b-ee92e138f8c4"}, "friendId": "a2fb2acc-7874-4afb-b95a-66b723e20077", "friendName": "Noor R."}', '2027-01-07 09:00:00+00', NULL),
+	('6c3386eb-f093-486c-9a5e-68519a0b16f0', 9, 'c06e3039-4838-4267-9e68-3f91d4d5354a', NULL, '{"kind": "reminder", "class": {"id": "3ec83824-c9d2-4f14-93bc-5540b81bb2c0", "type": "Climb", "roomId": "2a0e0d1c-0272-4f36-86d4-8e25e1c1b709", "status": "scheduled", "typeAr": "صعود", "startsAt": "2027-01-07T12:00:00.000Z", "instructor": {"name": "Maya", "nameAr": "مايا", "photoUrl": null}, "durationMin": 45, "instructorId": "fe924de9-0c1a-4f91-9aa9-d7f208d702dc"}, "bookingId": "0f949920-8633-471b-be4b-ad7a8945a4ac", "bikeNumber": 1}', '2027-01-07 10:00:00+00', NULL);
 
 INSERT INTO public.notice_settings VALUES
-	('41882e07-5c40-4914-8df5-02ae41a03cee', true, true, true);
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', true, true, true);
 
 INSERT INTO public.notifications VALUES
-	('a6ae7a79-cffd-43d6-9370-6966658bd39e', 1, '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('7ba8f2e5-e67a-4151-9e78-2a2bc07f830b', 2, '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
-	('16daab46-9ebb-4699-ba58-896dd0d550bb', 3, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('115897a9-1284-49af-847e-cc88b2b577a0', 4, '873a87e1-3527-4f2c-8a86-4bd6232f23f1', '41882e07-5c40-4914-8df5-02ae41a03cee', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('423f0498-a4e2-42da-a1bf-9f23e2fe2f79', 5, '0c59aada-6afd-4796-a9c5-4ac09c4599f2', '41882e07-5c40-4914-8df5-02ae41a03cee', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
-	('8240d7be-c4c5-4064-8c9d-2843fd1f0400', 6, '41882e07-5c40-4914-8df5-02ae41a03cee', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "5f49a026-54a9-4cb1-8f6b-1e4bd70107b9", "friendId": "873a87e1-3527-4f2c-8a86-4bd6232f23f1"}', '2027-01-07 06:00:00+00', NULL);
+	('a77d8605-98e2-45c9-9d87-c7973c2f5d7f', 1, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, 'credits_adjusted', '{"ar": {"body": "حدّث الاستوديو محفظتكِ. احجزي قبل نهاية يوم 6 فبراير 2027.", "title": "أُضيف رصيدان"}, "en": {"body": "The studio has updated your wallet. Book by the end of 6 Feb 2027.", "title": "2 credits added"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('c0ff332b-0e50-4a4e-908d-0be9909bc327', 2, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, 'order_refunded', '{"ar": {"body": "رُدّت قيمة ⁨5-pack⁩ وانتهت صلاحية هذا الشراء. خُصمت من محفظتكِ 5 أرصدة غير مستخدمة.", "title": "تم ردّ قيمة مشترياتكِ"}, "en": {"body": "5-pack was refunded and can no longer be used. Its 5 unused credits have left your wallet.", "title": "Your purchase is refunded"}}', '{"to": "wallet"}', '2027-01-07 06:00:00+00', NULL),
+	('c7e20be6-800c-4298-8397-8c6208ae64c5', 3, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'a2fb2acc-7874-4afb-b95a-66b723e20077', 'friend_request', '{"ar": {"body": "تودّ ⁨Noor R.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Noor R. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('101784bd-0a56-41a9-b4de-e47db4eafcf0', 4, 'a2fb2acc-7874-4afb-b95a-66b723e20077', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'friend_accepted', '{"ar": {"body": "ادعيها إلى حصة لتتمرّنا معًا.", "title": "أصبحت ⁨Zumurrud Q.⁩ صديقتكِ"}, "en": {"body": "Invite her to a class and ride together.", "title": "Zumurrud Q. is now your friend"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('8bbd526f-beb3-4bba-a743-f263ca77f8d1', 5, '1f471108-a09b-481b-85c2-3e8c6260e0e7', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'friend_request', '{"ar": {"body": "تودّ ⁨Zumurrud Q.⁩ أن تكون صديقتكِ.", "title": "طلب صداقة جديد"}, "en": {"body": "Zumurrud Q. would like to be your friend.", "title": "New friend request"}}', '{"to": "friends"}', '2027-01-07 06:00:00+00', NULL),
+	('466b7d15-93b5-48cf-be47-44ec77fdd626', 6, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'a2fb2acc-7874-4afb-b95a-66b723e20077', 'invite', '{"ar": {"body": "حصة صعود مع مايا يوم الجمعة، 8 يناير الساعة 3:00 م. اختاري دراجة لتحجزي.", "title": "دعتكِ ⁨Noor R.⁩ إلى حصة"}, "en": {"body": "Climb with Maya on Fri, 8 Jan at 3:00 PM. Pick a bike to book it.", "title": "Noor R. invited you to ride"}}', '{"to": "invite", "classId": "8e103496-2ccb-4354-9854-6ea090595744", "friendId": "a2fb2acc-7874-4afb-b95a-66b723e20077"}', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.one_time_codes VALUES
-	('\x34662499c71dfce3ae5ae0274855bcdf92ae9bbdeae55a3da465738507f91a43', 'sign_in', '\xaeeeecc42bc37c48b5dc1cc8263a1816505669e9ddf4e08788d0f16b4a823439', 0, '2027-01-07 09:10:00+00');
+	('\x396d34fb66a8d042b92fa61756f1f60ea480e552198e438e9497ea84b520d262', 'sign_in', '\x3aed689c39fab69a191fa3c809c5d83d5b4939de5985178ad2c1b672b59d1051', 0, '2027-01-07 09:10:00+00');
 
 INSERT INTO public.orders OVERRIDING SYSTEM VALUE VALUES
-	('481c243a-1b34-453a-959a-4a63393ccc29', 1001, '41882e07-5c40-4914-8df5-02ae41a03cee', 'ad5c6549-3acd-449a-a46c-b97756f61da5', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86'),
-	('cf7318e7-9356-409b-9d16-cf944e54eff6', 1002, '41882e07-5c40-4914-8df5-02ae41a03cee', 'dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
+	('af18f8c1-26f0-40c5-88d2-aec6eae859e5', 1001, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '24ddaa63-3249-441e-b1eb-4c4695cf2ee2', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'refunded', NULL, NULL, NULL, NULL, false, '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '2027-01-07 06:00:00+00', '1caff0d4-6a00-460c-9b45-eb069f8ce3d3'),
+	('4a03bb25-7c91-4a14-9031-2f92b496eff9', 1002, '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', 'f78e5244-9df0-4ca3-8559-3c864efd2ae4', '5-pack', '', 5, 60, 450.00, NULL, NULL, 'cash', NULL, false, 'paid', NULL, NULL, NULL, NULL, false, '2027-01-07 09:00:00+00', '2027-01-07 09:00:00+00', NULL, NULL);
 
 INSERT INTO public.passkey_challenges VALUES
-	('\x100d7d802ea6eb053ac441473117aafbf497e0ceb17a31a574ea5898a55ba9b7', '41882e07-5c40-4914-8df5-02ae41a03cee', '2027-01-07 06:05:00+00');
+	('\x678222613900f2c52bcdb2974b51722007f04d30f924d227c3f59956d5652e32', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '2027-01-07 06:05:00+00');
 
 INSERT INTO public.passkeys VALUES
-	('156c8842-8a14-4c10-a05f-62a58d62dc85', '41882e07-5c40-4914-8df5-02ae41a03cee', 'Zf7ilQlKtx_-ihgXHyFQMg', '\xa501020326200121582054dd0633a801fcd41e91504cec35d39f145cb87d4daabbf8ac28112d5ef3bda6225820d2a1e1d05cff1fe07a0e23f1beb665f8e7f1fd4a3158e7bfc24915402a10fe89', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
+	('40ecbe86-7891-445e-abaa-64ff3fa31fd8', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '3Fal2SpZ4CCC8gDrlEbUZQ', '\xa50102032620012158209c2ff9ba2ee9c456ba6a94ed7a3a9c234498dbb39cb9612118158b7d551d5b0b225820c26d1fc4741f3eeb127fb43fe32e691fffdd38cd654cfd25612b117cfc9cdf21', 0, 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd', '2027-01-07 06:00:00+00', NULL);
 
 INSERT INTO public.products VALUES
-	('ad5c6549-3acd-449a-a46c-b97756f61da5', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_ad5c6549'),
-	('dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_dd3b4c14'),
-	('3c796663-963b-411e-9cc2-f87361117c43', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
+	('24ddaa63-3249-441e-b1eb-4c4695cf2ee2', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_24ddaa63'),
+	('f78e5244-9df0-4ca3-8559-3c864efd2ae4', '5-pack', '', 'pack', 5, 450.00, 60, true, 'pack_f78e5244'),
+	('5c9a575f-bd8e-4249-a565-3eaa0be63338', 'Single ride', 'جولة واحدة', 'single', 1, 110.50, 30, true, 'single_ride');
 
 INSERT INTO public.rate_limits VALUES
-	('friend-searches:Q2WLX9bdqGs2vh6d1d-MbSopBqpVdridXbUJ6cPOje8', 1, 1799473696193),
-	('friend-searches-day:Q2WLX9bdqGs2vh6d1d-MbSopBqpVdridXbUJ6cPOje8', 1, 1799556496197),
-	('friend-searches:ujZ7Cto7B2gOABesf6Ov8BsqaLK_VruE_S1xQdemP_M', 1, 1799473696267),
-	('friend-searches-day:ujZ7Cto7B2gOABesf6Ov8BsqaLK_VruE_S1xQdemP_M', 1, 1799556496275),
-	('friend-searches:_CNgFjc2e1rfeNewBqKJYXp9gHhJRhyypN2SwfpOHtE', 1, 1799473696301),
-	('friend-searches-day:_CNgFjc2e1rfeNewBqKJYXp9gHhJRhyypN2SwfpOHtE', 1, 1799556496302),
-	('network-searches:ZPMtHKtjFCHbVU7yc8y-SAsl8abQF-evOja9D8xQH_0', 3, 1799473696199),
-	('network-sends:ZPMtHKtjFCHbVU7yc8y-SAsl8abQF-evOja9D8xQH_0', 1, 1799473697082),
-	('code-sends:NGYkmccd_OOuWuAnSFW835Kum73q5Vo9pGVzhQf5GkM', 1, 1799470997087);
+	('friend-searches:CyyxrrUFAeadbcWkgv22mPadT6MPNZqrDPSNdBIsnJE', 1, 1799476806638),
+	('friend-searches-day:CyyxrrUFAeadbcWkgv22mPadT6MPNZqrDPSNdBIsnJE', 1, 1799559606646),
+	('friend-searches:A9u7ovwUK1pZC6cB5iKbpDABF9DIoVM1ZZMWrlQzJSs', 1, 1799476806772),
+	('friend-searches-day:A9u7ovwUK1pZC6cB5iKbpDABF9DIoVM1ZZMWrlQzJSs', 1, 1799559606775),
+	('friend-searches:HitpSzke2kAIrK8JALUBUndJ40ofFBaYVndrNL-sTEE', 1, 1799476806819),
+	('friend-searches-day:HitpSzke2kAIrK8JALUBUndJ40ofFBaYVndrNL-sTEE', 1, 1799559606821),
+	('network-searches:nzFWdTxuPnsZOVUKysSRyfKf8sUnxEgEBdKy_p8gwHQ', 3, 1799476806662),
+	('network-sends:nzFWdTxuPnsZOVUKysSRyfKf8sUnxEgEBdKy_p8gwHQ', 1, 1799476807817),
+	('code-sends:OW00-2ao0EK5L6YXVvH2DqSA5VIZjkOOlJfqhLUg0mI', 1, 1799474107819);
 
 INSERT INTO public.rooms VALUES
-	('544e6ba0-1068-4deb-bdb4-b78a91bd5217', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('1b64bac9-132e-4857-be92-53250dd5a84e', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
-	('3fed94af-6d6d-4664-833a-3eb0b166fb39', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('c4b9646d-18d2-49ac-a0f9-1068a189993a', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
-	('8914d061-e735-4d0e-8ed9-f1b1c4021800', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
+	('716251bf-0a89-4cc9-8061-38f9cf37d2b0', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('75ac8b87-9332-4abb-9ac8-05e2e8cc6ead', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('e5f07353-42e5-4172-b6c0-2fe395713fd1', 'The Studio', 6, 3, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 2, "kind": "door", "width": 1}]', 1, NULL),
+	('2a0e0d1c-0272-4f36-86d4-8e25e1c1b709', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL),
+	('55c2051b-d145-4cfb-b864-e9df3ce3ad9f', 'The Studio', 6, 6, '[{"x": 0, "y": 0, "kind": "fan", "width": 1}, {"x": 2, "y": 0, "kind": "podium", "width": 2}, {"x": 5, "y": 0, "kind": "fan", "width": 1}, {"x": 0, "y": 5, "kind": "door", "width": 1}]', 1, NULL);
 
 INSERT INTO public.sessions VALUES
-	('35be4aa7-48c1-4406-bca7-ef5333162bcc', '\x1320db98c87cf7804a0173043aa2de49ac07da1a708305895d2f0a8e8399e5d0', '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('225a8e52-b322-41ee-bd1a-cbacc7acb28f', '\x6a252445bc572e504cec673c192c6ae452dfaedb390e6d0657afa36f9d9da58d', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('6c9c3fe3-f6e5-465f-ac67-dc59afc07da3', '\x44507f6fa1e2842576fbd517d6a4a7bcaa75998d9ed536e5e921992986facf33', '873a87e1-3527-4f2c-8a86-4bd6232f23f1', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('5e374712-a3e9-4865-a543-644c76969488', '\x4483cea4963cbfc40d0e4fd609518e0af1012cf7b0af4baac60e02a306f25b58', '3e723326-6e0f-4948-896a-f39c7184ea5a', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('d31fc677-6a95-44d8-9820-aaee164e57a7', '\xc13a5ffc71b357e88f9a065d688aed714dfd70e66e2bcc3716259393177a5a65', '0c59aada-6afd-4796-a9c5-4ac09c4599f2', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('60377330-0eb7-46a7-ab18-a921b4a576f3', '\xf35aedd630473075e6342058b6ab425670396a4252afdf9559308cc2e98c2216', '37c25723-0cd9-45fa-a75e-c20a1a2fe217', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
-	('df38e40c-1103-4e41-8827-d78eed9c4691', '\xb6810cd5786f426b873e241a993c08aa35502bab00818cff7ae2ee175d21f388', 'e492da97-c817-42d5-8c19-cc69929a1eeb', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
+	('c785bbfe-1620-4ab5-8388-f678e1e64085', '\xa182bb7a3909b626c31a2962bcbdabeb7bddf557989a11197b830e8ec3364bee', '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('7ce40fd9-6dfd-41e8-b47f-ba17f8d803d8', '\x699bc4578f415c1c57728849ebfc61cf5d659ad81a913758216f82898aca0eae', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('0ca6747b-6ad2-42e7-8a5d-3fbce9356800', '\x0d64051c4d7cd7d58a9fc8cb69ab885b9f1ef617e95a78cee01384259f623d34', 'a2fb2acc-7874-4afb-b95a-66b723e20077', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('f95dfe75-0a42-4219-aa85-9d6a1cc21193', '\xfb88fa3ea96d885e1eea574e4ccc047ed450eb0cefc675bfc6567c9688f2ca1f', '1f471108-a09b-481b-85c2-3e8c6260e0e7', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('67a7b0e8-1793-4e61-bb53-7fd0285cb4ef', '\x29bb6f5de4693a4c4c6abcd07c2710c0984b009c1d99de18e869341dcccd8116', '193e35b4-184d-4848-9c63-cf1381b1209b', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('cc162ffa-7b2a-4240-903a-6a4ff12ac8b0', '\xaa45a3751a38553353be45441a7c754e166da1c6f7908c52b681ff0b20189222', '0c794758-b3c7-4576-a784-ef3647611e33', NULL, '2027-01-07 06:00:00+00', '2027-07-06 06:00:00+00'),
+	('fba454ec-eabe-4630-8b40-6e0052a1867e', '\x53662097d911b20670ab9a672230662bd7ac900721461d995372e4bbcde6403b', 'c06e3039-4838-4267-9e68-3f91d4d5354a', NULL, '2027-01-07 09:00:00+00', '2027-07-06 09:00:00+00');
 
 INSERT INTO public.settings VALUES
 	(true, 12, 14, 10, 'Nabda', 'نبضة', '', '', '', 'Come 15 minutes before your first class and we will fit the bike to you. Bring water and a towel.', 'احضري قبل حصتكِ الأولى بـ 15 دقيقة لنضبط الدراجة على مقاسكِ. أحضري معكِ ماءً ومنشفة.', 'We keep your name, e-mail address, phone number, date of birth, emergency contact, bike settings, bookings and purchases. We use them to run your bookings and to look after you in class. We ask no health questions, show no advertising and sell nothing about you.
@@ -1219,62 +815,62 @@ You can get a copy of your data, or delete your account, under Account. Deletion
 يمكنكِ الحصول على نسخة من بياناتكِ أو حذف حسابكِ من «حسابي». يزيل الحذف بياناتكِ الشخصية، وتبقى الطلبات والحجوزات وسجلات الأرصدة لأغراض المحاسبة دون اسمكِ. نحتفظ أيضًا ببصمة مشفّرة بمفتاح لبريدكِ الإلكتروني لا يمكن قراءتها، حتى تُمنح الحصة التجريبية مرة واحدة ويبقى إيقاف الحساب ساريًا.');
 
 INSERT INTO public.staff_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'rider_edited', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
-	(2, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'credits_adjusted', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(3, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(4, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_recorded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
-	(5, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_refunded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
-	(6, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(7, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'sale_recorded', '41882e07-5c40-4914-8df5-02ae41a03cee', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
-	(8, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(9, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(10, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
-	(11, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
-	(12, '60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
+	(1, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'rider_edited', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, NULL, NULL, NULL, '2027-01-07 06:00:00+00'),
+	(2, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'credits_adjusted', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, NULL, 2, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(3, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(4, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'sale_recorded', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, '5-pack', NULL, NULL, '2027-01-07 06:00:00+00'),
+	(5, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'sale_refunded', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, '5-pack', NULL, 'For Zumurrud, +97466778899', '2027-01-07 06:00:00+00'),
+	(6, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'product_saved', NULL, NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(7, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'sale_recorded', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', NULL, '5-pack', NULL, NULL, '2027-01-07 09:00:00+00'),
+	(8, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(9, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'product_saved', NULL, NULL, 'Single ride', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(10, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'instructor_saved', NULL, NULL, 'Maya', NULL, NULL, '2027-01-07 10:00:00+00'),
+	(11, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'dates_closed', NULL, NULL, NULL, 0, NULL, '2027-01-07 10:00:00+00'),
+	(12, '1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'riders_imported', NULL, NULL, NULL, 1, NULL, '2027-01-07 10:00:00+00');
 
 INSERT INTO public.store_refunds VALUES
 	('app_store', '1000', true, '2027-01-07 09:00:00+00');
 
 INSERT INTO public.stored_replies VALUES
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x4e35ea6560262f837fa624ceb75343f67678472422f6fe07bfdc5aac0c369832', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"S2873FFP","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x7b0bd6749cfd4763d2ce7362fcf10dfd39f05bb8a3e94449ccbc69477e6f9815', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x27f9e36103077275e96a304a12c6d072b85aab1dc139509f76272ac50e8069c3', '{"id":"156c8842-8a14-4c10-a05f-62a58d62dc85","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x8c86d0fa7f4cf01e6cae029bc549959328ea582142062089ffa0e7a530261fac', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xbd42a6195a9371a981d2a209f8d04ed12830cce27fa3dc992f4e2cc8167767e6', '{"balance":2}', '2027-01-07 06:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x4bb984e2df62a73113e15a4203354e777eb420eda9912bcd5987239b6b18265d', '{"id":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_ad5c6549"}', '2027-01-07 06:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x3e5ad6fd88f7c1ca4b0e76fb6020fb4a40c946fe012aed5ab549d65eca51e988', '{"id":"481c243a-1b34-453a-959a-4a63393ccc29","number":1001,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x3df241caab398541755dc31ba7c048db0bc0e50ce27157ce125a0bdce2fb0c16', '{"id":"481c243a-1b34-453a-959a-4a63393ccc29","number":1001,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"ad5c6549-3acd-449a-a46c-b97756f61da5","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x54363c677200adfd1073bf4eb2128b490a2119b2d3df14b347b6ebc24b55d4ae', '{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"S2873FFP","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
-	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x4ae5cc922ed1c122f08f1f09f83d4fdbe5db8254b2bfda2522883ab3c529fd15', '{"id":"34238e3f-51dc-4b20-ad38-c0ea480d4fdf","status":"pending","rider":{"id":"41882e07-5c40-4914-8df5-02ae41a03cee","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\xb36b14548a4a57c8b45ab7d243f398b8e239d4315b53ab788dd789e783c1ec4c', NULL, '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\xcb9823225b4469f77357876db450d23442a708ced4157a07b60b5cee0d949af7', '{"id":"178a9b86-0527-4a79-9e29-69b63b27f515","status":"pending","rider":{"id":"0c59aada-6afd-4796-a9c5-4ac09c4599f2","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x4c92d9d4f9384fd850d5077f931e9d32eb6ff9cb8cc17c367374fba2c3a04ee8', NULL, '2027-01-07 06:00:00+00'),
-	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', '\xb957d185387a83ce05393d8594ee30c9ae99591b59dcf2c60f526379a73fd791', NULL, '2027-01-07 06:00:00+00'),
-	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x48ed2a7de2cd73b56c59128905b935233ded92083f61963f0e25f37106880499', '{"id":"5cf3763b-9920-480d-9a9b-33e912aae62b","fromUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","toUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","classId":"5f49a026-54a9-4cb1-8f6b-1e4bd70107b9","status":"booked"}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x43c7ec107f3b9497f9ad13d8ff41507c9006ca323909205b2ace01a18dc49d82', '{"id":"16135bbf-5965-4c86-bc8c-b282ee2b3ff4","classId":"f57c7509-958e-450a-9730-fceb1cf214b3","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"f57c7509-958e-450a-9730-fceb1cf214b3","roomId":"1b64bac9-132e-4857-be92-53250dd5a84e","instructorId":"9f959aa5-bf74-42c4-97a7-1f6e36f8e849","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '\x3de0df46e5ddf83ece954be22807609ee2327168539c875de859e03e10d853e4', '{"id":"ec5a9b00-e1f3-47e5-8f53-4729dfb4dbf3","fromUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","toUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","classId":"5f49a026-54a9-4cb1-8f6b-1e4bd70107b9","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '\x6c301ea76f9af925fdfd7e9f0e3bd52f367970049f128ed1e8868531954e13b3', '{"id":"39d02989-3e1f-4abe-84f5-380cd5f562f5","fromUserId":"873a87e1-3527-4f2c-8a86-4bd6232f23f1","toUserId":"41882e07-5c40-4914-8df5-02ae41a03cee","classId":"f57c7509-958e-450a-9730-fceb1cf214b3","status":"sent"}', '2027-01-07 09:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x5942c28471cbfa83101573366bd7e73efde2f20d771c24c5d80f66554ff38988', '{"id":"dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_dd3b4c14"}', '2027-01-07 09:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x40d463794a283ecb3aa8addf0100b7169e818a590e058d79eca3906e954fbeb5', '{"id":"cf7318e7-9356-409b-9d16-cf944e54eff6","number":1002,"userId":"41882e07-5c40-4914-8df5-02ae41a03cee","productId":"dd3b4c14-1ffc-4ec6-bc7f-ab8738316b46","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x36714f926c2673db97433600954c566b178573c88941099c22095953cc53d456', '{"id":"3c796663-963b-411e-9cc2-f87361117c43","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x5f4053397ae8e80d5de3d66b377d09138ecf1c790b3130a280dbc9716873b69f', '{"id":"3c796663-963b-411e-9cc2-f87361117c43","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xa584f2c4d85a30fb34d04d60799ea27a5d4267397e5a686fdfc454328c5310a6', '{"id":"a075b22b-41a4-420a-ae98-f2d1cd78fa82","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/f386ab32-7260-45ef-a27c-c52a567e43ba","comingClasses":0}', '2027-01-07 10:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\xb23d739d610689f4e21fd2a8952cb737d476ed9902441b1f389c08750efd3e00', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00'),
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '\x75b6a7434dd36d530961eeebb1baebd50463eb318c30d789b621854fc10c17e4', '{"totals":{"created":1,"updated":0,"unchanged":0,"credits":4,"memberships":0,"undatedLots":1,"skippedRows":0},"defaultExpiresOn":"2027-04-07","outcomesByRow":{"2":"created"}}', '2027-01-07 10:00:00+00');
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\x718da8cf3133b1efb843324ae8ebedcaa326b8cf9d9afc30b530e3e8b479e597', '{"id":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"CHWF5ZPR","shareBookings":false,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\xd61a9b0880958fd4303efb57562ae3a0feb07ca5196272e9adae783f04bf7b0b', '{"reminders":true,"expiry":true,"friends":true}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\xeda5780898106def7bcd13c770b01f586bfb406e1b95a288b7fbfd760e531a7e', '{"id":"40ecbe86-7891-445e-abaa-64ff3fa31fd8","provider":"Apple Passwords","createdAt":"2027-01-07T06:00:00.000Z","lastUsedAt":null}', '2027-01-07 06:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x9fa17ba27d7c2ae398f5782e3cc34b92070e8eeb3d118dc1235420999148ad9e', '{"id":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"waiverCurrent":true,"trialUsed":false,"language":"en","ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","deactivatedAt":null,"deactivationReason":null}', '2027-01-07 06:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\xfcdac918aff5e30335beb6a0cb2712a046a448fcfed9adb71563745bccac178a', '{"balance":2}', '2027-01-07 06:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x07f00841c4a23c3e7c768508748904d8d3c738a7362e0a3abadb76521f7289d7', '{"id":"24ddaa63-3249-441e-b1eb-4c4695cf2ee2","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_24ddaa63"}', '2027-01-07 06:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x745e2c763b5497a2be31b5ec8e81eca8885eed03734471274cf195938b9dbdf9', '{"id":"af18f8c1-26f0-40c5-88d2-aec6eae859e5","number":1001,"userId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","productId":"24ddaa63-3249-441e-b1eb-4c4695cf2ee2","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x7be8e3f0755536341f94512f09cf66137fdd59afdbb42f8e10bfdb4700a4a98b', '{"id":"af18f8c1-26f0-40c5-88d2-aec6eae859e5","number":1001,"userId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","productId":"24ddaa63-3249-441e-b1eb-4c4695cf2ee2","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"refunded","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T06:00:00.000Z","paidAt":"2027-01-07T06:00:00.000Z","refundedAt":"2027-01-07T06:00:00.000Z","expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\x141f4df19b012e752021de35afd74a08098aeb2e0f709ab03e50ed1063f5668f', '{"id":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","role":"staff","email":"pearl.diver@example.com","firstName":"Zumurrud","lastName":"Qahtaniya","phone":"+97466778899","dob":"1988-11-23","emergencyContact":"Balqis, 5512 0077","womanConfirmed":true,"waiverAcceptedAt":"2027-01-07T06:00:00.000Z","waiverVersion":1,"trialUsed":false,"friendCode":"CHWF5ZPR","shareBookings":true,"language":"en","favouriteBikeIds":[],"ownShoes":false,"shoeSize":38,"saddleHeight":"6","saddleDistance":"","handlebarHeight":"","createdAt":"2027-01-07T06:00:00.000Z","waiverCurrent":true}', '2027-01-07 06:00:00+00'),
+	('a2fb2acc-7874-4afb-b95a-66b723e20077', '\x0bfb884953de288e928622ac758dd0f58ac04a5e0c3454a588f7d4a7b244c667', '{"id":"d51e53a2-28c5-4aea-8089-294a9c609f05","status":"pending","rider":{"id":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","firstName":"Zumurrud","lastInitial":"Q"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\x2ca0ca65610fc9166625e7d28963999ccb94574143664e312de393a8bb88c317', NULL, '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\x3bccfaac0e0f92b3376b5bfdf282c9a8f1907121ee1d8b2cd313a08e338f0d5f', '{"id":"be096b6a-5792-43bb-9f10-1efa0c9db636","status":"pending","rider":{"id":"1f471108-a09b-481b-85c2-3e8c6260e0e7","firstName":"Sara","lastInitial":"R"},"createdAt":"2027-01-07T06:00:00.000Z"}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\xd856046163954cb718127e131955868e795490cdb7151918b8018a4cfc4af667', NULL, '2027-01-07 06:00:00+00'),
+	('0c794758-b3c7-4576-a784-ef3647611e33', '\xfd1d90a88ee1491158acd116dbe88238d985b4ceed5726a88107e3c2fefb5f87', NULL, '2027-01-07 06:00:00+00'),
+	('a2fb2acc-7874-4afb-b95a-66b723e20077', '\x11cb475b85ff6479c53cd71e6e2c93a4844379908a45a46f4dadd451ab11f9ff', '{"id":"16efa78e-20c9-4da2-9165-25f1f934b923","fromUserId":"a2fb2acc-7874-4afb-b95a-66b723e20077","toUserId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","classId":"8e103496-2ccb-4354-9854-6ea090595744","status":"booked"}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\xbb8e1038d371da5a7cfd9bb3d65151f3fde4c8e0379114071a91dd050660d9d0', '{"id":"65e9615c-619e-4912-9faf-385997b1b7d8","classId":"024302c1-2b04-467a-8f6e-292b630dc369","position":1,"onlyWhileRefundable":true,"cancelBy":"2027-01-08T20:00:00.000Z","obstacle":"no_credit","bikeIsFree":false,"createdAt":"2027-01-07T06:00:00.000Z","class":{"id":"024302c1-2b04-467a-8f6e-292b630dc369","roomId":"e5f07353-42e5-4172-b6c0-2fe395713fd1","instructorId":"ca3d4a78-7b02-4d7b-9a4b-ee92e138f8c4","type":"Climb","typeAr":"صعود","startsAt":"2027-01-09T08:00:00.000Z","durationMin":45,"status":"scheduled","instructor":{"name":"Maya","nameAr":"مايا","photoUrl":null}}}', '2027-01-07 06:00:00+00'),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '\xd6f919f9494730d471c2c935f9e38806e2142ae5272417f3d5bc39da4dac63a2', '{"id":"590b365d-852f-49a9-ade6-fc908140d5b3","fromUserId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","toUserId":"a2fb2acc-7874-4afb-b95a-66b723e20077","classId":"8e103496-2ccb-4354-9854-6ea090595744","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('a2fb2acc-7874-4afb-b95a-66b723e20077', '\xc2042aee21bbed9bc8e4cd4f5865b2de3823baa794bb6da3bd2f8fd7f7b44481', '{"id":"06443072-1251-45f1-b6c8-86822adb160b","fromUserId":"a2fb2acc-7874-4afb-b95a-66b723e20077","toUserId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","classId":"024302c1-2b04-467a-8f6e-292b630dc369","status":"sent"}', '2027-01-07 09:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x7d141eae0adb46f1e03d541352e1e07b6b304eadef222d23693ff183387b8f8a', '{"id":"f78e5244-9df0-4ca3-8559-3c864efd2ae4","name":"5-pack","nameAr":"","kind":"pack","credits":5,"priceQar":"450.00","validityDays":60,"active":true,"storeId":"pack_f78e5244"}', '2027-01-07 09:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x88f9d5707c5e8fdf886a63fb626495742d45b4bb423d2060ee5184a70828394a', '{"id":"4a03bb25-7c91-4a14-9031-2f92b496eff9","number":1002,"userId":"06ebe9f6-e457-4556-93a2-e2ceb3e8aa93","productId":"f78e5244-9df0-4ca3-8559-3c864efd2ae4","name":"5-pack","nameAr":"","credits":5,"validityDays":60,"amountQar":"450.00","provider":"cash","providerPaymentId":null,"sandbox":false,"status":"paid","failure":null,"message":null,"charged":null,"createdAt":"2027-01-07T09:00:00.000Z","paidAt":"2027-01-07T09:00:00.000Z","refundedAt":null,"expiresAt":"2027-03-08T20:59:59.999Z"}', '2027-01-07 09:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x45f94f54e5cf19a075a58e80202f21664c7fe6c94f852728dd1e42378e181713', '{"id":"5c9a575f-bd8e-4249-a565-3eaa0be63338","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"100.00","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\xa99d5e5064fef4425819bf57200710686a800f00a5d95162e83f4571044f33b3', '{"id":"5c9a575f-bd8e-4249-a565-3eaa0be63338","name":"Single ride","nameAr":"جولة واحدة","kind":"single","credits":1,"priceQar":"110.50","validityDays":30,"active":true,"storeId":"single_ride"}', '2027-01-07 10:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\xdb2e833f7091cdaf5ea8c1efb85677810cda184685e86156c6558d5b5834a7e9', '{"id":"75f954ee-4b65-4d87-9743-9ac0522c9315","userId":null,"email":null,"name":"Maya","nameAr":"مايا","bio":"Former road racer who coaches by the beat.","bioAr":"","photoUrl":"/photos/a7ed3f46-dd42-4075-b30c-4dc1974dfd89","comingClasses":0}', '2027-01-07 10:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\xfad64083ffacdda47270b0a552fcb30656c265f19ac4eadf512471c63ea98cb5', '{"done":0,"skipped":0}', '2027-01-07 10:00:00+00'),
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', '\x6377a6654e99682b11f890fa5d7a55cf143aabfbc788d07e0471acb2823cdae5', '{"totals":{"created":1,"updated":0,"unchanged":0,"credits":4,"memberships":0,"undatedLots":1,"skippedRows":0},"defaultExpiresOn":"2027-04-07","outcomesByRow":{"2":"created"}}', '2027-01-07 10:00:00+00');
 
 INSERT INTO public.users VALUES
-	('60d1641e-ecc4-4d90-a53b-ad2d39d7ee86', '0538d1fd-86ce-4f10-b8e9-3e80027df7bb', '1283beaa-2134-40e9-bdc8-de19ff5c1f09', 'staff', 'rider-36101d0b7d@example.com', 'Huda', 'Nasser', '+97455099540', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'ZHCWZ3N7', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('873a87e1-3527-4f2c-8a86-4bd6232f23f1', '4f0b82e8-2683-4b2a-b922-726f3edff1e3', 'c96d05ce-f901-4fe9-ba4b-4449ef47fac6', 'rider', 'rider-532001f7f1@example.com', 'Noor', 'Rahman', '+97455624278', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'GY6HGSGY', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('3e723326-6e0f-4948-896a-f39c7184ea5a', 'f64e72fe-e62a-4aac-bca0-f9ba857108b5', '21869e3d-9820-4308-85cf-b3c95e1297e1', 'rider', 'rider-9f094a6877@example.com', 'Reem', 'Rahman', '+97455752985', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'DAD3X7W3', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('0c59aada-6afd-4796-a9c5-4ac09c4599f2', '3a4c12cd-1451-4ed8-9fe7-c7d13c6c04f5', 'c99d38eb-38e2-439e-93fa-c9dc52831b22', 'rider', 'rider-1886651165@example.com', 'Sara', 'Rahman', '+97455426526', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'NUVQJHVC', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('37c25723-0cd9-45fa-a75e-c20a1a2fe217', 'efea6cd6-df00-4ace-a6ac-851896eade36', '705588b1-297b-406b-a640-2927abb86c86', 'rider', 'rider-0cca5517c7@example.com', 'Dana', 'Rahman', '+97455511371', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'TQ3U8VKR', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('41882e07-5c40-4914-8df5-02ae41a03cee', '7698861d-4a61-45a7-aa13-ccaa4484081a', '2336cfe4-17f0-4263-b157-55be0384cca7', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'S2873FFP', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT, false),
-	('e492da97-c817-42d5-8c19-cc69929a1eeb', 'db97ae60-e2c6-4ee3-8243-9f23d8d6ee91', '06f9b133-bd56-4a94-9007-e0c1174346d9', 'rider', 'rider-8c5c86add4@example.com', 'Aisha', 'Rahman', '+97455198262', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'PQHC84P7', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
-	('dcda6e8e-d2ca-493b-a58c-5d65f66ce68e', '17b37d8f-c1e8-46ed-a593-e7b3a1c1ce3f', '5057879e-1925-4414-b178-f04b45a8f7fb', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT, false),
-	('45180b1f-bba9-4c7d-8a57-813ce8cec7fb', '2afbfd5b-5547-4338-a2d7-ee7758a89576', 'd0678d0c-13d2-4cd1-bca4-8e3f49d9b3dd', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'TGP9MSDD', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, true);
+	('1caff0d4-6a00-460c-9b45-eb069f8ce3d3', 'c04cd1a2-ce4c-45b8-98f3-7145e267d9c9', 'a4cba4fe-22e9-4e65-8dcc-4435946a6a9b', 'staff', 'rider-60cd347b01@example.com', 'Huda', 'Nasser', '+97455678018', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'D8AHA9SE', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('a2fb2acc-7874-4afb-b95a-66b723e20077', '45bb7056-7cb4-4d38-8aeb-d02e2f7bffec', '8dc1371d-bd95-487e-ae74-c9b3a12e2972', 'rider', 'rider-e642a8aed6@example.com', 'Noor', 'Rahman', '+97455838364', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'AWDHE5RA', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('1f471108-a09b-481b-85c2-3e8c6260e0e7', '100f6394-e8b9-4f91-8e68-0fb58653d22d', '84c93405-5595-4739-a0c4-58e899ca13d0', 'rider', 'rider-4b68861d11@example.com', 'Sara', 'Rahman', '+97455177604', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'H6TFWXAU', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('193e35b4-184d-4848-9c63-cf1381b1209b', '1cb0ec77-0258-4f34-adab-a2d7c375df04', 'c43da10e-4319-42c9-a69d-5c856b3434fe', 'rider', 'rider-01b438a9f8@example.com', 'Reem', 'Rahman', '+97455396370', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'D7YQ33EE', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('0c794758-b3c7-4576-a784-ef3647611e33', '2aaa963e-0c14-4497-ab40-95a317635c55', '49678328-e105-401b-8a51-a226ddbbcf8b', 'rider', 'rider-64c0dbea79@example.com', 'Dana', 'Rahman', '+97455696985', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'KT4VVVH4', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '17458fa1-1606-4798-abb8-5ab25999f1a7', 'e63e2b72-c392-47f9-adb3-817056b68795', 'staff', 'pearl.diver@example.com', 'Zumurrud', 'Qahtaniya', '+97466778899', '1988-11-23', 'Balqis, 5512 0077', true, '2027-01-07 06:00:00+00', 1, '2027-01-07 06:00:00+00', false, 'CHWF5ZPR', true, 'en', '{}', false, 38, '6', '', '', '2027-01-07 06:00:00+00', NULL, NULL, NULL, true, 0, DEFAULT, false),
+	('c06e3039-4838-4267-9e68-3f91d4d5354a', '0b5eb062-6f85-486f-8a41-a8ae151e7e5b', '0f35902d-d83c-4a63-b879-2e48492bf4c2', 'rider', 'rider-d1cddd4f66@example.com', 'Aisha', 'Rahman', '+97455805165', '1995-04-12', 'Mona Rahman, 5500 0001', true, '2027-01-07 09:00:00+00', 1, '2027-01-07 09:00:00+00', false, 'A6JPD9KR', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 09:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, false),
+	('340f6cf5-7169-4fe6-830b-99c790cd5dbf', '073e0ead-d392-41ab-89f0-cbee969ecaa8', '31b6ee6f-d477-4a30-a48a-6b0845a52dc4', 'rider', NULL, NULL, NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, false, NULL, false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, '2027-01-07 10:00:00+00', false, 0, DEFAULT, false),
+	('535128ae-3b14-469c-b9b2-ee8c1288346e', '548e6ead-3887-4b9d-9157-497bde0917fb', 'f069b38a-3a59-42a7-9dc0-ca3f49c94807', 'rider', 'imported@example.com', 'مريم', NULL, NULL, NULL, NULL, false, NULL, NULL, NULL, true, 'YUMP67UP', false, 'en', '{}', false, NULL, '', '', '', '2027-01-07 10:00:00+00', NULL, NULL, NULL, false, 0, DEFAULT, true);
 
 INSERT INTO public.waitlist_entries VALUES
-	('16135bbf-5965-4c86-bc8c-b282ee2b3ff4', '41882e07-5c40-4914-8df5-02ae41a03cee', 'f57c7509-958e-450a-9730-fceb1cf214b3', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
+	('65e9615c-619e-4912-9faf-385997b1b7d8', '06ebe9f6-e457-4556-93a2-e2ceb3e8aa93', '024302c1-2b04-467a-8f6e-292b630dc369', 1, true, NULL, NULL, '2027-01-07 06:00:00+00');
 
 INSERT INTO public.waivers VALUES
 	(1, 'Indoor cycling is hard exercise, and exercise carries a risk of injury. I choose to take part and accept that risk.
@@ -1293,13 +889,7 @@ I understand that a late cancellation or a missed class uses up that ride.', 'ر
 
 الاستوديو للنساء فقط. لن أصوّر أي شخص فيه دون إذنها، وأنا المسؤولة عن متعلقاتي.
 
-أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 04:48:14.227727+00');
-
-SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
-
-SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 13, true);
-
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 13, true);
+أفهم أن الإلغاء المتأخر أو الغياب عن الحصة يُحتسب جولة مستخدمة.', '2027-01-09 05:40:04.956103+00');
 
 SELECT pg_catalog.setval('public.former_terms_id_seq', 1, true);
 
@@ -1312,30 +902,6 @@ SELECT pg_catalog.setval('public.notice_outbox_serial_seq', 9, true);
 SELECT pg_catalog.setval('public.orders_number_seq', 1002, true);
 
 SELECT pg_catalog.setval('public.staff_log_id_seq', 12, true);
-
-ALTER TABLE ONLY graphile_worker._private_job_queues
-    ADD CONSTRAINT job_queues_pkey1 PRIMARY KEY (id);
-
-ALTER TABLE ONLY graphile_worker._private_job_queues
-    ADD CONSTRAINT job_queues_queue_name_key UNIQUE (queue_name);
-
-ALTER TABLE ONLY graphile_worker._private_jobs
-    ADD CONSTRAINT jobs_key_key1 UNIQUE (key);
-
-ALTER TABLE ONLY graphile_worker._private_jobs
-    ADD CONSTRAINT jobs_pkey1 PRIMARY KEY (id);
-
-ALTER TABLE ONLY graphile_worker._private_known_crontabs
-    ADD CONSTRAINT known_crontabs_pkey PRIMARY KEY (identifier);
-
-ALTER TABLE ONLY graphile_worker.migrations
-    ADD CONSTRAINT migrations_pkey PRIMARY KEY (id);
-
-ALTER TABLE ONLY graphile_worker._private_tasks
-    ADD CONSTRAINT tasks_identifier_key UNIQUE (identifier);
-
-ALTER TABLE ONLY graphile_worker._private_tasks
-    ADD CONSTRAINT tasks_pkey PRIMARY KEY (id);
 
 ALTER TABLE ONLY public.bikes
     ADD CONSTRAINT bikes_one_per_cell EXCLUDE USING btree (room_id WITH =, x WITH =, y WITH =) WHERE ((retired_at IS NULL)) DEFERRABLE INITIALLY DEFERRED;
@@ -1504,10 +1070,6 @@ ALTER TABLE ONLY public.waitlist_entries
 
 ALTER TABLE ONLY public.waivers
     ADD CONSTRAINT waivers_pkey PRIMARY KEY (version);
-
-CREATE INDEX jobs_main_index ON graphile_worker._private_jobs USING btree (priority, run_at) INCLUDE (id, task_id, job_queue_id) WHERE (is_available = true);
-
-CREATE INDEX jobs_no_queue_index ON graphile_worker._private_jobs USING btree (priority, run_at) INCLUDE (id, task_id) WHERE ((is_available = true) AND (job_queue_id IS NULL));
 
 CREATE INDEX bookings_class ON public.bookings USING btree (class_id);
 
@@ -1721,11 +1283,3 @@ ALTER TABLE ONLY public.waitlist_entries
 
 ALTER TABLE ONLY public.waitlist_entries
     ADD CONSTRAINT waitlist_entries_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
-
-ALTER TABLE graphile_worker._private_job_queues ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_jobs ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_known_crontabs ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_tasks ENABLE ROW LEVEL SECURITY;
